@@ -1,0 +1,115 @@
+import type { StatusTable } from './status';
+
+export interface Estate {
+  id: string;
+  name: string;
+  /** The name in lower case, for searching by its start. */
+  searchName: string;
+  city: string;
+  buildings: string[];
+  officePhone: string;
+  officeHours: string;
+}
+
+/** `estates/{estateId}/buildings/{building}`: the units that an applicant can pick from. */
+export interface Building {
+  id: string;
+  units: string[];
+}
+
+export interface Address {
+  building: string;
+  unit: string;
+}
+
+export interface Household extends Address {
+  id: string;
+  estateId: string;
+  sortKey: string;
+  payQrToken: string;
+  /** Members approved from now on see no record of the household from before this instant. */
+  historyFrom: number;
+}
+
+/** `invites/{householdId}`, apart from the household because only the office may read it. */
+export interface Invite {
+  id: string;
+  estateId: string;
+  code: string;
+}
+
+export const relations = ['owner', 'family', 'tenant'] as const;
+export type Relation = (typeof relations)[number];
+
+export type MembershipStatus = 'pending' | 'active' | 'removed';
+
+export const membershipStatuses: StatusTable<MembershipStatus> = {
+  pending: ['active', 'removed'],
+  active: ['removed'],
+  removed: ['pending'],
+};
+
+export interface Membership extends Address {
+  id: string;
+  userId: string;
+  householdId: string;
+  estateId: string;
+  relation: Relation;
+  /** With the phone number, for the office and the applicant only. */
+  applicantName: string;
+  phone: string;
+  status: MembershipStatus;
+  createdAt: number;
+  ended: { how: 'declined' | 'removed' | 'left'; reason: string; at: number } | null;
+}
+
+export type HouseholdNotice =
+  | { kind: 'membershipApproved'; values: Address }
+  | { kind: 'membershipDeclined'; values: Address & { reason: string } }
+  | { kind: 'membershipRemoved'; values: Address & { reason: string } };
+
+export const maxHomes = 20;
+
+export const membershipIdOf = (householdId: string, userId: string) => `${householdId}_${userId}`;
+
+const compact = (text: string) =>
+  text
+    .normalize('NFKC')
+    .replace(/\s/g, '')
+    .replace(/[‐-―−]+/g, '-')
+    .toUpperCase();
+
+const asLabel = (label: string) =>
+  /^[\p{L}\p{N}][\p{L}\p{N}#()-]{0,19}$/u.test(label) ? label : null;
+
+/** `３号楼`, `3栋` and `Building 3` are all building `3`. */
+export const parseBuilding = (text: string) =>
+  asLabel(compact(text).replace(/^(BUILDING|BLOCK|BLDG\.?)+|(号楼|#楼|[栋幢座#])+$/g, ''));
+
+/** `1202室` and `Flat 1202` are unit `1202`; `1单元1202` is `1-1202`. */
+export const parseUnit = (text: string) =>
+  asLabel(
+    compact(text)
+      .replace(/^(UNIT|FLAT|ROOM|APT\.?|#)+|[室房号]+$/g, '')
+      .replace(/单元-?(?=.)/g, '-'),
+  );
+
+/** Sorts as people count: building 2 comes before building 10. */
+export const naturalKey = (label: string) =>
+  label.replace(/\d+/g, (digits) => digits.padStart(6, '0'));
+
+export const sortNaturally = (labels: readonly string[]) =>
+  [...labels].sort((a, b) => (naturalKey(a) < naturalKey(b) ? -1 : 1));
+
+// No 0, O, 1, I or L: codes are read from paper and over the phone.
+export const inviteCode = { alphabet: '23456789ABCDEFGHJKMNPQRSTUVWXYZ', length: 8 };
+
+export function parseInviteCode(text: string): string | null {
+  const code = text
+    .normalize('NFKC')
+    .replace(/[\s·‐-―-]/g, '')
+    .toUpperCase();
+  return code.length === inviteCode.length && /^[0-9A-Z]+$/.test(code) ? code : null;
+}
+
+export const formatInviteCode = (code: string) => `${code.slice(0, 4)}-${code.slice(4)}`;
