@@ -1,0 +1,155 @@
+rules_version = '2';
+
+// Whatever is not allowed here is denied. Clients write only documents that they own;
+// everything else goes through a callable. docs/data.md lists every collection.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function signedIn() {
+      return request.auth != null;
+    }
+
+    function isUser(uid) {
+      return signedIn() && request.auth.uid == uid;
+    }
+
+    // Claims outlive a removal by up to an hour, so each role is also checked here.
+    function access() {
+      return get(/databases/$(database)/documents/access/$(request.auth.uid)).data;
+    }
+
+    function standing(estateId) {
+      return access().estates[estateId];
+    }
+
+    function isMember(householdId) {
+      return signedIn() && householdId in access().homes;
+    }
+
+    // A member, for a record that does not belong to the household's earlier residents.
+    function isMemberAt(householdId, time) {
+      return isMember(householdId) && time >= access().homes[householdId].historyFrom;
+    }
+
+    function isResident(estateId) {
+      return signedIn() && standing(estateId).buildings.size() > 0;
+    }
+
+    // '*' stands for every building.
+    function livesIn(estateId, buildings) {
+      return isResident(estateId) && buildings.hasAny(standing(estateId).buildings.concat(['*']));
+    }
+
+    function hasDuty(estateId, duties) {
+      return signedIn() && request.auth.token.role == 'staff' && standing(estateId).duty in duties;
+    }
+
+    function isOffice(estateId) {
+      return hasDuty(estateId, ['clerk', 'manager']);
+    }
+
+    function isManager(estateId) {
+      return hasDuty(estateId, ['manager']);
+    }
+
+    function hasExactly(fields) {
+      return request.resource.data.keys().hasAll(fields)
+        && request.resource.data.keys().hasOnly(fields);
+    }
+
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    // Accounts
+
+    match /users/{uid} {
+      function renames(nickname) {
+        return changesOnly(['nickname'])
+          && nickname is string && nickname.matches('.{1,24}') && nickname.trim() == nickname;
+      }
+
+      function acceptsPrivacy(user) {
+        return changesOnly(['privacyVersion', 'privacyAcceptedAt'])
+          && user.privacyVersion is int && user.privacyVersion >= resource.data.privacyVersion
+          && user.privacyAcceptedAt == request.time;
+      }
+
+      allow get: if isUser(uid);
+      allow update: if isUser(uid)
+        && (renames(request.resource.data.nickname) || acceptsPrivacy(request.resource.data));
+    }
+
+    match /access/{uid} {
+      allow get: if isUser(uid);
+    }
+
+    match /audit/{entryId} {
+      allow read: if isManager(resource.data.estateId);
+    }
+
+    // Bills
+
+    match /bills/{billId} {
+      allow read: if (resource.data.status in ['unpaid', 'overdue'] && isMember(resource.data.householdId))
+        || isMemberAt(resource.data.householdId, resource.data.closedAt)
+        || isOffice(resource.data.estateId);
+    }
+
+    // Households
+
+    match /estates/{estateId} {
+      allow read: if signedIn();
+    }
+
+    match /estates/{estateId}/buildings/{building} {
+      allow get: if signedIn();
+    }
+
+    match /households/{householdId} {
+      allow get: if isMember(householdId);
+      allow read: if isOffice(resource.data.estateId);
+    }
+
+    match /invites/{householdId} {
+      allow read: if isOffice(resource.data.estateId);
+    }
+
+    match /memberships/{membershipId} {
+      allow read: if isUser(resource.data.userId) || isOffice(resource.data.estateId);
+    }
+
+    // Notices
+
+    function receives(notice) {
+      return isUser(notice.userId)
+        || isMemberAt(notice.householdId, notice.sentAt)
+        || livesIn(notice.estateId, notice.buildings);
+    }
+
+    match /notices/{noticeId} {
+      allow read: if receives(resource.data);
+    }
+
+    match /users/{uid}/noticeReads/{noticeId} {
+      function marks(mark, notice) {
+        let copied = ['estateId', 'buildings', 'householdId', 'userId', 'sentAt'];
+        return receives(notice)
+          && hasExactly(copied.concat(['noticeId', 'readAt']))
+          && mark.diff(notice).unchangedKeys().hasAll(copied)
+          && mark.noticeId == noticeId && mark.readAt == request.time;
+      }
+
+      allow read: if isUser(uid);
+      allow create, update: if isUser(uid)
+        && marks(request.resource.data, get(/databases/$(database)/documents/notices/$(noticeId)).data);
+    }
+
+    // Payments
+
+    match /payments/{paymentId} {
+      allow read: if isUser(resource.data.payerId)
+        || isMemberAt(resource.data.householdId, resource.data.createdAt)
+        || isOffice(resource.data.estateId);
+    }
+  }
+}

@@ -1,0 +1,9 @@
+import type { Gateways } from '../src/gateways';
+import type { Setting } from '../src/shared/settings';
+import { paymentConnector } from './payment';
+import { smsConnector } from './sms';
+
+export const createConnectors = (setting: Setting): Gateways => ({
+  payment: paymentConnector(setting),
+  sms: smsConnector(setting),
+});

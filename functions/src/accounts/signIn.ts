@@ -1,0 +1,27 @@
+import { claimsMatch, claimsOf } from '../../../domain/access';
+import { auth } from '../shared/firebase';
+import type { Handlers } from '../shared/operations';
+import { redeemCode } from './codes';
+import { enrol } from './enrol';
+import { users } from './store';
+
+type Accounts = Handlers<'accounts'>;
+
+export const signIn: Accounts['signIn'] = async (input, context) => {
+  const { phone, code, language, privacyVersion } = input;
+  await redeemCode(phone, code, context);
+
+  const { user, access, customClaims } = await enrol(phone, language, context.now);
+  const claims = claimsOf(access);
+  const [token] = await Promise.all([
+    auth.createCustomToken(user.id),
+    claimsMatch(customClaims, access) || auth.setCustomUserClaims(user.id, claims),
+    user.privacyVersion >= privacyVersion ||
+      users.doc(user.id).update({ privacyVersion, privacyAcceptedAt: context.now }),
+  ]);
+  return { token, newcomer: user.privacyAcceptedAt === null && claims.estateId === null };
+};
+
+/** The app calls this when it sees that its token no longer matches its access document. */
+export const refreshClaims: Accounts['refreshClaims'] = (_, { uid, access }) =>
+  auth.setCustomUserClaims(uid, claimsOf(access));

@@ -1,0 +1,17 @@
+import type { Access } from '../../../domain/access';
+import type { User } from '../../../domain/accounts';
+import { collectionOf } from '../shared/documents';
+
+/** The last code sent to a number. Its id and its hash are keyed, so it reveals neither. */
+export interface Challenge {
+  codeHash: string;
+  expiresAt: number;
+  triesLeft: number;
+  /** Wrong tries since the last sign-in, across resends. */
+  failures: number;
+  forgetAt: number;
+}
+
+export const users = collectionOf<User>('users');
+export const challenges = collectionOf<Challenge>('challenges');
+export const accessOf = (uid: string) => collectionOf<Access>('access').doc(uid);

@@ -1,0 +1,42 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { oldestFirst, type Bill } from '../../../domain/bills';
+import { refuse } from '../../../domain/errors';
+import type { Quote } from '../payments/payable';
+import { startPayment } from '../payments/start';
+import { found } from '../shared/documents';
+import type { Handlers } from '../shared/operations';
+import { bills, outstandingOf } from './store';
+
+type Bills = Handlers<'bills'>;
+
+function quoteFor(snapshots: DocumentSnapshot<Bill>[]): Quote {
+  const covered = snapshots.map(found).sort(oldestFirst);
+  const { estateId, householdId, building, unit } = covered[0] ?? refuse('nothingOwed');
+  return {
+    purpose: 'bills',
+    estateId,
+    householdId,
+    payee: { kind: 'estate', id: estateId },
+    reference: `${building} · ${unit}`,
+    lines: covered.map(({ id, title, totalFen }) => ({ itemId: id, title, amountFen: totalFen })),
+    items: snapshots,
+  };
+}
+
+export const quoteOutstanding = async (householdId: string) =>
+  quoteFor((await outstandingOf(householdId).get()).docs);
+
+export const payAll: Bills['payAll'] = (input, caller) =>
+  startPayment(input, caller.uid, () => quoteOutstanding(input.householdId), caller);
+
+export const payOne: Bills['payOne'] = (input, caller) => {
+  async function quote() {
+    const snapshot = await bills.doc(input.billId).get();
+    const { householdId, status } = found(snapshot);
+    if (householdId !== input.householdId) refuse('notFound');
+    if (status === 'void') refuse('billVoid');
+    if (status === 'paid') refuse('billPaid');
+    return quoteFor([snapshot]);
+  }
+  return startPayment(input, caller.uid, quote, caller);
+};

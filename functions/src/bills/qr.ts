@@ -1,0 +1,43 @@
+import { totalOwedFen, type QrBalance } from '../../../domain/bills';
+import type { Attempt } from '../../../domain/contracts/payments';
+import { hourMs } from '../../../domain/dates';
+import { refuse } from '../../../domain/errors';
+import { estates, households } from '../households/store';
+import { startPayment } from '../payments/start';
+import { spendAllowance } from '../shared/allowances';
+import type { Context } from '../shared/area';
+import { docsOf, found } from '../shared/documents';
+import { idFrom } from '../shared/ids';
+import { quoteOutstanding } from './pay';
+import { outstandingOf } from './store';
+
+// Anyone who has seen the code can start a payment, and each start closes the one before.
+const startsPerCode = [{ max: 30, perMs: hourMs }];
+
+async function householdOf(token: string) {
+  const matches = await households.where('payQrToken', '==', token).limit(1).get();
+  return docsOf(matches)[0] ?? refuse('qrRetired');
+}
+
+export async function readQr({ token }: { token: string }): Promise<QrBalance> {
+  const { id, estateId, building, unit } = await householdOf(token);
+  const [estate, owed] = await Promise.all([
+    estates.doc(estateId).get().then(found),
+    outstandingOf(id).get().then(docsOf),
+  ]);
+  const totalFen = totalOwedFen(owed);
+  return { estateName: estate.name, building, unit, totalFen, billCount: owed.length };
+}
+
+export async function payQr(
+  input: Attempt & { token: string },
+  context: Context & { uid?: string },
+) {
+  const { id } = await householdOf(input.token);
+  async function quote() {
+    const allowed = spendAllowance(`qr-${idFrom(input.token)}`, startsPerCode, context.now);
+    const [outstanding] = await Promise.all([quoteOutstanding(id), allowed]);
+    return outstanding;
+  }
+  return startPayment(input, context.uid ?? null, quote, context);
+}

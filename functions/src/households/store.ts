@@ -1,0 +1,21 @@
+import type {
+  Address,
+  Building,
+  Estate,
+  Household,
+  Invite,
+  Membership,
+} from '../../../domain/households';
+import { collectionOf } from '../shared/documents';
+import { idFrom } from '../shared/ids';
+
+export const estates = collectionOf<Estate>('estates');
+export const households = collectionOf<Household>('households');
+export const invites = collectionOf<Invite>('invites');
+export const memberships = collectionOf<Membership>('memberships');
+
+export const buildingsOf = (estateId: string) =>
+  collectionOf<Building>(`estates/${estateId}/buildings`);
+
+export const householdIdOf = (estateId: string, { building, unit }: Address) =>
+  idFrom(estateId, building, unit);

@@ -1,0 +1,23 @@
+import { Hono } from 'hono';
+import type { Area, WebEnv } from '../shared/area';
+import { serve } from '../shared/operations';
+import { signedRequestOf } from '../shared/web';
+import { returnPages } from './pages';
+import { checkReturn } from './reconcile';
+import { settle } from './settle';
+import { sweepPayments } from './sweep';
+
+const routes = new Hono<WebEnv>().route('/', returnPages).post('/hooks/payment', async (c) => {
+  const { context } = c.var;
+  await settle(context.gateways.payment.readNotification(await signedRequestOf(c)), context);
+  return c.body(null, 204);
+});
+
+export const payments: Area = {
+  name: 'payments',
+  operations: serve('payments', {
+    check: ({ paymentId }, caller) => checkReturn(paymentId, caller.uid, caller),
+  }),
+  jobs: { sweepPayments: { schedule: 'every 1 minutes', run: sweepPayments } },
+  routes,
+};

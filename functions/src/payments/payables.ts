@@ -1,0 +1,7 @@
+import type { PaymentPurpose } from '../../../domain/payments';
+import { billsPayable } from '../bills/payable';
+import type { Payable } from './payable';
+
+export const payables: Record<PaymentPurpose, Payable> = {
+  bills: billsPayable,
+};

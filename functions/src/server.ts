@@ -1,0 +1,38 @@
+import { getRequestListener } from '@hono/node-server';
+import { onCall, onRequest } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { estateTimeZone } from '../../domain/dates';
+import { functionsRegion } from '../../domain/deployment';
+import { areas } from './areas';
+import type { Runtime } from './shared/area';
+import { answerCall } from './shared/callable';
+import { createWebApp } from './shared/web';
+
+/** Builds the Cloud Functions: a callable for each area, the scheduled jobs, and `web`. */
+export function createServer(runtime: Runtime, secrets: string[] = []) {
+  const options = { region: functionsRegion, memory: '512MiB', secrets } as const;
+
+  const callables = areas.flatMap(({ name, operations }) =>
+    operations
+      ? [[name, onCall(options, (request) => answerCall(operations, request, runtime))] as const]
+      : [],
+  );
+
+  const jobs = areas
+    .flatMap((area) => Object.entries(area.jobs ?? {}))
+    .map(([name, { schedule, run }]) => {
+      const timing = { schedule, timeZone: estateTimeZone, timeoutSeconds: 540, retryCount: 3 };
+      const job = onSchedule({ ...options, ...timing }, () => run({ ...runtime, now: Date.now() }));
+      return [name, job] as const;
+    });
+
+  const web = getRequestListener(createWebApp(areas, runtime).fetch, {
+    overrideGlobalObjects: false,
+  });
+
+  return {
+    ...Object.fromEntries(callables),
+    ...Object.fromEntries(jobs),
+    web: onRequest(options, web),
+  };
+}
