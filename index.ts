@@ -1,0 +1,19 @@
+import { start } from './src/start';
+
+function required(name: string, value: string | undefined) {
+  if (!value) throw new Error(`${name} was not set when this app was built. See .env.example.`);
+  return value;
+}
+
+start({
+  firebase: {
+    apiKey: required('EXPO_PUBLIC_FIREBASE_API_KEY', process.env.EXPO_PUBLIC_FIREBASE_API_KEY),
+    appId: required('EXPO_PUBLIC_FIREBASE_APP_ID', process.env.EXPO_PUBLIC_FIREBASE_APP_ID),
+    projectId: required(
+      'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
+      process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+    ),
+  },
+  serverUrl: required('EXPO_PUBLIC_SERVER_URL', process.env.EXPO_PUBLIC_SERVER_URL),
+  gateways: {},
+});

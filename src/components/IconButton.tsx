@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Pressable } from 'react-native';
+import { useLook } from '../context/look';
+import { useAction } from '../hooks/useAction';
+import { CountBadge } from './Tag';
+import { Icon, type IconName } from './Icon';
+import { useTargetClass } from './tones';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress: () => unknown;
+  filled?: boolean;
+  disabled?: boolean;
+  badge?: number;
+}
+
+export function IconButton({ icon, label, onPress, filled, disabled, badge = 0 }: Props) {
+  const { t } = useTranslation();
+  const { colours } = useLook();
+  const { run, busy } = useAction(onPress);
+  const tone = filled ? 'white' : 'ink';
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={badge ? t('common.badge', { label, count: badge }) : label}
+      aria-busy={busy}
+      disabled={disabled}
+      onPress={run}
+      className={`items-center justify-center rounded-[14px] border border-line active:opacity-70 ${useTargetClass()} ${filled ? 'bg-filled' : 'bg-surface'} ${disabled ? 'opacity-50' : ''}`}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colours[tone]} />
+      ) : (
+        <Icon name={icon} tone={tone} />
+      )}
+      <CountBadge count={badge} className="absolute -right-1.5 -top-1.5" />
+    </Pressable>
+  );
+}

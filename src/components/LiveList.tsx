@@ -1,0 +1,66 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Live } from '../hooks/useLive';
+import { Button } from './Button';
+import { Waiting } from './Loaded';
+import { Message, type MessageProps } from './Message';
+
+export interface LiveListProps<Item> {
+  live: Live<Item[]>;
+  renderItem: (item: Item, index: number) => ReactElement;
+  empty: MessageProps;
+  /** Scrolls with the list, above its first row. */
+  header?: ReactNode;
+  /** Rows meet with no gap, as a table's do. */
+  joined?: boolean;
+}
+
+interface Layout {
+  columnClass?: string;
+  bottomRoom?: number;
+}
+
+/** A list with all its states, which draws only the rows in view and reads on as it is scrolled. */
+export function LiveList<Item extends { id: string }>(props: LiveListProps<Item> & Layout) {
+  const { live, renderItem, empty, header, joined, columnClass = '', bottomRoom = 0 } = props;
+  const { t } = useTranslation();
+  return (
+    <FlashList
+      data={live.data ?? []}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => (
+        // The key keeps a recycled row from inheriting another item's state.
+        <View key={item.id} className={`${columnClass} ${joined ? '' : 'pb-3'}`}>
+          {renderItem(item, index)}
+        </View>
+      )}
+      ListHeaderComponent={
+        header ? <View className={`gap-3 pb-3 ${columnClass}`}>{header}</View> : null
+      }
+      ListEmptyComponent={
+        <View className={columnClass}>
+          {live.data ? <Message {...empty} /> : <Waiting live={live} />}
+        </View>
+      }
+      ListFooterComponent={
+        <View className={columnClass} style={{ paddingBottom: bottomRoom }}>
+          {live.hasMore && (
+            <Button
+              kind="plain"
+              needsNetwork
+              label={t('common.showMore')}
+              onPress={live.loadMore}
+            />
+          )}
+        </View>
+      }
+      onEndReached={live.loadMore}
+      onEndReachedThreshold={0.2}
+      // A row that arrives at the top should be seen, not scrolled past.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}

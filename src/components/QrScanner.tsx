@@ -1,0 +1,61 @@
+import { useIsFocused } from '@react-navigation/native';
+import { CameraView, useCameraPermissions } from 'expo-camera';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { secondMs } from '../../domain/dates';
+import { Message } from './Message';
+import { prepareQrDecoder } from './qrDecoder';
+
+// The camera reports a code many times a second for as long as it sees it.
+const sameCodeGapMs = 3 * secondMs;
+
+export function QrScanner({ onScan }: { onScan: (text: string) => void }) {
+  const { t } = useTranslation();
+  const [permission, askPermission] = useCameraPermissions();
+  const [broken, setBroken] = useState(false);
+  const focused = useIsFocused();
+  const last = useRef({ text: '', at: 0 });
+  useEffect(prepareQrDecoder, []);
+
+  function report({ data }: { data: string }) {
+    const repeat = data === last.current.text && Date.now() - last.current.at < sameCodeGapMs;
+    last.current = { text: data, at: Date.now() };
+    if (!repeat) onScan(data);
+  }
+
+  if (broken) {
+    return (
+      <Message
+        icon="no-photography"
+        tone="bad"
+        title={t('common.scanner.needsCamera')}
+        body={t('common.scanner.broken')}
+        action={{ label: t('common.retry'), onPress: () => setBroken(false) }}
+      />
+    );
+  }
+  if (!permission?.granted) {
+    return (
+      <Message
+        icon="photo-camera"
+        title={t('common.scanner.needsCamera')}
+        body={t(permission?.status === 'denied' ? 'common.scanner.denied' : 'common.scanner.why')}
+        action={{ label: t('common.scanner.allow'), onPress: askPermission }}
+      />
+    );
+  }
+  return (
+    <View className="aspect-square w-full items-center justify-center overflow-hidden rounded-hero bg-black">
+      {focused && (
+        <CameraView
+          style={StyleSheet.absoluteFill}
+          barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+          onBarcodeScanned={report}
+          onMountError={() => setBroken(true)}
+        />
+      )}
+      <View className="h-3/5 w-3/5 rounded-panel border-4 border-white" />
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useWorkplace } from '../../context/place';
+import { useLive } from '../../hooks/useLive';
+import { formatAddress } from '../../i18n/format';
+import { householdById, householdsIn } from '../../services/households';
+import { LiveList } from '../LiveList';
+import { Sheet } from '../modals/Sheet';
+import { Row } from '../Row';
+import { everyHousehold, HouseholdSearch } from './HouseholdSearch';
+import { Labelled, type FieldProps } from './Labelled';
+import { PickerBox } from './PickerBox';
+
+function HouseholdChoices({ onChoose }: { onChoose: (householdId: string) => void }) {
+  const { t } = useTranslation();
+  const { estateId } = useWorkplace();
+  const [filter, setFilter] = useState(everyHousehold);
+  return (
+    <>
+      <HouseholdSearch estateId={estateId} filter={filter} onChange={setFilter} />
+      <LiveList
+        live={useLive(householdsIn(estateId, filter))}
+        renderItem={(household) => (
+          <Row title={formatAddress(household)} onPress={() => onChoose(household.id)} />
+        )}
+        empty={{
+          icon: 'search-off',
+          title: t('common.noMatch.title'),
+          body: t('common.noMatch.body'),
+        }}
+      />
+    </>
+  );
+}
+
+/** Lets the office pick one of its households. The value is the household's id. */
+export function HouseholdField<Input extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+}: FieldProps<Input, Output>) {
+  const { field, fieldState } = useController({ control, name });
+  const [open, setOpen] = useState(false);
+  const chosen = useLive(field.value ? householdById(field.value) : null).data;
+
+  function choose(householdId: string) {
+    field.onChange(householdId);
+    setOpen(false);
+  }
+
+  return (
+    <Labelled label={label} hint={hint} error={fieldState.error}>
+      <PickerBox
+        label={label}
+        shown={chosen ? formatAddress(chosen) : undefined}
+        invalid={fieldState.invalid}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet tall title={label} onClose={() => setOpen(false)}>
+          <HouseholdChoices onChoose={choose} />
+        </Sheet>
+      )}
+    </Labelled>
+  );
+}

@@ -1,0 +1,2 @@
+/** A phone's camera module decodes by itself. */
+export function prepareQrDecoder() {}

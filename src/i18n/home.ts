@@ -1,0 +1,28 @@
+import { defineStrings } from './define';
+
+export const home = defineStrings(
+  {
+    title: 'Home',
+    greeting: {
+      morning: 'Good morning, {{name}}',
+      afternoon: 'Good afternoon, {{name}}',
+      evening: 'Good evening, {{name}}',
+    },
+    todo: 'To do',
+    allDone: 'Nothing needs you right now',
+    allDoneBody: 'What falls due or awaits your answer shows here.',
+    work: 'Your work',
+  },
+  {
+    title: '首页',
+    greeting: {
+      morning: '早上好，{{name}}',
+      afternoon: '下午好，{{name}}',
+      evening: '晚上好，{{name}}',
+    },
+    todo: '待办',
+    allDone: '暂时没有要处理的事',
+    allDoneBody: '快到期或等你回复的事项会显示在这里。',
+    work: '我的工作',
+  },
+);

@@ -1,0 +1,84 @@
+import { CommonActions, StackActions, useNavigation, useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '../components/Icon';
+import { Text } from '../components/Text';
+import { useTargetClass } from '../components/tones';
+import { useWorkplace } from '../context/place';
+import { useLive } from '../hooks/useLive';
+import { estateById } from '../services/households';
+import type { MenuEntry } from './consoleMenu';
+
+interface LinkProps {
+  icon: IconName;
+  label: string;
+  current?: boolean;
+  onPress: () => void;
+}
+
+function MenuLink({ icon, label, current, onPress }: LinkProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-current={current ? 'page' : undefined}
+      onPress={onPress}
+      className={`flex-row items-center gap-3 rounded-[14px] px-3 active:opacity-70 ${useTargetClass()} ${current ? 'bg-accent-tint' : 'bg-surface'}`}
+    >
+      <Icon name={icon} tone={current ? 'accent' : 'muted'} />
+      <Text variant="strong" tone={current ? 'accent' : 'ink'} className="flex-1">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function SideMenu({ menu }: { menu: MenuEntry[] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const current = useRoute().name;
+  const { top } = useSafeAreaInsets();
+  const { estateId, duty } = useWorkplace();
+  const estate = useLive(estateById(estateId)).data;
+
+  // Sections replace one another, so the stack does not grow over a day's work.
+  const open = (name: string) =>
+    navigation.dispatch(({ routes: [tabs] }) =>
+      CommonActions.reset({ index: 1, routes: [{ name: 'Tabs', key: tabs?.key }, { name }] }),
+    );
+
+  return (
+    <View
+      role="navigation"
+      aria-label={t('console.menu')}
+      className="w-60 border-r border-line bg-surface"
+      style={{ paddingTop: top }}
+    >
+      <View className="px-6 pb-3 pt-5">
+        <Text variant="title">{t('common.appName')}</Text>
+        <Text variant="caption">
+          {[estate?.name, t(`console.roles.${duty ?? 'merchant'}`)].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      <ScrollView>
+        <View className="gap-0.5 px-3 pb-4">
+          {menu.map(({ route, icon, label }) => (
+            <MenuLink
+              key={route}
+              icon={icon}
+              label={t(label)}
+              current={route === current}
+              onPress={() => open(route)}
+            />
+          ))}
+          <View className="my-2 h-px bg-line" />
+          <MenuLink
+            icon="home"
+            label={t('console.backToApp')}
+            onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }))}
+          />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { usePushedNotices } from '../screens/notices/usePushedNotices';
+import { screenPropsOf } from './Gate';
+import { TabPill } from './TabPill';
+import { tabs } from './tabs';
+
+const Tabs = createBottomTabNavigator();
+
+/** It lies under every signed-in screen, so it also runs what must go on everywhere. */
+export function TabNavigator() {
+  usePushedNotices();
+
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabPill {...props} />}
+    >
+      {Object.entries(tabs).map(([name, entry]) => (
+        <Tabs.Screen key={name} {...screenPropsOf(name, entry)} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

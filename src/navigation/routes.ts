@@ -1,0 +1,43 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import { accountRoutes, type AccountRoutes } from '../screens/accounts/routes';
+import { billRoutes, type BillRoutes } from '../screens/bills/routes';
+import { consoleRoutes, type ConsoleRoutes } from '../screens/console/routes';
+import { homeRoutes, type HomeRoutes } from '../screens/home/routes';
+import { householdRoutes, type HouseholdRoutes } from '../screens/households/routes';
+import { noticeRoutes, type NoticeRoutes } from '../screens/notices/routes';
+import { paymentRoutes, type PaymentRoutes } from '../screens/payments/routes';
+import type { RouteEntry } from './routeTable';
+import type { TabRoutes } from './tabs';
+
+type EntryRoutes = {
+  Welcome: undefined;
+  SignIn: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+};
+
+export type RouteParams = EntryRoutes &
+  AccountRoutes &
+  BillRoutes &
+  ConsoleRoutes &
+  HomeRoutes &
+  HouseholdRoutes &
+  NoticeRoutes &
+  PaymentRoutes;
+
+/** Every signed-in screen that is not a tab. */
+export const routes: Record<string, RouteEntry> = {
+  ...accountRoutes,
+  ...billRoutes,
+  ...consoleRoutes,
+  ...homeRoutes,
+  ...householdRoutes,
+  ...noticeRoutes,
+  ...paymentRoutes,
+};
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- how React Navigation is typed
+    interface RootParamList extends RouteParams {}
+  }
+}

@@ -1,0 +1,21 @@
+import type { ParseKeys } from 'i18next';
+import type { IconName } from '../components/Icon';
+import { MeScreen } from '../screens/accounts/MeScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import type { RouteEntry } from './routeTable';
+
+export type TabRoutes = {
+  Home: undefined;
+  Me: undefined;
+};
+
+export interface TabEntry extends RouteEntry {
+  icon: IconName;
+  label: ParseKeys;
+  useBadge?: () => number;
+}
+
+export const tabs: Record<keyof TabRoutes, TabEntry> = {
+  Home: { screen: HomeScreen, path: '', icon: 'home', label: 'home.title' },
+  Me: { screen: MeScreen, path: 'me', icon: 'person', label: 'accounts.me' },
+};

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { wallClock } from '../../../domain/dates';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Sheet } from '../../components/modals/Sheet';
+import { Text } from '../../components/Text';
+import { useLive } from '../../hooks/useLive';
+import { useNow } from '../../hooks/useNow';
+import { formatAddress } from '../../i18n/format';
+import { userById } from '../../services/accounts';
+import { estateById } from '../../services/households';
+import { unreadCount } from '../../services/notices';
+import { useCurrentHome, useUid } from '../../stores/session';
+import { MyHomes } from '../households/MyHomes';
+import { useReader } from '../notices/useReader';
+
+function partOfDay(now: number) {
+  const hour = wallClock(now).hour();
+  if (hour < 5 || hour >= 18) return 'evening';
+  return hour < 12 ? 'morning' : 'afternoon';
+}
+
+export function HomeTop() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const home = useCurrentHome();
+  const user = useLive(userById(useUid())).data;
+  const estate = useLive(home && estateById(home.estateId)).data;
+  const unread = useLive(unreadCount(useReader())).data;
+  const [switching, setSwitching] = useState(false);
+  const place = home
+    ? `${estate?.name ?? ''} ${formatAddress(home).replaceAll(' ', '\u00a0')}`.trim()
+    : t('common.appName');
+
+  return (
+    <View className="flex-row items-center gap-2">
+      <View role="heading" aria-level={1} className="flex-1">
+        <Pressable
+          role="button"
+          aria-label={`${place}. ${t('households.switch')}`}
+          onPress={() => setSwitching(true)}
+          className="min-h-11 justify-center active:opacity-70"
+        >
+          {user && (
+            <Text variant="caption" numberOfLines={2}>
+              {t(`home.greeting.${partOfDay(now)}`, { name: user.nickname })}
+            </Text>
+          )}
+          <View className="flex-row items-center gap-1">
+            <Text variant="title" className="shrink">
+              {place}
+            </Text>
+            <Icon name="expand-more" />
+          </View>
+        </Pressable>
+      </View>
+      <IconButton
+        icon="qr-code-scanner"
+        label={t('common.scanner.title')}
+        onPress={() => navigation.navigate('Scan')}
+      />
+      <IconButton
+        icon="notifications-none"
+        label={t('notices.title')}
+        badge={unread}
+        onPress={() => navigation.navigate('Notices')}
+      />
+      {switching && (
+        <Sheet title={t('households.switch')} onClose={() => setSwitching(false)}>
+          <MyHomes onDone={() => setSwitching(false)} />
+        </Sheet>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { readScan } from '../../../domain/links';
+import { Page } from '../../components/Page';
+import { QrScanner } from '../../components/QrScanner';
+import { Text } from '../../components/Text';
+import { useFeedback } from '../../context/feedback';
+import type { ScreenProps } from '../../navigation/routeTable';
+import { serverUrl } from '../../services/backend';
+
+export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
+  const { t } = useTranslation();
+  const { toast } = useFeedback();
+
+  function open(text: string) {
+    const scan = readScan(text, serverUrl());
+    if (scan?.kind === 'pay') navigation.replace('PayByQr', { token: scan.token });
+    else if (scan?.kind === 'invite') navigation.popTo('JoinEstate', scan.invite);
+    else toast(t('common.scanner.foreign'), { tone: 'bad' });
+  }
+
+  return (
+    <Page title={t('common.scanner.title')}>
+      <QrScanner onScan={open} />
+      <Text tone="muted" className="text-center">
+        {t('common.scanner.hint')}
+      </Text>
+    </Page>
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { outcomeOf, type Payment } from '../../../domain/payments';
+import { Amounts, Facts } from '../../components/Facts';
+import { Summary } from '../../components/Summary';
+import { useLive } from '../../hooks/useLive';
+import { formatFullMoment } from '../../i18n/format';
+import { estateById } from '../../services/households';
+import { paymentRow } from './paymentRow';
+
+export function Receipt({ payment }: { payment: Payment }) {
+  const { t } = useTranslation();
+  const estate = useLive(estateById(payment.estateId)).data;
+  const { icon, tone, value, tag } = paymentRow(payment);
+  const { refund, paidAt } = payment;
+
+  return (
+    <>
+      <Summary
+        icon={icon}
+        tone={tone}
+        title={tag.label}
+        value={value}
+        detail={t(`payments.explanations.${outcomeOf(payment)}`)}
+      />
+      <Facts
+        facts={[
+          [t('households.estate'), estate?.name],
+          [t(`payments.references.${payment.purpose}`), payment.reference],
+          [t('payments.fields.started'), !paidAt && formatFullMoment(payment.createdAt)],
+          [t('payments.fields.paid'), paidAt && formatFullMoment(paidAt)],
+          [t('payments.fields.receiptNo'), payment.providerTradeNo],
+          [
+            t('payments.fields.refundReason'),
+            refund?.cause === 'notPayable' ? t('payments.notPayable') : refund?.reason,
+          ],
+          [t('payments.fields.refunded'), refund?.doneAt && formatFullMoment(refund.doneAt)],
+        ]}
+      />
+      <Amounts lines={payment.lines} totalLabel={t('common.total')} />
+    </>
+  );
+}

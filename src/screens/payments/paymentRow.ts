@@ -1,0 +1,36 @@
+import { formatYuan } from '../../../domain/money';
+import { outcomeOf, type Payment, type PaymentOutcome } from '../../../domain/payments';
+import type { IconName } from '../../components/Icon';
+import type { Tone } from '../../components/tones';
+import { i18n } from '../../i18n';
+import { formatMoment } from '../../i18n/format';
+
+const { t } = i18n;
+
+const looks: Record<PaymentOutcome, { icon: IconName; tone: Tone }> = {
+  created: { icon: 'hourglass-top', tone: 'warning' },
+  paid: { icon: 'check', tone: 'good' },
+  failed: { icon: 'close', tone: 'bad' },
+  closed: { icon: 'block', tone: 'muted' },
+  refunding: { icon: 'undo', tone: 'warning' },
+  refunded: { icon: 'undo', tone: 'sky' },
+};
+
+/** A payment as every list shows it. */
+export function paymentRow(payment: Payment) {
+  const outcome = outcomeOf(payment);
+  const { icon, tone } = looks[outcome];
+  const title = payment.lines[0]?.title ?? '';
+  const others = payment.lines.length - 1;
+  const stuck = payment.refund?.status === 'failed';
+  return {
+    icon,
+    tone,
+    title: others ? t('payments.andMore', { title, count: others }) : title,
+    detail: formatMoment(payment.paidAt ?? payment.createdAt),
+    value: formatYuan(payment.amountFen),
+    tag: stuck
+      ? { label: t('payments.refundStuck'), tone: 'bad' as const }
+      : { label: t(`payments.outcomes.${outcome}`), tone },
+  };
+}

@@ -1,0 +1,23 @@
+import type { RouteTable } from '../../navigation/routeTable';
+import { OfficePaymentScreen } from './OfficePaymentScreen';
+import { OfficePaymentsScreen } from './OfficePaymentsScreen';
+import { PaymentHistoryScreen } from './PaymentHistoryScreen';
+import { PaymentScreen } from './PaymentScreen';
+
+export type PaymentRoutes = {
+  Payment: { paymentId: string };
+  PaymentHistory: undefined;
+  OfficePayments: undefined;
+  OfficePayment: { paymentId: string };
+};
+
+export const paymentRoutes: RouteTable<PaymentRoutes> = {
+  Payment: { screen: PaymentScreen, path: 'payments/:paymentId' },
+  PaymentHistory: { screen: PaymentHistoryScreen, path: 'payments', needs: 'home' },
+  OfficePayments: { screen: OfficePaymentsScreen, path: 'office/payments', needs: 'office' },
+  OfficePayment: {
+    screen: OfficePaymentScreen,
+    path: 'office/payments/:paymentId',
+    needs: 'office',
+  },
+};

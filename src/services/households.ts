@@ -1,0 +1,97 @@
+import { limit, orderBy, query, where } from 'firebase/firestore';
+import {
+  maxHomes,
+  parseUnit,
+  type Building,
+  type Estate,
+  type Household,
+  type Invite,
+  type Membership,
+} from '../../domain/households';
+import { collectionAt } from './backend';
+import { livePages } from './live/pages';
+import { countOf, liveDoc, liveList, refetched } from './live/sources';
+
+const startsWith = (field: string, start: string) => [
+  where(field, '>=', start),
+  where(field, '<', `${start}\uf8ff`),
+  orderBy(field),
+];
+
+export const estatesNamed = (start: string) =>
+  livePages<Estate>(`estatesNamed:${start}`, () =>
+    query(collectionAt('estates'), ...startsWith('searchName', start.trim().toLowerCase())),
+  );
+
+export const estateById = (estateId: string) =>
+  liveDoc<Estate>(`estates/${estateId}`, { mirrored: true });
+
+export const buildingOf = (estateId: string, building: string) =>
+  liveDoc<Building>(`estates/${estateId}/buildings/${building}`);
+
+export const householdById = (householdId: string) =>
+  liveDoc<Household>(`households/${householdId}`);
+
+export const inviteOf = (householdId: string) => liveDoc<Invite>(`invites/${householdId}`);
+
+export interface HouseholdFilter {
+  /** Empty for every building. */
+  building: string;
+  /** The start of a unit, as typed. */
+  unit: string;
+}
+
+export function householdsIn(estateId: string, { building, unit }: HouseholdFilter) {
+  const unitStart = parseUnit(unit) ?? unit.trim();
+  return livePages<Household>(`householdsIn:${estateId}:${building}:${unitStart}`, () =>
+    query(
+      collectionAt('households'),
+      where('estateId', '==', estateId),
+      ...(building ? [where('building', '==', building)] : []),
+      ...(unitStart ? startsWith('unit', unitStart) : []),
+      orderBy('sortKey'),
+    ),
+  );
+}
+
+export const myApplications = (uid: string) =>
+  liveList<Membership>(
+    `myApplications:${uid}`,
+    () =>
+      query(
+        collectionAt('memberships'),
+        where('userId', '==', uid),
+        where('status', '==', 'pending'),
+        limit(maxHomes),
+      ),
+    { mirrored: true },
+  );
+
+const pendingIn = (estateId: string) =>
+  query(
+    collectionAt('memberships'),
+    where('estateId', '==', estateId),
+    where('status', '==', 'pending'),
+    orderBy('createdAt'),
+  );
+
+export const applicationsTo = (estateId: string) =>
+  livePages<Membership>(`applicationsTo:${estateId}`, () => pendingIn(estateId));
+
+export const applicationCount = (estateId: string) =>
+  refetched(
+    `applicationCount:${estateId}`,
+    () => [query(pendingIn(estateId), limit(10))],
+    () => countOf(pendingIn(estateId)),
+  );
+
+export const membersOf = (estateId: string, householdId: string) =>
+  liveList<Membership>(`membersOf:${householdId}`, () =>
+    query(
+      collectionAt('memberships'),
+      where('estateId', '==', estateId),
+      where('householdId', '==', householdId),
+      where('status', 'in', ['pending', 'active']),
+      limit(50),
+    ),
+  );

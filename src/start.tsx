@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ComponentProps } from 'react';
+import { App } from '../App';
+import { connectBackend, type Backend } from './services/backend';
+import { followSession } from './services/session';
+
+/** Starts the app on the backend and the gateways that an entry point hands in. */
+export function start({ gateways, Frame, ...backend }: Backend & ComponentProps<typeof App>) {
+  void preventAutoHideAsync();
+  connectBackend(backend);
+  void followSession();
+  registerRootComponent(() => <App gateways={gateways} Frame={Frame} />);
+}
