@@ -1,0 +1,6 @@
+import type { Gateways } from '../../src/context/gateways';
+import { localPush } from './localPush';
+
+export const gateways: Gateways = {
+  push: localPush,
+};

@@ -1,0 +1,12 @@
+import { InvitesTool } from './InvitesTool';
+import { JobsTool } from './JobsTool';
+import { LoginsTool } from './LoginsTool';
+import { SmsTool } from './SmsTool';
+
+/** The dev panel's sections, by heading. */
+export const tools = {
+  'Last SMS': SmsTool,
+  'A flat to join': InvitesTool,
+  'Sign in as': LoginsTool,
+  'Run a job': JobsTool,
+};

@@ -1,0 +1,24 @@
+import { estates } from '../../functions/src/households/store';
+import { runJob } from '../perform';
+import { seedBills } from './bills';
+import { seedEstate, type Demo } from './households';
+import { seedReadMarks } from './readMarks';
+
+const areaSeeds: ((demo: Demo) => Promise<void>)[] = [
+  // These run side by side.
+  seedBills,
+];
+
+/** Two lived-in estates, made by the real operations with the clock turned back. */
+export async function seedDemoOnce() {
+  if (!(await estates.limit(1).get()).empty) return;
+  const now = Date.now();
+  await Promise.all(
+    (['zh', 'en'] as const).map(async (language) => {
+      const demo = await seedEstate(language, now);
+      await Promise.all(areaSeeds.map((seed) => seed(demo)));
+      await seedReadMarks(demo);
+    }),
+  );
+  await runJob('markOverdue');
+}

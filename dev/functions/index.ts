@@ -1,0 +1,5 @@
+import { createServer } from '../../functions/src/server';
+import { runtime } from '../runtime';
+import { bareCall } from './bareCall';
+
+export const tongyuan = { ...createServer(runtime), bareCall };

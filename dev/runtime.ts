@@ -1,0 +1,9 @@
+import { createConnectors } from '../functions/connectors';
+import type { Runtime } from '../functions/src/shared/area';
+import { settingsFrom } from '../functions/src/shared/settings';
+import { localSettings } from './settings';
+
+const setting = settingsFrom(localSettings);
+
+/** The production connectors, talking to the stand-ins. */
+export const runtime: Runtime = { setting, gateways: createConnectors(setting) };
