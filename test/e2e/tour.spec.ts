@@ -1,0 +1,58 @@
+import AxeBuilder from '@axe-core/playwright';
+import { settled } from '../support/browser';
+import { resolveStops, stopsByArea } from '../support/tour';
+import { expect, test } from './fixtures';
+
+const narrowAndLarge = { viewport: { width: 360, height: 740 }, largeText: true };
+const looks = {
+  en: { ...narrowAndLarge, locale: 'en-GB', colorScheme: 'light' },
+  zh: { ...narrowAndLarge, locale: 'zh-CN', colorScheme: 'dark' },
+};
+
+/** Text that runs off the window or out of its own box. An ellipsis is on purpose. */
+function clippedText() {
+  return [
+    ...document.querySelectorAll(
+      '[dir="auto"]:not(input, textarea, [aria-hidden="true"], [aria-hidden="true"] *)',
+    ),
+  ]
+    .filter((text) => {
+      const { left, right, width } = text.getBoundingClientRect();
+      const spills =
+        text.scrollWidth > text.clientWidth + 1 &&
+        getComputedStyle(text).textOverflow !== 'ellipsis';
+      return width > 0 && (left < -1 || right > innerWidth + 1 || spills);
+    })
+    .map((text) => text.textContent);
+}
+
+for (const [area, stops] of stopsByArea) {
+  for (const [language, look] of Object.entries(looks)) {
+    test(`${area} screens open by link, pass axe and do not clip: ${language}, ${look.colorScheme}`, async ({
+      open,
+    }) => {
+      const pages = {};
+      for (const { route, phone, path } of await resolveStops(stops, language)) {
+        const page = (pages[phone] ??= await open({ phone }, '/', look));
+        await page.goto(path);
+        await settled(page);
+
+        const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+        expect
+          .soft(
+            violations.map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`),
+            route,
+          )
+          .toEqual([]);
+        expect.soft(await page.evaluate(clippedText), route).toEqual([]);
+        expect
+          .soft(
+            await page.getByRole('heading', { name: /^(This did not load|加载失败)$/ }).count(),
+            route,
+          )
+          .toBe(0);
+        await page.screenshot({ path: `test-results/screens/${route}-${language}.png` });
+      }
+    });
+  }
+}

@@ -1,0 +1,45 @@
+import { where } from 'firebase/firestore';
+import { office, signedIn } from '../support/cast';
+import { describeRules, readableBy } from './table';
+
+const inEstate = (estateId) => [where('estateId', '==', estateId)];
+
+describeRules({
+  estates: {
+    allow: readableBy(signedIn),
+    sample: ({ estateId }) => ({ path: `estates/${estateId}` }),
+  },
+  buildings: {
+    allow: { get: signedIn },
+    sample: ({ estateId }) => ({ path: `estates/${estateId}/buildings/1` }),
+  },
+  households: {
+    allow: { get: ['member', ...office], list: office },
+    sample: ({ estateId, householdId }) => ({
+      path: `households/${householdId}`,
+      filters: inEstate(estateId),
+    }),
+  },
+  invites: {
+    allow: readableBy(office),
+    sample: ({ estateId, householdId }) => ({
+      path: `invites/${householdId}`,
+      filters: inEstate(estateId),
+    }),
+  },
+  'memberships, listed by estate': {
+    allow: { get: ['pending', ...office], list: office },
+    sample: ({ estateId, pending }) => ({
+      path: `memberships/${pending.membershipId}`,
+      filters: inEstate(estateId),
+      update: { status: 'active' },
+    }),
+  },
+  'memberships, listed by person': {
+    allow: { get: ['member', ...office], list: ['member'] },
+    sample: ({ member }) => ({
+      path: `memberships/${member.membershipId}`,
+      filters: [where('userId', '==', member.uid)],
+    }),
+  },
+});

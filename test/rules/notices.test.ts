@@ -1,0 +1,86 @@
+import { doc, serverTimestamp, setDoc, where } from 'firebase/firestore';
+import { expect, test } from 'vitest';
+import { raiseNotice } from '../../functions/src/notices/raise';
+import { db } from '../../functions/src/shared/firebase';
+import { randomId } from '../../functions/src/shared/ids';
+import { residents } from '../support/cast';
+import { stored } from '../support/estate';
+import { describeRules, isAllowed, readableBy } from './table';
+
+async function noticeTo(recipients, sentAt = Date.now()) {
+  const [batch, id] = [db.batch(), randomId()];
+  raiseNotice(
+    batch,
+    recipients,
+    { kind: 'membershipApproved', values: { building: '1', unit: '101' } },
+    sentAt,
+    id,
+  );
+  await batch.commit();
+  return `notices/${id}`;
+}
+
+async function markFor(path) {
+  const { id, estateId, buildings, householdId, userId, sentAt } = await stored(path);
+  return {
+    noticeId: id,
+    estateId,
+    buildings,
+    householdId,
+    userId,
+    sentAt,
+    readAt: serverTimestamp(),
+  };
+}
+
+const toBuildings =
+  (buildings) =>
+  async ({ estateId }) => ({
+    path: await noticeTo({ estateId, buildings }),
+    filters: [
+      where('estateId', '==', estateId),
+      where('buildings', 'array-contains-any', buildings),
+    ],
+  });
+
+const toHousehold =
+  (sentAt) =>
+  async ({ estateId, householdId }) => ({
+    path: await noticeTo({ estateId, householdId }, sentAt),
+    filters: [where('householdId', '==', householdId), where('sentAt', '>=', sentAt)],
+  });
+
+const cast = describeRules({
+  'notices to the estate': { allow: readableBy(residents), sample: toBuildings(['*']) },
+  'notices to a building': { allow: readableBy(['member']), sample: toBuildings(['1']) },
+  'notices to a household': { allow: readableBy(['member']), sample: toHousehold(1) },
+  'notices to its earlier residents': { allow: {}, sample: toHousehold(-1) },
+  'notices to a person': {
+    allow: readableBy(['removed']),
+    sample: async ({ estateId, removed }) => ({
+      path: await noticeTo({ estateId, userId: removed.uid }),
+      filters: [where('userId', '==', removed.uid)],
+    }),
+  },
+  noticeReads: {
+    allow: { ...readableBy(['member']), create: ['member'], update: ['member'] },
+    async sample({ estateId, member }) {
+      const mark = await markFor(await noticeTo({ estateId, buildings: ['*'] }));
+      const path = `users/${member.uid}/noticeReads/${mark.noticeId}`;
+      await setDoc(doc(member.db, path), mark);
+      return { path, create: mark, update: mark };
+    },
+  },
+});
+
+test.each([
+  ["for another building's notice", ['2'], {}],
+  ['with a forged time', ['1'], { readAt: 1 }],
+  ['with a forged audience', ['1'], { buildings: ['*'] }],
+  ['with a field of its own', ['1'], { padding: 'x' }],
+])('a read mark %s is refused', async (_, buildings, change) => {
+  const { estateId, member } = cast();
+  const mark = { ...(await markFor(await noticeTo({ estateId, buildings }))), ...change };
+  const ref = doc(member.db, `users/${member.uid}/noticeReads/${mark.noticeId}`);
+  expect(await isAllowed(setDoc(ref, mark))).toBe(false);
+});

@@ -1,0 +1,4 @@
+export default {
+  Me: { as: 'resident', path: '/me' },
+  Privacy: { as: 'resident', path: '/privacy' },
+};

@@ -1,0 +1,13 @@
+import { answers, local } from './stack';
+import { startBackend } from '../../dev/stack';
+
+/** Starts the emulators and stand-ins, unless `TONGYUAN_PORT` names some that are running. */
+export default async function ensureBackend() {
+  if (await answers(`${local.standInsUrl}/jobs`)) return async () => {};
+  const backend = await startBackend();
+  await backend.ready.catch(async (problem) => {
+    await backend.stop();
+    throw problem;
+  });
+  return backend.stop;
+}

@@ -1,0 +1,53 @@
+import { local } from './stack';
+
+export const phoneSize = { width: 390, height: 844 };
+export const deskSize = { width: 1280, height: 800 };
+
+/** Opens the app in a fresh browser profile, signed in as the holder of `phone` if one is given. */
+export async function openApp(
+  browser,
+  phone,
+  path = '/',
+  { largeText = false, prepare = undefined, ...options } = {},
+) {
+  const context = await browser.newContext({
+    baseURL: local.appUrl,
+    viewport: phoneSize,
+    locale: 'en-GB',
+    ...options,
+  });
+  await context.addInitScript((large) => {
+    globalThis.withoutDevPanel = true;
+    if (large && location.port)
+      localStorage.setItem(
+        'preferences',
+        JSON.stringify({ state: { largeText: true }, version: 1 }),
+      );
+  }, largeText);
+  const page = await context.newPage();
+  await prepare?.(page);
+
+  if (phone) {
+    await page.goto('/');
+    await page.waitForFunction(() => globalThis.signInAs);
+    await page.evaluate((number) => globalThis.signInAs(number), phone);
+    await page.waitForFunction(() => JSON.parse(localStorage['user:session']).state.access);
+  }
+  if (!phone || path !== '/') await page.goto(path);
+  return page;
+}
+
+/** Waits until a screen is drawn and none of it is still loading. */
+export async function settled(page) {
+  await page.getByRole('heading', { level: 1 }).waitFor();
+  await page
+    .getByRole('progressbar', { name: /^(Loading|加载中)$/ })
+    .first()
+    .waitFor({ state: 'detached' });
+}
+
+/** Leaves the page first, which ends its listeners in the emulator. */
+export async function closeApp(page) {
+  if (!page.isClosed()) await page.goto('about:blank');
+  await page.context().close();
+}

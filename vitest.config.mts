@@ -1,0 +1,39 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    silent: 'passed-only',
+    projects: [
+      {
+        test: {
+          name: 'domain',
+          include: ['test/domain/**/*.test.ts'],
+          setupFiles: ['test/support/seeded.ts'],
+        },
+      },
+      {
+        test: {
+          name: 'emulated',
+          include: ['test/{rules,server}/**/*.test.ts'],
+          globalSetup: ['test/support/backend.ts'],
+          setupFiles: ['test/support/stack.ts', 'test/support/seeded.ts'],
+          // Jobs sweep the whole database with the clock turned forward, so files take turns.
+          fileParallelism: false,
+          isolate: false,
+          testTimeout: 90_000,
+          hookTimeout: 90_000,
+          expect: { poll: { timeout: 20_000 } },
+        },
+      },
+      {
+        test: {
+          name: 'build',
+          include: ['test/build/**/*.test.ts'],
+          fileParallelism: false,
+          testTimeout: 180_000,
+          hookTimeout: 600_000,
+        },
+      },
+    ],
+  },
+});
