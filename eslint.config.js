@@ -27,8 +27,11 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
-  // Playwright's fixtures call a function named `use`.
-  { files: ['test/e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // Playwright's fixtures call a function named `use`, and must destructure even nothing.
+  {
+    files: ['test/e2e/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
+  },
 
   // Imports run one way: screens → services → domain, and functions → domain.
   layer(['App.tsx', 'index.ts', 'src/**'], server, firebase),

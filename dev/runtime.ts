@@ -1,4 +1,5 @@
 import { createConnectors } from '../functions/connectors';
+import { areas } from '../functions/src/areas';
 import type { Runtime } from '../functions/src/shared/area';
 import { settingsFrom } from '../functions/src/shared/settings';
 import { localSettings } from './settings';
@@ -6,4 +7,4 @@ import { localSettings } from './settings';
 const setting = settingsFrom(localSettings);
 
 /** The production connectors, talking to the stand-ins. */
-export const runtime: Runtime = { setting, gateways: createConnectors(setting) };
+export const runtime: Runtime = { areas, setting, gateways: createConnectors(setting) };

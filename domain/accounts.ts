@@ -11,6 +11,7 @@ export interface User {
   id: string;
   phone: string;
   nickname: string;
+  avatarId: string | null;
   privacyVersion: number;
   /** Null for someone who was appointed by phone number and has not signed in yet. */
   privacyAcceptedAt: number | null;

@@ -1,7 +1,11 @@
 import { createConnectors } from './connectors';
+import { areas } from './src/areas';
 import { createServer } from './src/server';
 import { secretNames, settingsFrom } from './src/shared/settings';
 
 const setting = settingsFrom(process.env);
 
-export const tongyuan = createServer({ setting, gateways: createConnectors(setting) }, secretNames);
+export const tongyuan = createServer(
+  { areas, setting, gateways: createConnectors(setting) },
+  secretNames,
+);

@@ -1,3 +1,4 @@
+import type { FileRefusal } from '../files';
 import { accounts, type AccountRefusal } from './accounts';
 import { bills, type BillRefusal } from './bills';
 import { households, type HouseholdRefusal } from './households';
@@ -14,4 +15,5 @@ export const contracts = {
 export type Contracts = typeof contracts;
 export type AreaName = keyof Contracts;
 
-export type AreaRefusal = AccountRefusal | BillRefusal | HouseholdRefusal | PaymentRefusal;
+export type AreaRefusal =
+  AccountRefusal | BillRefusal | FileRefusal | HouseholdRefusal | PaymentRefusal;

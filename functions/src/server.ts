@@ -3,13 +3,13 @@ import { onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { estateTimeZone } from '../../domain/dates';
 import { functionsRegion } from '../../domain/deployment';
-import { areas } from './areas';
 import type { Runtime } from './shared/area';
 import { answerCall } from './shared/callable';
 import { createWebApp } from './shared/web';
 
 /** Builds the Cloud Functions: a callable for each area, the scheduled jobs, and `web`. */
 export function createServer(runtime: Runtime, secrets: string[] = []) {
+  const { areas } = runtime;
   const options = { region: functionsRegion, memory: '512MiB', secrets } as const;
 
   const callables = areas.flatMap(({ name, operations }) =>
@@ -26,7 +26,7 @@ export function createServer(runtime: Runtime, secrets: string[] = []) {
       return [name, job] as const;
     });
 
-  const web = getRequestListener(createWebApp(areas, runtime).fetch, {
+  const web = getRequestListener(createWebApp(runtime).fetch, {
     overrideGlobalObjects: false,
   });
 

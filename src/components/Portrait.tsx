@@ -1,4 +1,7 @@
-import { View } from 'react-native';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { fileUrl } from '../services/files';
 import { Text } from './Text';
 import { tintClasses } from './tones';
 
@@ -13,14 +16,19 @@ interface Props {
   /** Picks the colour, which then stays through a change of nickname. */
   userId: string;
   nickname: string;
+  avatarId?: string | null;
   size?: keyof typeof boxes;
 }
 
-export function Portrait({ userId, nickname, size = 'row' }: Props) {
+export function Portrait({ userId, nickname, avatarId, size = 'row' }: Props) {
+  const [goneId, setGoneId] = useState<string>();
   const seed = [...userId].reduce((sum, letter) => sum + letter.charCodeAt(0), 0);
   const tone = tones[seed % tones.length] ?? 'accent';
   return (
-    <View aria-hidden className={`items-center justify-center ${boxes[size]} ${tintClasses[tone]}`}>
+    <View
+      aria-hidden
+      className={`items-center justify-center overflow-hidden ${boxes[size]} ${tintClasses[tone]}`}
+    >
       <Text
         variant={size === 'large' ? 'headline' : 'heading'}
         tone={tone}
@@ -28,6 +36,15 @@ export function Portrait({ userId, nickname, size = 'row' }: Props) {
       >
         {[...nickname][0]?.toUpperCase()}
       </Text>
+      {avatarId && avatarId !== goneId ? (
+        <Image
+          alt=""
+          source={{ uri: fileUrl(avatarId, 'thumbnail') }}
+          recyclingKey={avatarId}
+          style={StyleSheet.absoluteFill}
+          onError={() => setGoneId(avatarId)}
+        />
+      ) : null}
     </View>
   );
 }

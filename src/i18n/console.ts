@@ -7,6 +7,16 @@ export const consoleStrings = defineStrings(
     overview: 'Overview',
     menu: 'Console menu',
     backToApp: 'Back to Home',
+    waiting_one: '{{count}} waiting',
+    waiting_other: '{{count}} waiting',
+    groups: {
+      today: 'Today',
+      residents: 'Residents',
+      money: 'Money',
+      gates: 'Doors and parking',
+      estate: 'The estate',
+      shop: 'My shop',
+    },
     roles: { guard: 'Guard', clerk: 'Clerk', manager: 'Manager', merchant: 'Merchant' },
     closed: {
       title: 'This is not part of your work',
@@ -19,6 +29,15 @@ export const consoleStrings = defineStrings(
     overview: '概览',
     menu: '工作台菜单',
     backToApp: '回到首页',
+    waiting_other: '{{count}} 项待办',
+    groups: {
+      today: '今日',
+      residents: '住户事务',
+      money: '收费',
+      gates: '门禁与停车',
+      estate: '小区管理',
+      shop: '我的店铺',
+    },
     roles: { guard: '门岗', clerk: '客服', manager: '经理', merchant: '商家' },
     closed: {
       title: '这不在你的职责范围内',

@@ -4,6 +4,7 @@ import { accounts } from './accounts';
 import { bills } from './bills';
 import { common } from './common';
 import { consoleStrings } from './console';
+import { files } from './files';
 import { home } from './home';
 import { households } from './households';
 import { notices } from './notices';
@@ -15,6 +16,7 @@ const areas = {
   bills,
   common,
   console: consoleStrings,
+  files,
   home,
   households,
   notices,

@@ -1,26 +1,31 @@
 import { CommonActions, StackActions, useNavigation, useRoute } from '@react-navigation/native';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
+import { CountBadge } from '../components/Tag';
 import { Text } from '../components/Text';
 import { useTargetClass } from '../components/tones';
 import { useWorkplace } from '../context/place';
 import { useLive } from '../hooks/useLive';
 import { estateById } from '../services/households';
-import type { MenuEntry } from './consoleMenu';
+import { startsGroup, useMenuBadge, type MenuEntry } from './consoleMenu';
 
-interface LinkProps {
+interface LinkProps extends Pick<MenuEntry, 'badge'> {
   icon: IconName;
   label: string;
   current?: boolean;
   onPress: () => void;
 }
 
-function MenuLink({ icon, label, current, onPress }: LinkProps) {
+function MenuLink({ icon, label, badge, current, onPress }: LinkProps) {
+  const { t } = useTranslation();
+  const count = useMenuBadge({ badge });
   return (
     <Pressable
       role="button"
+      aria-label={count ? t('common.badge', { label, count }) : label}
       aria-current={current ? 'page' : undefined}
       onPress={onPress}
       className={`flex-row items-center gap-3 rounded-[14px] px-3 active:opacity-70 ${useTargetClass()} ${current ? 'bg-accent-tint' : 'bg-surface'}`}
@@ -29,6 +34,7 @@ function MenuLink({ icon, label, current, onPress }: LinkProps) {
       <Text variant="strong" tone={current ? 'accent' : 'ink'} className="flex-1">
         {label}
       </Text>
+      <CountBadge count={count} />
     </Pressable>
   );
 }
@@ -62,14 +68,21 @@ export function SideMenu({ menu }: { menu: MenuEntry[] }) {
       </View>
       <ScrollView>
         <View className="gap-0.5 px-3 pb-4">
-          {menu.map(({ route, icon, label }) => (
-            <MenuLink
-              key={route}
-              icon={icon}
-              label={t(label)}
-              current={route === current}
-              onPress={() => open(route)}
-            />
+          {menu.map(({ route, group, icon, label, badge }, index) => (
+            <Fragment key={route}>
+              {index > 0 && startsGroup(menu, index) && (
+                <Text variant="tag" tone="muted" className="px-3 pb-1 pt-3">
+                  {t(`console.groups.${group}`)}
+                </Text>
+              )}
+              <MenuLink
+                icon={icon}
+                label={t(label)}
+                badge={badge}
+                current={route === current}
+                onPress={() => open(route)}
+              />
+            </Fragment>
           ))}
           <View className="my-2 h-px bg-line" />
           <MenuLink

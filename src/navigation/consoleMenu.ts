@@ -1,26 +1,46 @@
 import type { ParseKeys } from 'i18next';
 import { hasRole, type EstateRole } from '../../domain/access';
 import type { IconName } from '../components/Icon';
+import { useWorkplace } from '../context/place';
+import { useLive } from '../hooks/useLive';
+import { billMenu } from '../screens/bills/menu';
+import { consoleMenu } from '../screens/console/menu';
+import { householdMenu } from '../screens/households/menu';
+import { paymentMenu } from '../screens/payments/menu';
+import type { Source } from '../services/live/sources';
 import { useAccess } from '../stores/session';
 import type { RouteParams } from './routes';
 
+const groups = ['today', 'residents', 'money', 'gates', 'estate', 'shop'] as const;
+
 export interface MenuEntry {
   route: keyof RouteParams;
+  group: (typeof groups)[number];
   icon: IconName;
   label: ParseKeys;
   needs: EstateRole;
+  /** How many things wait there. */
+  badge?: (estateId: string) => Source<number>;
 }
 
 const menu: MenuEntry[] = [
-  { route: 'Console', icon: 'dashboard', label: 'console.overview', needs: 'office' },
-  { route: 'Approvals', icon: 'how-to-reg', label: 'households.approvals.title', needs: 'office' },
-  { route: 'Households', icon: 'groups', label: 'households.title', needs: 'office' },
-  { route: 'OfficeBills', icon: 'receipt-long', label: 'bills.title', needs: 'office' },
-  { route: 'OfficePayments', icon: 'payments', label: 'payments.title', needs: 'office' },
-];
+  // Within a group, entries keep this order.
+  ...consoleMenu,
+  ...householdMenu,
+  ...billMenu,
+  ...paymentMenu,
+].sort((a, b) => groups.indexOf(a.group) - groups.indexOf(b.group));
 
 /** The console screens that this person may open in an estate. */
 export function useConsoleMenu(estateId: string) {
   const access = useAccess();
   return menu.filter(({ needs }) => hasRole(access, estateId, needs));
+}
+
+export const startsGroup = (entries: MenuEntry[], index: number) =>
+  entries[index]?.group !== entries[index - 1]?.group;
+
+export function useMenuBadge({ badge }: Pick<MenuEntry, 'badge'>) {
+  const { estateId } = useWorkplace();
+  return useLive(badge?.(estateId) ?? null).data ?? 0;
 }

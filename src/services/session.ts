@@ -6,6 +6,7 @@ import { secondMs } from '../../domain/dates';
 import { setOnline } from '../stores/connection';
 import { forgetUser, storesRestored } from '../stores/persisted';
 import { useSession } from '../stores/session';
+import { wipeLocalFiles } from '../utils/localFiles';
 import { docAt } from './backend';
 import { call } from './call';
 import { wipeMirror } from './live/mirror';
@@ -82,7 +83,7 @@ export async function followSession() {
     stop();
     setOnline(true);
     const { uid } = useSession.getState();
-    if (uid && uid !== user?.uid) void forgetUser();
+    if (uid && uid !== user?.uid) void Promise.all([forgetUser(), wipeLocalFiles()]);
     if (!user) return;
     useSession.setState({ uid: user.uid });
     stop = followAccess(user);

@@ -49,6 +49,17 @@ export const tap = (scope, name) => button(scope, name).first().click();
 export const type = (scope, name, text) => scope.getByRole('textbox', { name }).fill(text);
 export const dialog = (page) => page.getByRole('dialog').last();
 
+/** Answers the picture sheet, which is already open, with files from the library. */
+export async function choosePictures(page, ...buffers) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tap(page, 'Choose from the library'),
+  ]);
+  await chooser.setFiles(
+    buffers.map((buffer, index) => ({ name: `${index}.png`, mimeType: 'image/png', buffer })),
+  );
+}
+
 /** Taps what opens the cashier, and there pays or cancels. */
 export async function atCashier(page, opener, choice = 'Pay') {
   const [cashier] = await Promise.all([page.waitForEvent('popup'), tap(page, opener)]);

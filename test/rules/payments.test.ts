@@ -3,7 +3,7 @@ import { randomId } from '../../functions/src/shared/ids';
 import { issueBill, payAll } from '../support/bills';
 import { office } from '../support/cast';
 import { stored } from '../support/estate';
-import { describeRules, readableBy } from './table';
+import { describeRules } from './table';
 
 describeRules({
   'payments by a member, listed by household': {

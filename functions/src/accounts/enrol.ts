@@ -39,6 +39,7 @@ export async function enrol(phone: string, language: Language, now: number) {
       id: uid,
       phone,
       nickname: neighbour[language] + randomCode({ alphabet: '123456789', length: 4 }),
+      avatarId: null,
       privacyVersion: 0,
       privacyAcceptedAt: null,
       createdAt: now,

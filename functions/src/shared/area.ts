@@ -6,6 +6,8 @@ import type { Setting } from './settings';
 export interface Runtime {
   gateways: Gateways;
   setting: Setting;
+  /** For the steps that run through every area: move-out, erasure and export. */
+  areas: Area[];
 }
 
 /** Logic takes the time as an argument. */
@@ -29,10 +31,26 @@ export interface Job {
 
 export type WebEnv = { Variables: { context: Context } };
 
+/** People whose membership of a household has just ended. */
+export interface Departure {
+  estateId: string;
+  householdId: string;
+  userIds: string[];
+  /** The office recorded a move-out: the next residents start afresh. A landlord may stay. */
+  movedOut: boolean;
+}
+
 export interface Area {
   name: string;
   operations?: (call: Call) => Promise<unknown>;
   jobs?: Record<string, Job>;
   /** Pages and webhooks, served by the `web` function. */
   routes?: Hono<WebEnv>;
+  // Each of these three may be cut off and run again.
+  /** Ends what people held through a household. */
+  depart?(departure: Departure, context: Context): Promise<void>;
+  /** Removes a deleted account's person from the area. Their access is already gone. */
+  erase?(uid: string, context: Context): Promise<void>;
+  /** All that the area holds about a person, by a name for each kind of record. */
+  exportData?(uid: string, context: Context): Promise<Record<string, unknown>>;
 }

@@ -1,20 +1,17 @@
-import { CommonActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
-import { Row } from '../../components/Row';
 import { useWorkplace } from '../../context/place';
 import { useLive } from '../../hooks/useLive';
-import { useConsoleMenu } from '../../navigation/consoleMenu';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { applicationCount } from '../../services/households';
+import { ConsoleSections } from './ConsoleSections';
 import { Figure } from './Figure';
 
-export function ConsoleScreen({ navigation, route }: ScreenProps<'Console'>) {
+export function ConsoleScreen({ navigation }: ScreenProps<'Console'>) {
   const { t } = useTranslation();
   const { estateId, wide } = useWorkplace();
-  const sections = useConsoleMenu(estateId).filter((entry) => entry.route !== route.name);
   const waiting = useLive(applicationCount(estateId));
 
   return (
@@ -43,15 +40,7 @@ export function ConsoleScreen({ navigation, route }: ScreenProps<'Console'>) {
           </View>
         )}
       </Loaded>
-      {!wide &&
-        sections.map((section) => (
-          <Row
-            key={section.route}
-            icon={section.icon}
-            title={t(section.label)}
-            onPress={() => navigation.dispatch(CommonActions.navigate(section.route))}
-          />
-        ))}
+      <ConsoleSections />
     </Page>
   );
 }

@@ -1,0 +1,35 @@
+import { Image, type ImageContentFit } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Icon } from '../Icon';
+
+interface Props extends Pick<ViewProps, 'className' | 'style'> {
+  /** From `fileUrl`, or a picture on this phone. */
+  uri: string;
+  fit?: ImageContentFit;
+}
+
+/** A picture in a box of the caller's size. What holds it says what it shows. */
+export function Picture({ uri, fit = 'cover', className = '', style }: Props) {
+  const [failedUri, setFailedUri] = useState<string>();
+  return (
+    <View
+      aria-hidden
+      style={style}
+      className={`items-center justify-center overflow-hidden bg-raised ${className}`}
+    >
+      {failedUri === uri ? (
+        <Icon name="broken-image" tone="muted" />
+      ) : (
+        <Image
+          alt=""
+          source={{ uri }}
+          recyclingKey={uri}
+          contentFit={fit}
+          style={StyleSheet.absoluteFill}
+          onError={() => setFailedUri(uri)}
+        />
+      )}
+    </View>
+  );
+}

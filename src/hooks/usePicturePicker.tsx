@@ -1,0 +1,60 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { Sheet } from '../components/modals/Sheet';
+import { Row } from '../components/Row';
+import { pickPictures, pictureSources, type LocalFile, type PictureSource } from '../utils/pickers';
+
+const icons = { camera: 'photo-camera', library: 'photo-library' } as const;
+const everySource = Object.keys(pictureSources) as PictureSource[];
+
+/** The sources that the person has not denied. They can change their mind in the phone's settings. */
+function useAllowedSources() {
+  const [allowed, setAllowed] = useState(everySource);
+  const recheck = useCallback(() => {
+    void Promise.all(everySource.map((source) => pictureSources[source].permission())).then(
+      (answers) => setAllowed(everySource.filter((_, at) => answers[at]?.status !== 'denied')),
+    );
+  }, []);
+  useEffect(() => {
+    recheck();
+    const following = AppState.addEventListener('change', recheck);
+    return () => following.remove();
+  }, [recheck]);
+  return { allowed, recheck };
+}
+
+/** Asks for up to `max` pictures. Hide the control unless `available`, and render `sheet`. */
+export function usePicturePicker(max: number, onPicked: (pictures: LocalFile[]) => unknown) {
+  const { t } = useTranslation();
+  const { allowed, recheck } = useAllowedSources();
+  const [choosing, setChoosing] = useState(false);
+
+  // The sheet closes last, since iOS cannot present a picker over a modal that is leaving.
+  async function pick(source: PictureSource) {
+    try {
+      const pictures = await pickPictures(source, max);
+      if (pictures.length > 0) await onPicked(pictures);
+    } finally {
+      recheck();
+      setChoosing(false);
+    }
+  }
+
+  return {
+    available: allowed.length > 0,
+    open: () => setChoosing(true),
+    sheet: choosing && (
+      <Sheet title={t('files.addPicture')} onClose={() => setChoosing(false)}>
+        {allowed.map((source) => (
+          <Row
+            key={source}
+            icon={icons[source]}
+            title={t(`files.from.${source}`)}
+            onPress={() => pick(source)}
+          />
+        ))}
+      </Sheet>
+    ),
+  };
+}
