@@ -1,12 +1,17 @@
 import AxeBuilder from '@axe-core/playwright';
-import { settled } from '../support/browser';
+import { deskSize, settled } from '../support/browser';
 import { resolveStops, stopsByArea } from '../support/tour';
 import { expect, test } from './fixtures';
 
 const narrowAndLarge = { viewport: { width: 360, height: 740 }, largeText: true };
 const looks = {
-  en: { ...narrowAndLarge, locale: 'en-GB', colorScheme: 'light' },
-  zh: { ...narrowAndLarge, locale: 'zh-CN', colorScheme: 'dark' },
+  'en-large': { ...narrowAndLarge, locale: 'en-GB', colorScheme: 'light' },
+  'zh-large-dark': { ...narrowAndLarge, locale: 'zh-CN', colorScheme: 'dark' },
+  // Two more for looking at, in test-results/screens.
+  ...(process.env.ALL_LOOKS && {
+    'zh-phone': { locale: 'zh-CN' },
+    'en-desk': { locale: 'en-GB', viewport: deskSize },
+  }),
 };
 
 /** Text that runs off the window or out of its own box. An ellipsis is on purpose. */
@@ -27,12 +32,10 @@ function clippedText() {
 }
 
 for (const [area, stops] of stopsByArea) {
-  for (const [language, look] of Object.entries(looks)) {
-    test(`${area} screens open by link, pass axe and do not clip: ${language}, ${look.colorScheme}`, async ({
-      open,
-    }) => {
+  for (const [name, look] of Object.entries(looks)) {
+    test(`${area} screens open by link, pass axe and do not clip: ${name}`, async ({ open }) => {
       const pages = {};
-      for (const { route, phone, path } of await resolveStops(stops, language)) {
+      for (const { route, phone, path } of await resolveStops(stops, name.slice(0, 2))) {
         const page = (pages[phone] ??= await open({ phone }, '/', look));
         await page.goto(path);
         await settled(page);
@@ -51,7 +54,7 @@ for (const [area, stops] of stopsByArea) {
             route,
           )
           .toBe(0);
-        await page.screenshot({ path: `test-results/screens/${route}-${language}.png` });
+        await page.screenshot({ path: `test-results/screens/${route}-${name}.png` });
       }
     });
   }

@@ -21,8 +21,8 @@ export function createWebApp(runtime: Runtime) {
   app.use(secureHeaders({ crossOriginOpenerPolicy: false, crossOriginResourcePolicy: false }));
   app.use(async (c, next) => {
     c.set('context', { ...runtime, now: Date.now() });
-    c.header('Cache-Control', 'no-store');
     await next();
+    if (!c.res.headers.has('Cache-Control')) c.header('Cache-Control', 'no-store');
   });
   for (const { routes } of runtime.areas) if (routes) app.route('/', routes);
   app.onError((error, c) => {
