@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { parseSignInCode } from '../accounts';
 import { language, typed, typedPhone } from '../fields';
+import { fileId, type StoredFile } from '../files';
 import { returns, type AreaContract } from './operation';
 
-export type AccountRefusal = 'badCode' | 'wrongCode' | 'codeExpired' | 'smsThrottled';
+export type AccountRefusal =
+  'badCode' | 'wrongCode' | 'codeExpired' | 'smsThrottled' | 'phoneTaken';
 
 export const typedCode = typed(parseSignInCode, 'badCode');
 
@@ -23,4 +25,13 @@ export const accounts = {
     result: returns<{ token: string; newcomer: boolean }>(),
   },
   refreshClaims: { who: 'signedIn', input: z.object({}) },
+  setAvatar: { who: 'signedIn', input: z.object({ avatarId: fileId.nullable() }) },
+  /** With the code that was sent to the new number. */
+  changePhone: { who: 'signedIn', input: z.object({ phone: typedPhone, code: typedCode }) },
+  exportData: {
+    who: 'signedIn',
+    input: z.object({}),
+    result: returns<{ exportedAt: number; files: StoredFile[]; [records: string]: unknown }>(),
+  },
+  deleteAccount: { who: 'signedIn', input: z.object({ code: typedCode }) },
 } satisfies AreaContract;

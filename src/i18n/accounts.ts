@@ -27,7 +27,45 @@ export const accounts = defineStrings(
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
     signOutBody: 'What is saved on this phone will be erased. Your account stays as it is.',
+    profile: 'Profile and data',
+    avatar: {
+      hint: 'Neighbours see this picture and your nickname in chat.',
+      change: 'Change picture',
+      remove: 'Remove picture',
+    },
+    changePhone: {
+      title: 'Change phone number',
+      body: 'Your households, messages and roles stay with you. The old number will no longer sign in to this account.',
+      hint: 'Type the new number. We will text it a code.',
+      action: 'Use this number',
+      done: 'Your number was changed',
+    },
+    myData: {
+      title: 'My data',
+      body: 'One file with everything that Tongyuan holds about you, your pictures included.',
+      download: 'Download my data',
+    },
+    deletion: {
+      title: 'Delete account',
+      sections: {
+        goes: {
+          title: 'What goes',
+          body: 'Your profile, phone number, messages, pictures and addresses. You leave your households, your visitor passes stop working, and every phone is signed out.',
+        },
+        stays: {
+          title: 'What stays',
+          body: 'Ballots, which name nobody. Payments and orders, without you, for the accounts. What your household owes, and the office’s own list of owners.',
+        },
+      },
+      sendCode: 'Text me a code to confirm',
+      action: 'Delete my account',
+      sure: 'Delete your account for good?',
+      sureBody: 'This cannot be undone. The same number can sign up again, as a new person.',
+      done: 'Your account was deleted',
+    },
     refusals: {
+      phoneTaken:
+        'This number has an account of its own. Delete that one first, or use another number.',
       badCode: 'The code has 6 digits.',
       wrongCode: 'That code is wrong. Tries left: {{count}}.',
       codeExpired: 'This code has expired or is used up. Ask for a new one.',
@@ -60,7 +98,44 @@ export const accounts = defineStrings(
     signOut: '退出登录',
     signOutTitle: '退出登录？',
     signOutBody: '本机保存的内容将被清除，你的账号不受影响。',
+    profile: '个人资料与数据',
+    avatar: {
+      hint: '邻居在聊天中会看到这张头像和你的昵称。',
+      change: '更换头像',
+      remove: '移除头像',
+    },
+    changePhone: {
+      title: '更换手机号',
+      body: '你的房屋、消息和角色都会保留，旧号码将无法再登录此账号。',
+      hint: '请输入新号码，我们会向它发送验证码。',
+      action: '改用这个号码',
+      done: '手机号已更换',
+    },
+    myData: {
+      title: '我的数据',
+      body: '将同院保存的所有与你有关的内容（含图片）打包成一个文件。',
+      download: '下载我的数据',
+    },
+    deletion: {
+      title: '注销账号',
+      sections: {
+        goes: {
+          title: '会删除什么',
+          body: '你的个人资料、手机号、消息、图片和收货地址。你将退出所有房屋，访客通行码随即失效，所有手机都会退出登录。',
+        },
+        stays: {
+          title: '会保留什么',
+          body: '不记名的选票；去除个人信息后用于记账的支付和订单记录；本户尚欠的费用，以及物业自己的业主名册。',
+        },
+      },
+      sendCode: '获取验证码以确认',
+      action: '注销我的账号',
+      sure: '确定永久注销账号？',
+      sureBody: '注销后无法恢复。同一手机号可以重新注册，但会是一个全新的账号。',
+      done: '账号已注销',
+    },
     refusals: {
+      phoneTaken: '这个号码已有账号，请先注销该账号，或换一个号码。',
       badCode: '验证码是 6 位数字。',
       wrongCode: '验证码不正确，还可以试 {{count}} 次。',
       codeExpired: '验证码已过期或已用完，请重新获取。',

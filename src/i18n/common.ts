@@ -45,6 +45,10 @@ export const common = defineStrings(
       body: 'It will load by itself when you are back online.',
     },
     failed: 'This did not load',
+    crashed: {
+      title: 'This screen stopped working',
+      body: 'Nothing that you saved is lost. Try again, or go back.',
+    },
     missing: { title: 'Nothing here', body: 'It may have been removed. Go back and look again.' },
     noMatch: { title: 'No match', body: 'Check what you typed, or type less.' },
     discard: {
@@ -126,6 +130,7 @@ export const common = defineStrings(
       body: '恢复联网后会自动加载。',
     },
     failed: '加载失败',
+    crashed: { title: '这个页面出了问题', body: '已保存的内容不会丢失，请重试或返回。' },
     missing: { title: '没有这项内容', body: '它可能已被移除，请返回再看看。' },
     noMatch: { title: '没有找到', body: '请检查输入的内容，或少输几个字。' },
     discard: {

@@ -1,8 +1,10 @@
 import type { ComponentType, PropsWithChildren } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { HomeContext } from '../context/place';
 import { NoHomeScreen } from '../screens/households/NoHomeScreen';
 import { useCurrentHome } from '../stores/session';
 import { ConsoleFrame } from './ConsoleFrame';
+import { Crashed } from './Crashed';
 import type { RouteEntry } from './routeTable';
 
 function HomeGate({ children }: PropsWithChildren) {
@@ -25,5 +27,9 @@ function Gate({ needs, children }: PropsWithChildren<Pick<RouteEntry, 'needs'>>)
 export const screenPropsOf = (name: string, { screen, needs }: RouteEntry) => ({
   name,
   component: screen as ComponentType,
-  layout: ({ children }: PropsWithChildren) => <Gate needs={needs}>{children}</Gate>,
+  layout: ({ children }: PropsWithChildren) => (
+    <ErrorBoundary FallbackComponent={Crashed}>
+      <Gate needs={needs}>{children}</Gate>
+    </ErrorBoundary>
+  ),
 });

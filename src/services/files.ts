@@ -44,9 +44,9 @@ export async function upload(
   });
 }
 
-export async function downloadText(id: string) {
+export async function download(id: string) {
   const response = await fetch(fileUrl(id)).catch(() => refuse('unreachable'));
-  return response.ok
-    ? response.text()
-    : refuse(response.status === 404 ? 'fileGone' : 'unexpected');
+  return response.ok ? response : refuse(response.status === 404 ? 'fileGone' : 'unexpected');
 }
+
+export const downloadText = async (id: string) => (await download(id)).text();

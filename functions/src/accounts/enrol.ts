@@ -1,37 +1,33 @@
-import { FirebaseAuthError } from 'firebase-admin/auth';
 import { noAccess, withStanding, type Standing } from '../../../domain/access';
 import type { Language } from '../../../domain/fields';
 import { retryOnConflict } from '../shared/conflicts';
 import { found } from '../shared/documents';
-import { auth, db } from '../shared/firebase';
+import { db } from '../shared/firebase';
 import { randomCode } from '../shared/ids';
-import { accessOf, users } from './store';
+import { deleteIdentity, identityOf } from './identity';
+import { accessOf, erasures, users } from './store';
 
 const neighbour = { zh: '邻居', en: 'Neighbour ' };
 
-const failedWith = (error: unknown, code: string) =>
-  error instanceof FirebaseAuthError && error.code === `auth/${code}`;
+async function lookUp(phone: string) {
+  const { uid, customClaims } = await identityOf(phone);
+  const [stored, access] = await Promise.all([users.doc(uid).get(), accessOf(uid).get()]);
+  return { uid, customClaims, stored, access };
+}
 
-// Auth keeps numbers unique, which settles a race between two first sign-ins.
-async function identityOf(phoneNumber: string) {
-  try {
-    return await auth.getUserByPhoneNumber(phoneNumber);
-  } catch (error) {
-    if (!failedWith(error, 'user-not-found')) throw error;
-  }
-  try {
-    return await auth.createUser({ phoneNumber });
-  } catch (error) {
-    if (!failedWith(error, 'phone-number-already-exists')) throw error;
-    return auth.getUserByPhoneNumber(phoneNumber);
-  }
+/** A deletion that was cut off may still hold the number, whose owner is a stranger by now. */
+async function lookUpLiving(phone: string) {
+  const account = await lookUp(phone);
+  const halfGone = account.stored.exists && !account.access.exists;
+  if (!halfGone || !(await erasures.doc(account.uid).get()).exists) return account;
+  await deleteIdentity(account.uid);
+  return lookUp(phone);
 }
 
 /** The account of a phone number, which is made if there is none. */
-export async function enrol(phone: string, language: Language, now: number) {
-  const { uid, customClaims } = await identityOf(phone);
+export function enrol(phone: string, language: Language, now: number) {
   return retryOnConflict(async () => {
-    const [stored, access] = await Promise.all([users.doc(uid).get(), accessOf(uid).get()]);
+    const { uid, customClaims, stored, access } = await lookUpLiving(phone);
     if (stored.exists && access.exists) {
       return { user: found(stored), access: found(access), customClaims };
     }

@@ -1,10 +1,23 @@
 import type { Area } from '../shared/area';
 import { serve } from '../shared/operations';
 import { forgetOldAttempts, sendCode } from './codes';
+import { deleteAccount, finishErasures } from './erasure';
+import { changePhone, exportData, setAvatar } from './profile';
 import { refreshClaims, signIn } from './signIn';
 
 export const accounts: Area = {
   name: 'accounts',
-  operations: serve('accounts', { sendCode, signIn, refreshClaims }),
-  jobs: { forgetOldAttempts: { schedule: 'every day 03:00', run: forgetOldAttempts } },
+  operations: serve('accounts', {
+    sendCode,
+    signIn,
+    refreshClaims,
+    setAvatar,
+    changePhone,
+    exportData,
+    deleteAccount,
+  }),
+  jobs: {
+    forgetOldAttempts: { schedule: 'every day 03:00', run: forgetOldAttempts },
+    finishErasures: { schedule: 'every 10 minutes', run: finishErasures },
+  },
 };

@@ -12,6 +12,16 @@ export interface Challenge {
   forgetAt: number;
 }
 
+/** An account that is being deleted. */
+export interface Erasure {
+  /** The user's. */
+  id: string;
+  requestedAt: number;
+  /** When the next pass runs. */
+  dueAt: number;
+}
+
+export const erasures = collectionOf<Erasure>('erasures');
 export const users = collectionOf<User>('users');
 export const challenges = collectionOf<Challenge>('challenges');
 export const accessOf = (uid: string) => collectionOf<Access>('access').doc(uid);

@@ -1,8 +1,7 @@
-import { fileLink } from '../../../domain/files';
 import type { Area } from '../shared/area';
 import { docsOf } from '../shared/documents';
 import { routes } from './routes';
-import { deleteFiles, files as entries } from './store';
+import { deleteFiles, describeFile, files as entries } from './store';
 
 const ownedBy = (uid: string) => entries.where('ownerId', '==', uid);
 
@@ -16,14 +15,8 @@ export const files: Area = {
     },
   },
   erase: (uid) => deleteFiles(ownedBy(uid)),
-  async exportData(uid, { setting }) {
+  async exportData(uid) {
     const served = docsOf(await ownedBy(uid).get()).filter(({ state }) => state === 'ready');
-    return {
-      files: served.map(({ id, purpose }) => ({
-        id,
-        purpose,
-        url: fileLink(setting('SERVER_URL'), id),
-      })),
-    };
+    return { files: served.map(describeFile) };
   },
 };

@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { User } from '../../../domain/accounts';
 import { formatPhone } from '../../../domain/phone';
-import { IconButton } from '../../components/IconButton';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { SectionTitle } from '../../components/Panel';
@@ -16,29 +13,6 @@ import { useUid } from '../../stores/session';
 import { Workplaces } from '../console/Workplaces';
 import { MyHomes } from '../households/MyHomes';
 import { DisplaySettings } from './DisplaySettings';
-import { NicknameSheet } from './NicknameSheet';
-
-function Identity({ user }: { user: User }) {
-  const { t } = useTranslation();
-  const [editing, setEditing] = useState(false);
-  return (
-    <>
-      <Row
-        leading={<Portrait size="large" userId={user.id} nickname={user.nickname} />}
-        title={user.nickname}
-        detail={formatPhone(user.phone)}
-        trailing={
-          <IconButton
-            icon="edit"
-            label={t('accounts.editNickname')}
-            onPress={() => setEditing(true)}
-          />
-        }
-      />
-      {editing && <NicknameSheet user={user} onClose={() => setEditing(false)} />}
-    </>
-  );
-}
 
 export function MeScreen() {
   const { t } = useTranslation();
@@ -54,7 +28,21 @@ export function MeScreen() {
   return (
     <Page title={t('accounts.me')}>
       <Loaded live={me} rows={1}>
-        {(user) => <Identity user={user} />}
+        {(user) => (
+          <Row
+            leading={
+              <Portrait
+                size="large"
+                userId={user.id}
+                nickname={user.nickname}
+                avatarId={user.avatarId}
+              />
+            }
+            title={user.nickname}
+            detail={formatPhone(user.phone)}
+            onPress={() => navigation.navigate('Account')}
+          />
+        )}
       </Loaded>
       <Workplaces />
       <SectionTitle>{t('households.mine')}</SectionTitle>
@@ -62,6 +50,11 @@ export function MeScreen() {
       <SectionTitle>{t('accounts.display')}</SectionTitle>
       <DisplaySettings />
       <SectionTitle>{t('accounts.account')}</SectionTitle>
+      <Row
+        icon="manage-accounts"
+        title={t('accounts.profile')}
+        onPress={() => navigation.navigate('Account')}
+      />
       <Row
         icon="shield"
         tone="good"

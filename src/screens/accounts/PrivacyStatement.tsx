@@ -3,12 +3,14 @@ import { View } from 'react-native';
 import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
 
-export function PrivacyStatement() {
-  const { t } = useTranslation();
-  const sections = Object.values(t('privacy.sections', { returnObjects: true }));
+export function Paragraphs({
+  sections,
+}: {
+  sections: Record<string, { title: string; body: string }>;
+}) {
   return (
     <Panel>
-      {sections.map(({ title, body }) => (
+      {Object.values(sections).map(({ title, body }) => (
         <View key={title} className="gap-1 p-1">
           <Text role="heading" aria-level={2} variant="strong">
             {title}
@@ -18,4 +20,9 @@ export function PrivacyStatement() {
       ))}
     </Panel>
   );
+}
+
+export function PrivacyStatement() {
+  const { t } = useTranslation();
+  return <Paragraphs sections={t('privacy.sections', { returnObjects: true })} />;
 }

@@ -1,0 +1,39 @@
+import { hourMs, minuteMs } from '../../../domain/dates';
+import type { Context } from '../shared/area';
+import { found, pagesOf } from '../shared/documents';
+import { db } from '../shared/firebase';
+import type { Handlers } from '../shared/operations';
+import { toRefusal } from '../shared/refusals';
+import { redeemCode } from './codes';
+import { deleteIdentity } from './identity';
+import { accessOf, erasures, users, type Erasure } from './store';
+
+// A token outlives its account by up to an hour, so a last pass clears whatever it still wrote.
+const lastPassAfterMs = hourMs + 5 * minuteMs;
+
+async function erase({ id: uid, requestedAt }: Erasure, context: Context) {
+  await deleteIdentity(uid);
+  await Promise.all(context.areas.map((area) => area.erase?.(uid, context)));
+  await db.recursiveDelete(users.doc(uid));
+
+  const dueAt = requestedAt + lastPassAfterMs;
+  const marker = erasures.doc(uid);
+  await (context.now < dueAt ? marker.set({ id: uid, requestedAt, dueAt }) : marker.delete());
+}
+
+export const deleteAccount: Handlers<'accounts'>['deleteAccount'] = async ({ code }, caller) => {
+  const { uid, now } = caller;
+  await redeemCode(found(await users.doc(uid).get()).phone, code, caller);
+
+  // From this commit on every phone is signed out, and the job finishes whatever is cut off.
+  const erasure = { id: uid, requestedAt: now, dueAt: now + 2 * minuteMs };
+  await db.batch().set(erasures.doc(uid), erasure).delete(accessOf(uid)).commit();
+  await erase(erasure, caller).catch(toRefusal);
+};
+
+export async function finishErasures(context: Context) {
+  for await (const due of pagesOf(erasures.where('dueAt', '<=', context.now), 50)) {
+    // One that fails is logged and stays due, and holds up none of the others.
+    for (const erasure of due) await erase(erasure.data(), context).catch(toRefusal);
+  }
+}

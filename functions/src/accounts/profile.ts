@@ -1,0 +1,49 @@
+import { dayMs } from '../../../domain/dates';
+import { claimFiles, prepareWithdrawal } from '../files/attach';
+import { memberships } from '../households/store';
+import { spendAllowance } from '../shared/allowances';
+import { found } from '../shared/documents';
+import { db } from '../shared/firebase';
+import type { Handlers } from '../shared/operations';
+import { redeemCode } from './codes';
+import { moveIdentity } from './identity';
+import { users } from './store';
+
+type Accounts = Handlers<'accounts'>;
+
+export const setAvatar: Accounts['setAvatar'] = ({ avatarId }, { uid }) =>
+  db.runTransaction(async (transaction) => {
+    const earlierId = found(await transaction.get(users.doc(uid))).avatarId;
+    if (earlierId === avatarId) return;
+    const [{ keep }, withdraw] = await Promise.all([
+      claimFiles(transaction, avatarId ? [avatarId] : [], { uid, purpose: 'avatar' }),
+      prepareWithdrawal(transaction, earlierId ? [earlierId] : []),
+    ]);
+    keep();
+    withdraw();
+    transaction.update(users.doc(uid), { avatarId });
+  });
+
+export const changePhone: Accounts['changePhone'] = async ({ phone, code }, caller) => {
+  const { uid } = caller;
+  const [held] = await Promise.all([
+    memberships.where('userId', '==', uid).get(),
+    redeemCode(phone, code, caller),
+  ]);
+  await moveIdentity(uid, phone);
+  const batch = db.batch().update(users.doc(uid), { phone });
+  for (const { ref } of held.docs) batch.update(ref, { phone });
+  await batch.commit();
+};
+
+const downloads = [{ max: 10, perMs: dayMs }];
+
+export const exportData: Accounts['exportData'] = async (_, caller) => {
+  const { uid, access, areas, now } = caller;
+  await spendAllowance(`export-${uid}`, downloads, now);
+  const [profile, ...byArea] = await Promise.all([
+    users.doc(uid).get().then(found),
+    ...areas.map((area) => area.exportData?.(uid, caller)),
+  ]);
+  return Object.assign({ exportedAt: now, profile, access }, ...byArea);
+};
