@@ -2,6 +2,8 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
+import { HTTPException } from 'hono/http-exception';
+import { Refusal } from '../../domain/errors';
 import { local } from '../local';
 import { listen } from '../stack/listen';
 import { logins } from './logins';
@@ -27,7 +29,10 @@ export async function startStandIns(dataDir?: string) {
       trades.set(trade.tradeNo, trade);
   }
 
-  const app = new Hono().use(cors());
+  const app = new Hono().use(cors()).onError((error, c) => {
+    if (error instanceof HTTPException) return error.getResponse();
+    return c.text(error.message, error instanceof Refusal ? 401 : 500);
+  });
   standIns.forEach((standIn) => app.route('/', standIn));
   const stop = await listen(app, local.ports.standIns);
 

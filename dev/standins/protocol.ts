@@ -8,7 +8,7 @@ export const endpoint =
   async (c) => {
     const request = { body: await c.req.text(), headers: c.req.header() };
     const { type, data } = verify(secret, request) as { type: string; data: never };
-    const answer = answers[type];
+    const answer = type === 'ping' ? () => ({}) : answers[type];
     if (!answer) return c.text(`Unknown message type ${type}`, 400);
     const replyId = replyIdOf(request.headers['webhook-id'] ?? '');
     const { body, headers } = sign(secret, replyId, await answer(data));

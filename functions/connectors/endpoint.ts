@@ -7,11 +7,19 @@ import { parseInput } from '../src/shared/input';
 import type { Setting, SettingName } from '../src/shared/settings';
 import { replyIdOf, sign, verify } from './signing';
 
-interface EndpointSettings {
+export interface EndpointSettings {
   url: SettingName;
   secret: SettingName;
   timeoutMs: number;
 }
+
+export const post = (url: string, message: SignedRequest, timeoutMs: number) =>
+  fetch(url, {
+    method: 'POST',
+    redirect: 'error',
+    signal: AbortSignal.timeout(timeoutMs),
+    ...message,
+  });
 
 /** Asks one of the estate's endpoints. Anything but a signed, well-formed, timely reply refuses. */
 export const askerFor =
@@ -20,12 +28,7 @@ export const askerFor =
     const [url, secret] = [setting(endpoint.url), setting(endpoint.secret)];
     const id = randomId();
     try {
-      const response = await fetch(url, {
-        method: 'POST',
-        redirect: 'error',
-        signal: AbortSignal.timeout(endpoint.timeoutMs),
-        ...sign(secret, id, { type, data }),
-      });
+      const response = await post(url, sign(secret, id, { type, data }), endpoint.timeoutMs);
       const body = await response.text();
       if (!response.ok) throw new Error(`HTTP ${response.status}`);
       const headers = Object.fromEntries(response.headers);

@@ -20,8 +20,14 @@ const replies = {
   refund: z.object({ outcome: z.enum(['done', 'processing', 'failed']) }),
 };
 
+export const paymentEndpoint = {
+  url: 'PAYMENT_URL',
+  secret: 'PAYMENT_SECRET',
+  timeoutMs: 8000,
+} as const;
+
 export function paymentConnector(setting: Setting): PaymentGateway {
-  const ask = askerFor(setting, { url: 'PAYMENT_URL', secret: 'PAYMENT_SECRET', timeoutMs: 8000 });
+  const ask = askerFor(setting, paymentEndpoint);
   return {
     create: (trade) => ask('trade.create', trade, replies.create),
     query: (tradeNo) => ask('trade.query', { tradeNo }, replies.query),

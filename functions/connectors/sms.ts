@@ -5,8 +5,10 @@ import { askerFor } from './endpoint';
 
 const sendReply = z.object({ outcome: z.enum(['sent', 'throttled']) });
 
+export const smsEndpoint = { url: 'SMS_URL', secret: 'SMS_SECRET', timeoutMs: 8000 } as const;
+
 export function smsConnector(setting: Setting): SmsGateway {
-  const ask = askerFor(setting, { url: 'SMS_URL', secret: 'SMS_SECRET', timeoutMs: 8000 });
+  const ask = askerFor(setting, smsEndpoint);
   return {
     sendCode: async (message) => (await ask('sms.code', message, sendReply)).outcome,
   };
