@@ -29,6 +29,8 @@ export default defineConfig({
         test: {
           name: 'build',
           include: ['test/build/**/*.test.ts'],
+          // The production server gets ports of its own, so that it can run beside the other tests.
+          env: { TONGYUAN_PORT: String(Number(process.env.TONGYUAN_PORT ?? 8500) + 10) },
           fileParallelism: false,
           testTimeout: 180_000,
           hookTimeout: 600_000,

@@ -1,22 +1,22 @@
-import { existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import devConfig from '../../firebase.dev.json';
 import { projectId } from '../addresses';
 import { local } from '../local';
 import { rootDir, startProgram } from './program';
 
-/** `firebase.dev.json` with this stack's ports. It must lie in the root, as its paths do. */
-function writeConfig() {
+/** A Firebase config with this stack's ports. It must lie beside the original, as its paths do. */
+function writeConfig(original: string) {
   const { host, ports } = local;
   const names = ['auth', 'functions', 'hub', 'logging', 'eventarc', 'tasks'] as const;
   const emulators = {
-    ...devConfig.emulators,
+    ui: { enabled: false },
+    singleProjectMode: true,
     ...Object.fromEntries(names.map((name) => [name, { host, port: ports[name] }])),
     firestore: { host, port: ports.firestore, websocketPort: ports.firestoreSocket },
   };
-  const file = path.join(rootDir, `.firebase.${ports.app}.json`);
-  writeFileSync(file, JSON.stringify({ ...devConfig, emulators }));
+  const file = path.join(path.dirname(original), `.firebase.${ports.app}.json`);
+  writeFileSync(file, JSON.stringify({ ...JSON.parse(readFileSync(original, 'utf8')), emulators }));
   return file;
 }
 
@@ -32,8 +32,12 @@ function makeScratch() {
 }
 
 /** With a folder, the emulators load their data from it and save to it when they stop. */
-export function startEmulators(dataDir?: string) {
-  const config = writeConfig();
+export function startEmulators({
+  dataDir = '',
+  name = 'emulators',
+  configFile = path.join(rootDir, 'firebase.dev.json'),
+}) {
+  const config = writeConfig(configFile);
   const scratch = makeScratch();
   const saved = dataDir && path.join(dataDir, 'emulators');
   const flags = [
@@ -43,7 +47,7 @@ export function startEmulators(dataDir?: string) {
   ];
 
   const program = startProgram({
-    name: 'emulators',
+    name,
     command: ['firebase', 'emulators:start', ...flags],
     cwd: scratch,
     env: {

@@ -26,7 +26,7 @@ export async function startBackend(dataDir?: string) {
   await bundler.watch();
 
   const stopStandIns = await startStandIns(dataDir);
-  const emulators = startEmulators(dataDir);
+  const emulators = startEmulators({ dataDir });
 
   async function stop() {
     await Promise.all([bundler.dispose(), emulators.stop()]);

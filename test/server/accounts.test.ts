@@ -4,6 +4,7 @@ import { performAs, runJob } from '../../dev/perform';
 import { dayMs, hourMs, minuteMs } from '../../domain/dates';
 import { db } from '../../functions/src/shared/firebase';
 import { everyone, signedIn } from '../support/cast';
+import { codeFor } from '../support/codes';
 import { newEstate, stored } from '../support/estate';
 import { newClient, newPerson, newPhone } from '../support/people';
 import { steer } from '../support/stack';
@@ -23,10 +24,22 @@ const mistyped = (input, by = 1) => ({
   code: String((Number(input.code) + by) % 1e6).padStart(6, '0'),
 });
 
+let lastSentAt = Date.now();
+
 describePermissions('accounts', {
   sendCode: { allow: everyone, input: () => ({ phone: newPhone(), language: 'zh' }) },
   signIn: { allow: everyone, input: () => credentials() },
   refreshClaims: { allow: signedIn, input: () => ({}) },
+  setAvatar: { allow: signedIn, input: () => ({ avatarId: null }) },
+  exportData: { allow: signedIn, input: () => ({}) },
+  changePhone: { allow: signedIn, input: () => credentials() },
+  deleteAccount: {
+    allow: signedIn,
+    usesUpCast: true,
+    input: async (_, { uid }) => ({
+      code: await codeFor((await stored(`users/${uid}`)).phone, (lastSentAt += hourMs)),
+    }),
+  },
 });
 
 describe('signing in', () => {

@@ -2,6 +2,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { contracts } from '../../domain/contracts';
 import { everyone, newCast } from '../support/cast';
 import { storedWhere } from '../support/estate';
+import { expectClear, expectNoHarmFrom } from './malformed';
 
 /** The code that a call was refused with, or 'ok'. */
 export const outcome = (call) =>
@@ -16,6 +17,7 @@ export const outcome = (call) =>
  * - `input(cast, person)`: a valid input, made afresh for each person who is allowed.
  * - `reads`: true for a staff operation that changes nothing, and so leaves no audit entry.
  * - `createsOnly`: true for a staff operation whose input names no stored document.
+ * - `usesUpCast`: true for an operation after which its callers are gone.
  * - `others`: the code that the signed-in others get, where it is not `notAllowed`.
  */
 export function describePermissions(area, rows) {
@@ -47,12 +49,20 @@ export function describePermissions(area, rows) {
       for (const name of allow)
         expect(await attempt(name, await input(cast, cast[name])), name).toBe('ok');
 
+      if (rows[operation].usesUpCast) cast = await newCast();
       if (!forStaff || reads) return;
       const entries = await storedWhere('audit', 'estateId', cast.estateId);
       const actors = entries
         .filter(({ action }) => action === `${area}.${operation}`)
         .map(({ actorId }) => actorId);
       expect(actors).toEqual(expect.arrayContaining(allow.map((name) => cast[name].uid)));
+    });
+
+    test.each(Object.keys(rows))('%s, with malformed input', async (operation) => {
+      const { allow, input } = rows[operation];
+      const person = cast[allow.at(-1)];
+      await expectNoHarmFrom(person, area, operation, await input(cast, person));
+      expectClear(await outcome(person.call(area, operation, ['x'])), 'over HTTP');
     });
   });
 }

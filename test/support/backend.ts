@@ -1,5 +1,6 @@
 import { answers, local } from './stack';
 import { startBackend } from '../../dev/stack';
+import { checkIndexes } from './indexes';
 
 /** Starts the emulators and stand-ins, unless `TONGYUAN_PORT` names some that are running. */
 export default async function ensureBackend() {
@@ -9,5 +10,5 @@ export default async function ensureBackend() {
     await backend.stop();
     throw problem;
   });
-  return backend.stop;
+  return () => checkIndexes().finally(backend.stop);
 }
