@@ -118,6 +118,10 @@ service cloud.firestore {
       allow read: if isUser(resource.data.userId) || isOffice(resource.data.estateId);
     }
 
+    match /roster/{householdId} {
+      allow read: if isOffice(resource.data.estateId);
+    }
+
     // Notices
 
     function receives(notice) {

@@ -1,3 +1,4 @@
+import type { Day } from './dates';
 import type { StatusTable } from './status';
 
 export interface Estate {
@@ -36,6 +37,24 @@ export interface Invite {
   id: string;
   estateId: string;
   code: string;
+}
+
+/** What the office's own list says of a household. What it leaves out is null. */
+export interface RosterFacts {
+  /** Floor area in hundredths of a square metre. */
+  areaCentiM2: number | null;
+  ownerName: string | null;
+  ownerPhone: string | null;
+  /** The household's own rate, in fen for each m² and month. Zero exempts it. */
+  rateFen: number | null;
+  /** Regular fees are settled up to and including this day. */
+  paidThrough: Day | null;
+}
+
+/** `roster/{householdId}`, which only the office reads. A household may have no entry. */
+export interface RosterEntry extends Address, RosterFacts {
+  id: string;
+  estateId: string;
 }
 
 export const relations = ['owner', 'family', 'tenant'] as const;

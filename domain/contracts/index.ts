@@ -1,4 +1,5 @@
 import type { FileRefusal } from '../files';
+import type { SheetRefusal } from '../sheets';
 import { accounts, type AccountRefusal } from './accounts';
 import { bills, type BillRefusal } from './bills';
 import { households, type HouseholdRefusal } from './households';
@@ -16,4 +17,4 @@ export type Contracts = typeof contracts;
 export type AreaName = keyof Contracts;
 
 export type AreaRefusal =
-  AccountRefusal | BillRefusal | FileRefusal | HouseholdRefusal | PaymentRefusal;
+  AccountRefusal | BillRefusal | FileRefusal | HouseholdRefusal | PaymentRefusal | SheetRefusal;
