@@ -119,7 +119,9 @@ service cloud.firestore {
     }
 
     match /roster/{householdId} {
-      allow read: if isOffice(resource.data.estateId);
+      // By the household, since it may have no entry.
+      allow get: if isOffice(get(/databases/$(database)/documents/households/$(householdId)).data.estateId);
+      allow list: if isOffice(resource.data.estateId);
     }
 
     // Notices

@@ -79,15 +79,27 @@ export interface Membership extends Address {
   phone: string;
   status: MembershipStatus;
   createdAt: number;
-  ended: { how: 'declined' | 'removed' | 'left'; reason: string; at: number } | null;
+  ended: { how: 'declined' | 'removed' | 'left' | 'movedOut'; reason: string; at: number } | null;
+}
+
+/** A member as the others in the household see them. */
+export interface Housemate {
+  /** The user's. */
+  id: string;
+  nickname: string;
+  avatarId: string | null;
+  relation: Relation;
 }
 
 export type HouseholdNotice =
+  | { kind: 'movedOut'; values: Address }
   | { kind: 'membershipApproved'; values: Address }
   | { kind: 'membershipDeclined'; values: Address & { reason: string } }
   | { kind: 'membershipRemoved'; values: Address & { reason: string } };
 
 export const maxHomes = 20;
+/** Members and applicants of one household. */
+export const maxMembers = 50;
 
 export const membershipIdOf = (householdId: string, userId: string) => `${householdId}_${userId}`;
 
@@ -112,6 +124,15 @@ export const parseUnit = (text: string) =>
       .replace(/^(UNIT|FLAT|ROOM|APT\.?|#)+|[室房号]+$/g, '')
       .replace(/单元-?(?=.)/g, '-'),
   );
+
+/** `3栋1202` and `Building 3, 1202` name a building before the unit, which is given as typed. */
+export function splitAddress(text: string): Address | null {
+  const [, start = '', unit = ''] =
+    /^(.+?)(?:号楼|[栋幢座#,·]|(?<=\d) (?=\w))[\s,]*(.*)$/.exec(text.normalize('NFKC').trim()) ??
+    [];
+  const building = parseBuilding(start);
+  return building ? { building, unit } : null;
+}
 
 /** Sorts as people count: building 2 comes before building 10. */
 export const naturalKey = (label: string) =>

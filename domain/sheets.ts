@@ -5,6 +5,8 @@ import { megabyte } from './files';
 export const sheetLimits = {
   bytes: 5 * megabyte,
   rows: 50_000,
+  /** Columns further right are not looked at. */
+  columns: 200,
   /** An xlsx file is a zip archive. A full list of 50,000 households unpacks to about 25 MB. */
   unpackedBytes: 40 * megabyte,
   /** Rows times columns, the empty ones between filled cells included. */

@@ -6,6 +6,7 @@ import { householdIdOf, invites } from '../../functions/src/households/store';
 import { performAs } from '../perform';
 import { appoint, apply, signUp } from './enrolment';
 import { demoEstateNames, demoPhone, demoRoles, vacantFlat, type DemoRole } from './people';
+import { demoRoster, ownerOf } from './roster';
 
 const nicknames: Record<DemoRole, [zh: string, en: string]> = {
   resident: ['小林', 'Lin'],
@@ -26,6 +27,11 @@ const homes = {
   elder: { building: '3', unit: '101', relation: 'owner' },
   applicant: { building: '1', unit: '802', relation: 'tenant' },
 } satisfies Partial<Record<DemoRole, Address & { relation: Relation }>>;
+
+const waitingOwners = [
+  { building: '1', unit: '1201' },
+  { building: '2', unit: '102' },
+];
 
 type Dweller = keyof typeof homes;
 
@@ -57,8 +63,13 @@ export async function seedEstate(language: Language, now: number) {
   await appoint(uids.merchant, estateId, { merchant: true });
 
   const as = (role: DemoRole, at = now) => performAs(uids[role], at);
-  for (const address of addresses)
-    await as('clerk', foundedAt)('households', 'add', { estateId, ...address });
+  const sheet = demoRoster(addresses, language);
+  await as('clerk', foundedAt)('households', 'importRoster', { estateId, sheet, from: 0 });
+  for (const address of waitingOwners) {
+    const { name, phone } = ownerOf(address, language);
+    const application = { estateId, ...address, applicantName: name, relation: 'owner' } as const;
+    await apply(await signUp(phone, name), application, now - hourMs);
+  }
   await invites.doc(householdIdOf(estateId, vacantFlat)).update({ code: vacantFlat.code });
   for (const role of Object.keys(homes) as Dweller[]) {
     const application = { estateId, ...homes[role], applicantName: say(...nicknames[role]) };

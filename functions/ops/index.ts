@@ -1,9 +1,11 @@
 import { Command } from 'commander';
 import { estateCommand } from './estate';
+import { rosterCommand } from './roster';
 
 const program = new Command('npm run ops --')
   .description("The operator's command line for a Tongyuan deployment.")
-  .addCommand(estateCommand);
+  .addCommand(estateCommand)
+  .addCommand(rosterCommand);
 
 program.parseAsync().catch((error: unknown) => {
   program.error(`error: ${error instanceof Error ? error.message : String(error)}`);

@@ -1,6 +1,7 @@
 import type { RefusalCode } from '../../domain/errors';
 import type { Language } from '../../domain/fields';
 import { accounts } from './accounts';
+import { auditLog } from './auditLog';
 import { bills } from './bills';
 import { common } from './common';
 import { consoleStrings } from './console';
@@ -10,10 +11,14 @@ import { households } from './households';
 import { notices } from './notices';
 import { payments } from './payments';
 import { privacy } from './privacy';
+import { roster } from './roster';
 import { sheets } from './sheets';
+import { slips } from './slips';
+import { team } from './team';
 
 const areas = {
   accounts,
+  auditLog,
   bills,
   common,
   console: consoleStrings,
@@ -23,7 +28,10 @@ const areas = {
   notices,
   payments,
   privacy,
+  roster,
   sheets,
+  slips,
+  team,
 };
 
 type English = { [Name in keyof typeof areas]: (typeof areas)[Name]['en'] };

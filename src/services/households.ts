@@ -1,16 +1,21 @@
 import { limit, orderBy, query, where } from 'firebase/firestore';
 import {
   maxHomes,
+  maxMembers,
   parseUnit,
+  splitAddress,
   type Building,
   type Estate,
   type Household,
   type Invite,
   type Membership,
 } from '../../domain/households';
+import { parsePhone } from '../../domain/phone';
 import { collectionAt } from './backend';
+import { call } from './call';
 import { livePages } from './live/pages';
-import { countOf, liveDoc, liveList, refetched } from './live/sources';
+import { countOf, liveDoc, liveList, refetched, type Source } from './live/sources';
+import { householdsByPhone, type ListedHousehold } from './roster';
 
 const startsWith = (field: string, start: string) => [
   where(field, '>=', start),
@@ -37,11 +42,14 @@ export const inviteOf = (householdId: string) => liveDoc<Invite>(`invites/${hous
 export interface HouseholdFilter {
   /** Empty for every building. */
   building: string;
-  /** The start of a unit, as typed. */
+  /** As typed: the start of a unit, perhaps after its building, or a whole phone number. */
   unit: string;
 }
 
-export function householdsIn(estateId: string, { building, unit }: HouseholdFilter) {
+export function householdsIn(estateId: string, filter: HouseholdFilter): Source<ListedHousehold[]> {
+  const phone = parsePhone(filter.unit);
+  if (phone) return householdsByPhone(estateId, phone);
+  const { building, unit } = splitAddress(filter.unit) ?? filter;
   const unitStart = parseUnit(unit) ?? unit.trim();
   return livePages<Household>(`householdsIn:${estateId}:${building}:${unitStart}`, () =>
     query(
@@ -85,6 +93,13 @@ export const applicationCount = (estateId: string) =>
     () => countOf(pendingIn(estateId)),
   );
 
+export const rosterMatches = (estateId: string) =>
+  refetched(
+    `rosterMatches:${estateId}`,
+    () => [query(pendingIn(estateId), limit(20))],
+    () => call('households', 'rosterMatches', { estateId }),
+  );
+
 export const membersOf = (estateId: string, householdId: string) =>
   liveList<Membership>(`membersOf:${householdId}`, () =>
     query(
@@ -92,6 +107,6 @@ export const membersOf = (estateId: string, householdId: string) =>
       where('estateId', '==', estateId),
       where('householdId', '==', householdId),
       where('status', 'in', ['pending', 'active']),
-      limit(50),
+      limit(maxMembers),
     ),
   );

@@ -10,7 +10,7 @@ import {
   withoutHome,
   withStanding,
 } from '../../domain/access';
-import { parseBuilding, parseUnit, sortNaturally } from '../../domain/households';
+import { parseBuilding, parseUnit, sortNaturally, splitAddress } from '../../domain/households';
 import { inviteLink, payLink, readScan } from '../../domain/links';
 
 test.each([
@@ -93,4 +93,14 @@ test("an id that names one of Object's own members grants nothing", () => {
     false,
     undefined,
   ]);
+});
+
+test.each([
+  ['３栋1202', { building: '3', unit: '1202' }],
+  ['Building 3, 12', { building: '3', unit: '12' }],
+  ['3 1-1202', { building: '3', unit: '1-1202' }],
+  ['1-1202', null],
+  ['Flat 1202', null],
+])('the search %j names the address %j', (text, address) => {
+  expect(splitAddress(text)).toEqual(address);
 });

@@ -1,4 +1,6 @@
 import { where } from 'firebase/firestore';
+import { noFacts } from '../../domain/roster';
+import { db } from '../../functions/src/shared/firebase';
 import { office, signedIn } from '../support/cast';
 import { describeRules, readableBy } from './table';
 
@@ -26,6 +28,26 @@ describeRules({
       path: `invites/${householdId}`,
       filters: inEstate(estateId),
     }),
+  },
+  roster: {
+    allow: readableBy(office),
+    async sample({ estateId, household, clerk }) {
+      await clerk.call('households', 'editRoster', { ...household, ...noFacts, rateFen: 180 });
+      return {
+        path: `roster/${household.householdId}`,
+        filters: inEstate(estateId),
+        update: { rateFen: 0 },
+      };
+    },
+  },
+  departures: {
+    allow: {},
+    async sample({ estateId, householdId }) {
+      const { path } = await db
+        .collection('departures')
+        .add({ estateId, householdId, userIds: [] });
+      return { path, filters: inEstate(estateId) };
+    },
   },
   'memberships, listed by estate': {
     allow: { get: ['pending', ...office], list: office },

@@ -3,11 +3,13 @@ import { promisify } from 'node:util';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { apply } from '../../dev/demo/enrolment';
 import { hourMs } from '../../domain/dates';
+import { noFacts } from '../../domain/roster';
 import { randomId } from '../../functions/src/shared/ids';
 import { issueBill, payAll } from '../support/bills';
 import { office, signedIn } from '../support/cast';
 import { newEstate, stored, storedWhere } from '../support/estate';
 import { newPerson, newPhone } from '../support/people';
+import { sheetOf } from '../support/rosters';
 import { describePermissions, outcome } from './permissions';
 
 async function application({ estateId, householdId, building, unit }) {
@@ -18,6 +20,18 @@ async function application({ estateId, householdId, building, unit }) {
 const ofApplicant = async ({ estate }) => ({
   ...(await estate.addApplicant()).approval,
   reason: '',
+});
+
+/** An operation whose input names nothing but the estate. */
+const inEstate = (allow, fields = () => ({})) => ({
+  allow,
+  createsOnly: true,
+  input: async (cast) => ({ estateId: cast.estateId, language: 'en', ...(await fields(cast)) }),
+});
+const reading = (allow, fields?) => ({ ...inEstate(allow, fields), reads: true });
+const newSheet = () => ({
+  sheet: sheetOf('building,unit', `8,A${randomId().slice(0, 8)}`),
+  from: 0,
 });
 
 describePermissions('households', {
@@ -43,6 +57,47 @@ describePermissions('households', {
     allow: office,
     input: async ({ estate }) => ({ ...(await estate.addResident()).approval, reason: '' }),
   },
+  housemates: { allow: ['member'], input: ({ household }) => household },
+  moveOut: {
+    allow: office,
+    input: async ({ estate }) => ({
+      ...(await estate.addHousehold()),
+      userIds: [],
+      historyFrom: 0,
+    }),
+  },
+  rosterTemplate: reading(office),
+  previewRoster: reading(office, newSheet),
+  importRoster: inEstate(office, newSheet),
+  editRoster: { allow: office, input: ({ household }) => ({ ...household, ...noFacts }) },
+  rosterMatches: reading(office),
+  approveMatches: {
+    allow: office,
+    async input({ estate, estateId, manager }) {
+      const { householdId, phone, membershipId } = await estate.addApplicant();
+      await manager.at()('households', 'editRoster', {
+        estateId,
+        householdId,
+        ...noFacts,
+        ownerPhone: phone,
+      });
+      return { estateId, membershipIds: [membershipId] };
+    },
+  },
+  inviteSlips: reading(office, () => ({ building: '1' })),
+  paymentSlips: reading(office, () => ({ building: '1' })),
+  team: reading(['manager']),
+  appoint: inEstate(['manager'], () => ({ phone: newPhone(), duty: 'guard' })),
+  dismiss: inEstate(['manager'], async ({ estate }) => ({
+    userId: (await estate.addStaff('guard')).uid,
+  })),
+  editEstate: inEstate(['manager'], () => ({
+    name: randomId(),
+    city: 'Ningbo',
+    officePhone: '',
+    officeHours: '',
+  })),
+  auditLog: reading(['manager'], () => ({ actorId: null, after: null })),
 });
 
 let estate, estateId, manager;

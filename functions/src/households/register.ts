@@ -1,4 +1,4 @@
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
 import { inviteCode, naturalKey, type Address, type Household } from '../../../domain/households';
 import { retryOnConflict } from '../shared/conflicts';
 import { foundIn } from '../shared/documents';
@@ -25,22 +25,37 @@ export const newInvite = ({ id, estateId }: Household) => ({
   code: randomCode(inviteCode),
 });
 
+/** Adds households with their invite codes, and lists them for applicants to pick from. */
+export function register(batch: WriteBatch, estateId: string, addresses: Address[]) {
+  for (const address of addresses) {
+    const household = newHousehold(estateId, address);
+    batch
+      .create(households.doc(household.id), household)
+      .create(invites.doc(household.id), newInvite(household));
+  }
+  const buildings = new Set(addresses.map(({ building }) => building));
+  for (const id of buildings) {
+    const added = addresses.filter(({ building }) => building === id).map(({ unit }) => unit);
+    batch.set(
+      buildingsOf(estateId).doc(id),
+      { id, units: FieldValue.arrayUnion(...added) },
+      { merge: true },
+    );
+  }
+  if (buildings.size > 0)
+    batch.update(estates.doc(estateId), { buildings: FieldValue.arrayUnion(...buildings) });
+}
+
 export const add: Households['add'] = ({ estateId, building, unit }, { audit }) =>
   retryOnConflict(async () => {
-    const household = newHousehold(estateId, { building, unit });
-    const { exists, ref } = await households.doc(household.id).get();
+    const { exists, id } = await households.doc(householdIdOf(estateId, { building, unit })).get();
     if (!exists) {
-      const units = FieldValue.arrayUnion(unit);
-      const batch = db
-        .batch()
-        .create(ref, household)
-        .create(invites.doc(household.id), newInvite(household))
-        .set(buildingsOf(estateId).doc(building), { id: building, units }, { merge: true })
-        .update(estates.doc(estateId), { buildings: FieldValue.arrayUnion(building) });
+      const batch = db.batch();
+      register(batch, estateId, [{ building, unit }]);
       audit(batch, { building, unit });
       await batch.commit();
     }
-    return { householdId: household.id, existed: exists };
+    return { householdId: id, existed: exists };
   });
 
 export const renewInvite: Households['renewInvite'] = async (input, { audit }) => {

@@ -7,6 +7,7 @@ import type {
   Membership,
   RosterEntry,
 } from '../../../domain/households';
+import type { Departure } from '../shared/area';
 import { collectionOf } from '../shared/documents';
 import { idFrom } from '../shared/ids';
 
@@ -15,9 +16,15 @@ export const households = collectionOf<Household>('households');
 export const invites = collectionOf<Invite>('invites');
 export const memberships = collectionOf<Membership>('memberships');
 export const roster = collectionOf<RosterEntry>('roster');
+/** Departures whose steps have not all run yet. */
+export const departures = collectionOf<Departure & { id: string; retryAt: number }>('departures');
 
 export const buildingsOf = (estateId: string) =>
   collectionOf<Building>(`estates/${estateId}/buildings`);
 
 export const householdIdOf = (estateId: string, { building, unit }: Address) =>
   idFrom(estateId, building, unit);
+
+/** A household's members and applicants. */
+export const peopleOf = (householdId: string) =>
+  memberships.where('householdId', '==', householdId).where('status', 'in', ['pending', 'active']);

@@ -1,48 +1,118 @@
-import { refuse } from '../../../domain/errors';
 import { readBuilding, readUnit, type CellReader } from './cells';
-import { textOf, type Grid } from './grid';
+import { headingRows, textOf, type Line } from './grid';
 
 export interface Column<Value = unknown> {
-  /** What people head it with, best first. Case, spaces and anything in brackets are ignored. */
+  /**
+   * What people head it with, best first: the usual Chinese and English, then others. Case,
+   * spacing, a unit of measure and anything in brackets are ignored.
+   */
   headings: readonly string[];
   read: CellReader<Value>;
   /** The sheet must have the column, and each row a value in it. */
   required?: boolean;
   /** People write it once for a run of rows. */
   grouped?: boolean;
+  /** Headings of a column that may hold its first part. The two are joined by a hyphen. */
+  prefixHeadings?: readonly string[];
 }
 
 export type Columns = Record<string, Column>;
 
+/** Headings, written as one text with commas between them. */
+export const headed = (list: string) => list.split(',').map((heading) => heading.trim());
+
 export const addressColumns = {
   building: {
-    headings: ['楼栋', 'Building', '楼号', '栋号'],
+    headings:
+      headed(`楼栋, Building, 楼栋号, 楼号, 栋号, 幢号, 座号, 楼幢, 楼幢号, 楼座, 楼宇, 楼栋名称,
+      楼宇名称, 楼栋编号, 所在楼栋, 所属楼栋, 栋数, 栋, 幢, 座, 楼, 樓棟, 樓號, 棟號, 棟別, 座數, 棟,
+      Building name, Block, Bldg, Blk, Tower`),
     read: readBuilding,
     required: true,
     grouped: true,
   },
-  unit: { headings: ['房号', 'Unit', '房间号', 'Room'], read: readUnit, required: true },
+  unit: {
+    headings:
+      headed(`房号, Unit, 房间号, 室号, 单元房号, 门牌号, 房屋号, 房间, 门牌, 户号, 房室, 室, 房间编号,
+      房屋编号, 房號, 房間號, 室號, 門牌號, 戶號, Room, Flat, Apartment, Apt, Door, House, 单元, 单元号`),
+    prefixHeadings: headed('单元, 单元号, 單元, Entrance, Staircase, Unit'),
+    read: readUnit,
+    required: true,
+  },
 } as const satisfies Columns;
 
 const keyOf = (heading: string) =>
   heading
+    .slice(0, 100)
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/\(.*?\)|[^\p{L}\p{N}]/gu, '');
+    .replace(/[([【].*?[)\]】]|[^\p{L}\p{N}]/gu, '')
+    .replace(/(?<=.)((in)?(m2|sqm)|平方米|平米|number|no)$/, '');
 
-/** Finds the row of headings, and in it the place and wording of each wanted column. */
-export function findHeadings({ rows }: Grid, columns: Columns) {
-  for (const [index, row] of rows.slice(0, 50).entries()) {
-    const texts = row.map((cell) => textOf(cell ?? ''));
-    const keys = texts.map(keyOf);
-    const places = Object.entries(columns).map(([name, column]) => {
-      const at = keys.indexOf(column.headings.map(keyOf).find((key) => keys.includes(key)) ?? '?');
-      return { name, column, at, heading: texts[at] ?? '' };
-    });
-    if (places.some(({ column, at }) => column.required && at < 0)) continue;
-    const twice = places.find(({ at }) => at >= 0 && keys.lastIndexOf(keys[at] ?? '') !== at);
-    if (twice) refuse('sheetColumnTwice', { heading: twice.heading });
-    return { index, places };
-  }
-  return null;
+/** A heading in two languages, such as `楼栋 Building`, counts as either. */
+const keysOf = (heading: string) =>
+  [
+    heading,
+    ...(/\p{sc=Han}/u.test(heading)
+      ? [/[a-z]/gi, /\p{sc=Han}/gu].map((script) => heading.replace(script, ''))
+      : []),
+  ].map(keyOf);
+
+// Figures in these would be read as m² and yuan.
+const foreignMeasure = /sq\.? ?f|ft[2²]|feet|英尺|呎|万元/i;
+
+/** Where a wanted column is. `at` and `prefixAt` are -1 for one that the sheet lacks. */
+export interface Place {
+  name: string;
+  column: Column;
+  heading: string;
+  at: number;
+  prefixAt: number;
+  /** Another column has the very same heading. */
+  twice: boolean;
 }
+
+function placesIn(line: Line, columns: Columns): Place[] {
+  const texts = line.map((cell) =>
+    textOf(cell ?? '')
+      .replace(/\s+/g, ' ')
+      .slice(0, 100),
+  );
+  const keys = texts.map((text) => (foreignMeasure.test(text) ? [] : keysOf(text)));
+  const matching = (headings: readonly string[] = []) =>
+    headings
+      .map(keyOf)
+      .flatMap((key) => keys.flatMap((own, at) => (own.includes(key) ? [at] : [])));
+
+  return Object.entries(columns).map(([name, column]) => {
+    const [prefixAt = -1] = matching(column.prefixHeadings);
+    const candidates = matching(column.headings);
+    // Beside "Room", "Unit" is the staircase. Alone, it is the flat.
+    const at = candidates.find((each) => each !== prefixAt) ?? candidates[0] ?? -1;
+    const twice = candidates.some((each) => each !== at && keys[each]?.[0] === keys[at]?.[0]);
+    return {
+      name,
+      column,
+      heading: texts[at] ?? '',
+      at,
+      prefixAt: prefixAt === at ? -1 : prefixAt,
+      twice,
+    };
+  });
+}
+
+/** The row that holds most of the wanted headings, and the first required one that it lacks. */
+export function findHeadings(rows: Line[], columns: Columns) {
+  const judge = (line: Line, index: number) => {
+    const places = placesIn(line, columns);
+    const lacking = places.find(({ column, at }) => column.required && at < 0)?.column;
+    const count = places.filter(({ at }) => at >= 0).length;
+    return { index, places, lacking, score: lacking ? count : count + places.length };
+  };
+  return rows
+    .slice(0, headingRows)
+    .map(judge)
+    .reduce((best, each) => (each.score > best.score ? each : best), judge([], 0));
+}
+
+export type Headings = ReturnType<typeof findHeadings>;

@@ -1,9 +1,10 @@
 import { refuse, Refusal } from '../../../domain/errors';
 import { sheetLimits, type RowPlace, type RowProblem } from '../../../domain/sheets';
 import { Unread } from './cells';
-import { findHeadings, type Columns } from './columns';
+import { findHeadings, type Columns, type Place } from './columns';
 import { readCsv } from './csv';
 import { textOf, type Cell } from './grid';
+import { entriesOf, type Entry } from './table';
 import { readXlsx } from './xlsx';
 
 /** A row's values by column. One that is not required is null where the sheet lacks it. */
@@ -19,6 +20,67 @@ export interface Sheet<Cells> {
   /** The rows without a problem. */
   rows: SheetRow<Cells>[];
   problems: RowProblem[];
+  /** The headings of the columns that were left unread. */
+  ignored: string[];
+}
+
+const signatures = { zip: '504b0304', oldOffice: 'd0cf11e0' };
+const maxCellLength = 500;
+const quotedLength = 40;
+
+async function gridsOf(bytes: Uint8Array, columns: Columns) {
+  if (bytes.length > sheetLimits.bytes) refuse('sheetTooLarge');
+  if (bytes.length === 0) refuse('sheetEmpty');
+  const signature = Buffer.from(bytes.subarray(0, 4)).toString('hex');
+  if (signature === signatures.oldOffice) refuse('sheetOldFormat');
+  try {
+    if (signature === signatures.zip) return await readXlsx(bytes);
+    return [await readCsv(bytes, (rows) => findHeadings(rows, columns).score)];
+  } catch (error) {
+    throw error instanceof Refusal ? error : new Refusal('sheetUnreadable');
+  }
+}
+
+/** Every tab that has the required headings, since some offices keep one for each building. */
+async function tablesOf(bytes: Uint8Array, columns: Columns) {
+  const all = (await gridsOf(bytes, columns)).map((grid) => ({
+    grid,
+    ...findHeadings(grid.rows, columns),
+  }));
+  const lacking = all.toSorted((a, b) => b.score - a.score)[0]?.lacking;
+  if (lacking) refuse('sheetLacksColumn', { heading: lacking.headings.slice(0, 2).join(' / ') });
+
+  const tables = all
+    .filter((table) => !table.lacking)
+    .map((table) => ({ ...table, entries: entriesOf(table.grid, table) }))
+    .filter(({ entries }) => entries.length > 0);
+  const doubled = tables.flatMap(({ places }) => places).find(({ twice }) => twice);
+  if (doubled) refuse('sheetColumnTwice', { heading: doubled.heading });
+  const count = tables.reduce((sum, { entries }) => sum + entries.length, 0);
+  if (count === 0) refuse('sheetEmpty');
+  if (count > sheetLimits.rows) refuse('sheetTooLong');
+  return tables;
+}
+
+function readCell(cell: Cell | null, { column }: Place) {
+  if (cell === null) return column.required ? new Unread('missing') : null;
+  return textOf(cell).length > maxCellLength ? new Unread('tooLong') : column.read(cell);
+}
+
+function readEntry({ cells, overflows }: Entry, places: Place[], where: RowPlace) {
+  const problems: RowProblem[] = overflows ? [{ ...where, kind: 'extraCells' }] : [];
+  const values: Record<string, unknown> = {};
+  let identified = !overflows;
+  for (const [position, place] of places.entries()) {
+    const cell = cells[position] ?? null;
+    const value = readCell(cell, place);
+    values[place.name] = value instanceof Unread ? null : value;
+    if (!(value instanceof Unread)) continue;
+    const quoted = textOf(cell ?? '').slice(0, quotedLength);
+    problems.push({ ...where, kind: value.fault, heading: place.heading, value: quoted });
+    if (place.column.required) identified = false;
+  }
+  return { values, problems, identified };
 }
 
 /**
@@ -30,43 +92,31 @@ export async function readSheet<const Wanted extends Columns>(
   columns: Wanted,
   identify?: (cells: CellsOf<Wanted>) => string,
 ): Promise<Sheet<CellsOf<Wanted>>> {
-  if (bytes.length > sheetLimits.bytes) refuse('sheetTooLarge');
-  const zipped = bytes[0] === 0x50 && bytes[1] === 0x4b;
-  const grids = await (
-    zipped ? readXlsx(bytes) : readCsv(bytes, (grid) => findHeadings(grid, columns) !== null)
-  ).catch((error: unknown) => {
-    throw error instanceof Refusal ? error : new Refusal('sheetUnreadable');
-  });
-  const [grid = refuse('sheetEmpty')] = grids;
-  const required = Object.values(columns).filter((column) => column.required);
-  const { index, places } =
-    findHeadings(grid, columns) ??
-    refuse('sheetLacksColumn', { heading: required.map(({ headings }) => headings[0]).join(', ') });
-  if (grid.rows.length - index - 1 > sheetLimits.rows) refuse('sheetTooLong');
-
-  const sheet: Sheet<CellsOf<Wanted>> = { rows: [], problems: [] };
+  const tables = await tablesOf(bytes, columns);
+  const unread = tables.flatMap(({ grid, index, places }) =>
+    (grid.rows[index] ?? []).flatMap((cell, position) =>
+      cell === null || places.some(({ at, prefixAt }) => position === at || position === prefixAt)
+        ? []
+        : [textOf(cell).slice(0, quotedLength)],
+    ),
+  );
+  const sheet: Sheet<CellsOf<Wanted>> = { rows: [], problems: [], ignored: [...new Set(unread)] };
   const seen = new Map<string, RowPlace>();
-  const above: Record<string, Cell | null> = {};
-  for (const [offset, line] of grid.rows.slice(index + 1).entries()) {
-    const opening = line.find((cell) => cell !== null);
-    if (opening === undefined || /^(合计|总计|total)$/i.test(textOf(opening))) continue;
-    const place = { tab: '', row: index + offset + 2 };
-    const before = sheet.problems.length;
-    const values = places.map(({ name, column, at, heading }) => {
-      const cell = (above[name] = line[at] ?? (column.grouped ? (above[name] ?? null) : null));
-      const absent = column.required ? new Unread('missing') : null;
-      const value = cell === null ? absent : column.read(cell);
-      if (value instanceof Unread)
-        sheet.problems.push({ ...place, kind: value.fault, heading, value: textOf(cell ?? '') });
-      return [name, value];
-    });
-    if (sheet.problems.length > before) continue;
-    const cells = Object.fromEntries(values) as CellsOf<Wanted>;
-    const identity = identify?.(cells) ?? String(place.row);
-    const first = seen.get(identity);
-    if (first) sheet.problems.push({ ...place, kind: 'repeats', first });
-    else sheet.rows.push({ ...place, cells });
-    seen.set(identity, first ?? place);
+
+  for (const { grid, places, entries } of tables) {
+    for (const entry of entries) {
+      const where = { tab: tables.length > 1 ? grid.name : '', row: entry.row };
+      const { values, problems, identified } = readEntry(entry, places, where);
+      const cells = values as CellsOf<Wanted>;
+      if (identify && identified) {
+        const identity = identify(cells);
+        const first = seen.get(identity);
+        if (first) problems.push({ ...where, kind: 'repeats', first });
+        else seen.set(identity, where);
+      }
+      if (problems.length === 0) sheet.rows.push({ ...where, cells });
+      sheet.problems.push(...problems);
+    }
   }
   return sheet;
 }

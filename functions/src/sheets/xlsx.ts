@@ -1,24 +1,106 @@
 import { refuse } from '../../../domain/errors';
 import { sheetLimits } from '../../../domain/sheets';
 import { tidy, type Grid } from './grid';
+import { unpack } from './unpack';
+
+const excelRows = 2 ** 20;
+const emptyTab = Buffer.from('<worksheet><sheetData/></worksheet>');
+
+const columnAt = (letters = '') =>
+  [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0) - 1;
+
+const tagsIn = (part: Buffer | undefined, name: string) =>
+  part?.toString('latin1').match(new RegExp(`<(\\w+:)?${name}\\s[^<>]*>`, 'g')) ?? [];
+
+const attributeOf = (tag: string | undefined, name: string) =>
+  new RegExp(`[\\s:]${name}=["']([^"']*)`).exec(tag ?? '')?.[1] ?? '';
+
+/** The library fills every gap, so one cell in a far corner would take gigabytes. */
+function checkExtent(tabs: (Buffer | undefined)[]) {
+  const total = { bytes: 0, cells: 0, rows: 0 };
+  for (const tab of tabs) {
+    const xml = tab?.toString('latin1') ?? '';
+    let [rows, filledRows, filledColumns, tagEnd] = [0, 0, 0, 0];
+    for (const { 1: place, index } of xml.matchAll(/[<:]row\b|\sr\s*=\s*["']([^"']{0,12})/g)) {
+      if (place === undefined) {
+        rows++;
+        continue;
+      }
+      const [, letters, row] = /^([A-Z]{0,3})(\d{1,7})$/.exec(place) ?? refuse('sheetUnreadable');
+      rows = Math.max(rows, Number(row));
+      if (tagEnd < index) tagEnd = xml.indexOf('>', index);
+      if (tagEnd < 0) refuse('sheetUnreadable');
+      if (!letters || xml[tagEnd - 1] === '/') continue;
+      filledRows = rows;
+      filledColumns = Math.max(filledColumns, columnAt(letters) + 1);
+    }
+    total.bytes += xml.length;
+    total.cells += filledRows * filledColumns;
+    total.rows += rows;
+    if (filledRows > 2 * sheetLimits.rows) refuse('sheetTooLong');
+    if (
+      total.bytes > sheetLimits.unpackedBytes ||
+      total.cells > sheetLimits.cells ||
+      total.rows > 2 * excelRows
+    )
+      refuse('sheetUnpacksTooLarge');
+  }
+}
+
+/** What the library does not tell of each tab, in the workbook's order. */
+function tabsOf(parts: Map<string, Buffer>) {
+  const links = tagsIn(parts.get('xl/_rels/workbook.xml.rels'), 'Relationship');
+  const targets = new Map(links.map((link) => [attributeOf(link, 'Id'), link]));
+  return tagsIn(parts.get('xl/workbook.xml'), 'sheet').map((tag) => {
+    const link = targets.get(attributeOf(tag, 'id'));
+    return {
+      path: attributeOf(link, 'Target').replace(/^(\/xl\/)?/, 'xl/'),
+      hidden: /hidden/i.test(attributeOf(tag, 'state')),
+    };
+  });
+}
+
+function mergesIn(tab: Buffer | undefined) {
+  const ranges = tagsIn(tab, 'mergeCell').map((tag) => {
+    const [, letters, top, bottom] = /([A-Z]+)(\d+):[A-Z]+(\d+)/.exec(tag.slice(0, 60)) ?? [];
+    return [`${Number(top) - 1}:${columnAt(letters)}`, Number(bottom) - 1] as const;
+  });
+  return new Map(ranges);
+}
+
+/** The library takes `#REF!` for an empty cell. As text, it is named as a problem. */
+const withErrorsAsText = (part: Buffer) =>
+  part.includes(' t="e"')
+    ? Buffer.from(part.toString('latin1').replaceAll(' t="e"', ' t="str"'), 'latin1')
+    : part;
+
+/** Packs the checked parts again, so that the library meets nothing else. */
+async function vet(bytes: Uint8Array) {
+  const [{ zipSync }, parts] = await Promise.all([import('fflate'), unpack(bytes)]);
+  const tabs = tabsOf(parts);
+  for (const { path, hidden } of tabs) if (hidden) parts.set(path, emptyTab);
+  checkExtent(tabs.map(({ path }) => parts.get(path)));
+  const files = [...parts].map(([path, part]) => [path, withErrorsAsText(part)] as const);
+  return {
+    workbook: Buffer.from(zipSync(Object.fromEntries(files), { level: 0 }).buffer),
+    merges: tabs.map(({ path }) => mergesIn(parts.get(path))),
+  };
+}
 
 function asCell(value: unknown) {
   if (value === null || typeof value === 'number' || value instanceof Date) return value;
   return tidy(String(value));
 }
 
+/** The tabs that a workbook shows. */
 export async function readXlsx(bytes: Uint8Array): Promise<Grid[]> {
-  const [{ unzipSync }, { default: readWorkbook }] = await Promise.all([
-    import('fflate'),
-    import('read-excel-file/node'),
-  ]);
-  let unpacked = 0;
-  unzipSync(bytes, { filter: ({ originalSize }) => (unpacked += originalSize) < 0 });
-  if (unpacked > sheetLimits.unpackedBytes) refuse('sheetUnpacksTooLarge');
-  const tabs = await readWorkbook(Buffer.from(bytes));
-  return tabs.map(({ sheet, data }) => ({
+  const { workbook, merges } = await vet(bytes);
+  const { default: readWorkbook } = await import('read-excel-file/node');
+  // A tab that holds only a chart has no data.
+  return (await readWorkbook(workbook)).map(({ sheet, data = [] }, index) => ({
     name: sheet,
+    rows: data.map((row) => row.slice(0, sheetLimits.columns).map(asCell)),
+    merges: merges[index] ?? new Map(),
     separated: false,
-    rows: data.map((row) => row.map(asCell)),
   }));
 }

@@ -9,6 +9,7 @@ import { useLive } from '../../hooks/useLive';
 import { formatAddress, formatMoment } from '../../i18n/format';
 import { applicationsTo } from '../../services/households';
 import { ApplicationSheet } from './ApplicationSheet';
+import { RosterMatches } from './roster/RosterMatches';
 
 export function ApprovalsScreen() {
   const { t } = useTranslation();
@@ -23,6 +24,7 @@ export function ApprovalsScreen() {
     <>
       <TablePage
         title={t('households.approvals.title')}
+        header={<RosterMatches />}
         live={applications}
         empty={{
           icon: 'how-to-reg',

@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { Panel, SectionTitle } from '../../components/Panel';
+import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useLive } from '../../hooks/useLive';
 import { formatAddress } from '../../i18n/format';
@@ -10,6 +12,8 @@ import { householdById, inviteOf, membersOf } from '../../services/households';
 import { HouseholdBills } from '../bills/HouseholdBills';
 import { InvitePanel } from './InvitePanel';
 import { MemberRow } from './MemberRow';
+import { MoveOutSheet } from './MoveOutSheet';
+import { RosterPanel } from './roster/RosterPanel';
 
 export function HouseholdScreen({ navigation, route }: ScreenProps<'Household'>) {
   const { t } = useTranslation();
@@ -17,6 +21,7 @@ export function HouseholdScreen({ navigation, route }: ScreenProps<'Household'>)
   const live = useLive(householdById(householdId));
   const members = useLive(live.data ? membersOf(live.data.estateId, householdId) : null);
   const invite = useLive(inviteOf(householdId));
+  const [movingOut, setMovingOut] = useState(false);
 
   return (
     <Page
@@ -48,10 +53,26 @@ export function HouseholdScreen({ navigation, route }: ScreenProps<'Household'>)
                 )
               }
             </Loaded>
+            <SectionTitle>{t('roster.title')}</SectionTitle>
+            <RosterPanel householdId={householdId} />
             <SectionTitle>{t('households.invite.title')}</SectionTitle>
             <Loaded live={invite} rows={1}>
               {({ code }) => <InvitePanel household={household} code={code} />}
             </Loaded>
+            <Row
+              icon="local-shipping"
+              tone="bad"
+              title={t('households.moveOut.title')}
+              detail={t('households.moveOut.hint')}
+              onPress={() => setMovingOut(true)}
+            />
+            {movingOut && members.data && (
+              <MoveOutSheet
+                household={household}
+                people={members.data}
+                onClose={() => setMovingOut(false)}
+              />
+            )}
           </>
         )}
       </Loaded>

@@ -1,13 +1,31 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { RosterFacts } from '../../../domain/households';
 import { everyHousehold, HouseholdSearch } from '../../components/forms/HouseholdSearch';
 import { TablePage } from '../../components/TablePage';
+import { Text } from '../../components/Text';
 import { useWorkplace } from '../../context/place';
 import { useLive } from '../../hooks/useLive';
-import { formatAddress, formatBuilding } from '../../i18n/format';
+import { formatAddress } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { householdsIn } from '../../services/households';
+import { rosterEntryOf, type ListedHousehold } from '../../services/roster';
 import { AddHouseholdSheet } from './AddHouseholdSheet';
+import { factTexts } from './roster/factText';
+
+const listedFacts = ['ownerName', 'ownerPhone', 'areaCentiM2'] as const;
+
+/** The cells of one row share one read, since Firestore merges equal listeners. */
+function FactCell({ householdId, name }: { householdId: string; name: keyof RosterFacts }) {
+  const entry = useLive(rosterEntryOf(householdId)).data;
+  if (entry === undefined) return null;
+  const text = factTexts(entry)[name];
+  return (
+    <Text tone={text ? 'ink' : 'muted'} className="max-w-full">
+      {text ?? '–'}
+    </Text>
+  );
+}
 
 export function HouseholdsScreen({ navigation }: ScreenProps<'Households'>) {
   const { t } = useTranslation();
@@ -15,12 +33,18 @@ export function HouseholdsScreen({ navigation }: ScreenProps<'Households'>) {
   const [filter, setFilter] = useState(everyHousehold);
   const [adding, setAdding] = useState(false);
   const households = useLive(householdsIn(estateId, filter));
+  const importing = {
+    icon: 'upload-file',
+    label: t('roster.import.title'),
+    onPress: () => navigation.navigate('ImportRoster'),
+  } as const;
 
   return (
     <>
       <TablePage
         title={t('households.title')}
         actions={[
+          importing,
           {
             icon: 'add',
             primary: true,
@@ -41,15 +65,16 @@ export function HouseholdsScreen({ navigation }: ScreenProps<'Households'>) {
                 icon: 'groups',
                 title: t('households.list.emptyTitle'),
                 body: t('households.list.emptyBody'),
+                action: importing,
               }
         }
         columns={[
-          { title: t('households.unit'), cell: (item) => item.unit },
-          {
-            title: t('households.building'),
-            share: 3,
-            cell: (item) => formatBuilding(item.building),
-          },
+          { title: t('households.household'), cell: formatAddress },
+          ...listedFacts.map((name) => ({
+            title: t(`roster.facts.${name}`),
+            alignEnd: name === 'areaCentiM2',
+            cell: ({ id }: ListedHousehold) => <FactCell householdId={id} name={name} />,
+          })),
         ]}
         row={(item) => ({
           icon: 'home',

@@ -17,4 +17,20 @@ export const householdMenu: MenuEntry[] = [
     label: 'households.title',
     needs: 'office',
   },
+  { route: 'Slips', group: 'residents', icon: 'print', label: 'slips.title', needs: 'office' },
+  { route: 'Team', group: 'estate', icon: 'badge', label: 'team.title', needs: 'manager' },
+  {
+    route: 'AuditLog',
+    group: 'estate',
+    icon: 'history',
+    label: 'auditLog.title',
+    needs: 'manager',
+  },
+  {
+    route: 'EstateSettings',
+    group: 'estate',
+    icon: 'settings',
+    label: 'team.settings.title',
+    needs: 'manager',
+  },
 ];

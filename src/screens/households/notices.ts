@@ -21,6 +21,12 @@ export const householdNotices: NoticeWording<HouseholdNotice> = {
     body: explain(values.reason),
     link: { path: '/join', label: t('households.join.title') },
   }),
+  movedOut: (values) => ({
+    icon: 'local-shipping',
+    tone: 'muted',
+    title: t('households.notices.movedOut', { address: formatAddress(values) }),
+    body: t('households.notices.movedOutBody'),
+  }),
   membershipRemoved: (values) => ({
     icon: 'person-remove',
     tone: 'muted',

@@ -1,0 +1,73 @@
+import { defineStrings } from './define';
+
+export const team = defineStrings(
+  {
+    title: 'Team',
+    add: 'Add a colleague',
+    name: 'Name',
+    you: '{{name}} (you)',
+    phone: 'Mobile number',
+    phoneHint: 'They sign in with this number, and need no account beforehand.',
+    notSignedIn: 'Not signed in yet',
+    duty: 'Duty',
+    duties: {
+      guard: 'A guard works only the doors and the car park’s gates.',
+      clerk: 'A clerk does the office’s daily work, and sees residents’ phone numbers and bills.',
+      manager:
+        'A manager does all that a clerk does, and also appoints staff and merchants, refunds, and changes the estate’s settings.',
+    },
+    appoint: 'Appoint',
+    appointTitle: 'Appoint {{name}} as {{duty}}?',
+    appointed: '{{name}} is now a {{duty}}',
+    dismiss: 'Remove from the team',
+    dismissTitle: 'Remove {{name}} from the team?',
+    dismissBody: 'They lose the staff console at once. What they did stays in the audit log.',
+    settings: {
+      title: 'Estate settings',
+      name: 'Estate name',
+      nameHint: 'Residents search for this name when they join.',
+      contact: 'How residents reach the office',
+      hoursHint: 'Such as: Daily, 8:30–18:00',
+    },
+    refusals: {
+      lastManager: 'An estate needs a manager. Appoint another one first.',
+      teamFull: 'A team can have at most {{max}} people. Remove someone first.',
+      estateNameTaken: 'Another estate in this city has that name.',
+      badOfficePhone: 'Type one number that can be dialled, such as 0571-5550 0100.',
+    },
+  },
+  {
+    title: '员工',
+    add: '添加员工',
+    name: '昵称',
+    you: '{{name}}（我）',
+    phone: '手机号',
+    phoneHint: '对方用这个号码登录即可，无需事先注册。',
+    notSignedIn: '尚未登录',
+    duty: '岗位',
+    duties: {
+      guard: '门岗只负责门禁和停车场出入口。',
+      clerk: '客服处理物业日常事务，可以查看住户的手机号和账单。',
+      manager: '经理除客服的全部权限外，还可以任免员工和商家、办理退款、修改小区设置。',
+    },
+    appoint: '任命',
+    appointTitle: '任命 {{name}} 为{{duty}}？',
+    appointed: '已任命 {{name}} 为{{duty}}',
+    dismiss: '移除这名员工',
+    dismissTitle: '移除员工 {{name}}？',
+    dismissBody: '对方将立即无法使用物业工作台，其操作记录仍会保留。',
+    settings: {
+      title: '小区设置',
+      name: '小区名称',
+      nameHint: '住户加入时按这个名称搜索。',
+      contact: '住户如何联系物业',
+      hoursHint: '例如：每天 8:30–18:00',
+    },
+    refusals: {
+      lastManager: '小区至少要有一名经理，请先任命另一名经理。',
+      teamFull: '员工最多 {{max}} 人，请先移除其他员工。',
+      estateNameTaken: '同一城市已有同名的小区。',
+      badOfficePhone: '请输入一个可以拨打的号码，例如 0571-5550 0100。',
+    },
+  },
+);
