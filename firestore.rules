@@ -118,6 +118,12 @@ service cloud.firestore {
       allow read: if isUser(resource.data.userId) || isOffice(resource.data.estateId);
     }
 
+    match /roster/{householdId} {
+      // By the household, since it may have no entry.
+      allow get: if isOffice(get(/databases/$(database)/documents/households/$(householdId)).data.estateId);
+      allow list: if isOffice(resource.data.estateId);
+    }
+
     // Notices
 
     function receives(notice) {

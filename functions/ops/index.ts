@@ -1,11 +1,13 @@
 import { Command } from 'commander';
 import { connectorsCommand } from './connectors';
 import { estateCommand } from './estate';
+import { rosterCommand } from './roster';
 
 const program = new Command('npm run ops --')
   .description("The operator's command line for a Tongyuan deployment.")
   .addCommand(connectorsCommand)
-  .addCommand(estateCommand);
+  .addCommand(estateCommand)
+  .addCommand(rosterCommand);
 
 program.parseAsync().catch((error: unknown) => {
   program.error(`error: ${error instanceof Error ? error.message : String(error)}`);
