@@ -95,6 +95,23 @@ service cloud.firestore {
         || isOffice(resource.data.estateId);
     }
 
+    match /arrears/{householdId} {
+      allow read: if isOffice(resource.data.estateId);
+    }
+
+    match /billRuns/{runId} {
+      allow read: if isOffice(resource.data.estateId);
+    }
+
+    match /feePlans/{planId} {
+      allow read: if isOffice(resource.data.estateId);
+    }
+
+    match /settlements/{settlementId} {
+      allow get: if isMemberAt(resource.data.householdId, resource.data.settledAt);
+      allow read: if isOffice(resource.data.estateId);
+    }
+
     // Households
 
     match /estates/{estateId} {

@@ -11,7 +11,8 @@ export const paymentStatuses: StatusTable<PaymentStatus> = {
   paid: [],
 };
 
-export type PaymentPurpose = 'bills';
+export const paymentPurposes = ['bills'] as const;
+export type PaymentPurpose = (typeof paymentPurposes)[number];
 
 export const paymentLifeMs = 15 * minuteMs;
 export const maxPaymentLines = 500;
@@ -52,6 +53,8 @@ export interface Payment {
   refund: Refund | null;
   cashierUrl: string | null;
   providerTradeNo: string | null;
+  /** What the provider says it took, when that is not `amountFen`. Nothing is applied then. */
+  reportedFen: number | null;
   createdAt: number;
   expiresAt: number;
   paidAt: number | null;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { because } from '../errors';
-import { freshId, id } from '../fields';
+import { freshId, id, text } from '../fields';
 import type { AreaContract } from './operation';
 
 export type PaymentRefusal =
@@ -9,6 +9,7 @@ export type PaymentRefusal =
   | 'tooManyLines'
   | 'paymentInProgress'
   | 'wrongAmount'
+  | 'notRefundable'
   | 'cashierBlocked';
 
 /** Starts any payment: its new id, and the total that the payer was shown. */
@@ -19,7 +20,13 @@ export const attempt = z.object({
 
 export type Attempt = z.infer<typeof attempt>;
 
+export const refundReason = text(200);
+
 export const payments = {
   /** The payer is back from the cashier: settle the trade if it was paid, else give it up. */
   check: { who: 'signedIn', input: z.object({ paymentId: id }) },
+  refund: {
+    who: 'manager',
+    input: z.object({ estateId: id, paymentId: id, reason: refundReason }),
+  },
 } satisfies AreaContract;

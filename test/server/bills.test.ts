@@ -1,7 +1,9 @@
 import { beforeAll, describe, expect, test } from 'vitest';
+import { runBills, startRun } from '../../dev/demo/billRuns';
 import { runJob } from '../../dev/perform';
 import { db } from '../../functions/src/shared/firebase';
 import { randomId } from '../../functions/src/shared/ids';
+import { planInput, savedPlan, settlementInput, temporarySource } from '../support/billing';
 import { billInput, inDays, issueBill, payAll } from '../support/bills';
 import { office, signedIn } from '../support/cast';
 import { newEstate, stored, storedWhere } from '../support/estate';
@@ -29,6 +31,20 @@ async function allThatIsOwed(cast) {
   };
 }
 
+const cash = async ({ estate, household }) =>
+  settlementInput(household, [await issueBill(estate, household)]);
+const editedPlan = async ({ estate }) =>
+  planInput(estate, { planId: (await savedPlan(estate)).planId });
+const inEstate =
+  (fields) =>
+  ({ estateId }) => ({ estateId, language: 'en', ...fields });
+const runForOne = ({ estateId, householdId }) => ({
+  estateId,
+  runId: randomId(),
+  source: temporarySource({ householdIds: [householdId] }),
+  shown: { count: 1, totalFen: 5000 },
+});
+
 describePermissions('bills', {
   issue: { allow: office, input: ({ household }) => billInput(household) },
   void: { allow: office, input: oneBill },
@@ -36,6 +52,39 @@ describePermissions('bills', {
   payAll: { allow: ['member'], input: allThatIsOwed },
   readQr: { allow: signedIn, input: allThatIsOwed },
   payQr: { allow: signedIn, input: allThatIsOwed },
+  settle: { allow: office, input: cash },
+  reverseSettlement: {
+    allow: ['manager'],
+    async input(cast) {
+      const input = await cash(cast);
+      await cast.clerk.at()('bills', 'settle', input);
+      return { ...input, reason: 'Wrong flat' };
+    },
+  },
+  remind: { allow: office, createsOnly: true, input: inEstate({ after: null }) },
+  exportReport: {
+    allow: office,
+    createsOnly: true,
+    input: inEstate({ report: 'arrears', from: inDays(0), to: inDays(0) }),
+  },
+  savePlan: { allow: office, input: editedPlan },
+  deletePlan: { allow: office, input: editedPlan },
+  sheetTemplate: { allow: office, reads: true, createsOnly: true, input: inEstate({}) },
+  previewRun: { allow: office, reads: true, input: runForOne },
+  startRun: { allow: office, input: runForOne },
+  // It only carries out a start or a voiding, each of which is audited.
+  advanceRun: {
+    allow: office,
+    reads: true,
+    input: ({ manager, estateId }) => startRun(manager.at(), estateId, temporarySource()),
+  },
+  voidRun: {
+    allow: office,
+    input: async ({ manager, estateId }) => ({
+      ...(await runBills(manager.at(), estateId, temporarySource())),
+      reason: 'Wrong amount',
+    }),
+  },
 });
 
 let estate, estateId, manager;

@@ -11,18 +11,24 @@ import { provider } from '../support/provider';
 import { local } from '../support/stack';
 import { describePermissions, outcome } from './permissions';
 
+async function startedPayment({ estate, member, householdId }) {
+  const billId = await issueBill(estate, member, 100);
+  return member.call('bills', 'payOne', {
+    householdId,
+    billId,
+    paymentId: randomId(),
+    shownFen: 100,
+  });
+}
+
 describePermissions('payments', {
-  check: {
-    allow: ['member'],
-    others: 'notFound',
-    async input({ estate, member, householdId }) {
-      const billId = await issueBill(estate, member, 100);
-      return member.call('bills', 'payOne', {
-        householdId,
-        billId,
-        paymentId: randomId(),
-        shownFen: 100,
-      });
+  check: { allow: ['member'], others: 'notFound', input: startedPayment },
+  refund: {
+    allow: ['manager'],
+    async input(cast) {
+      const { paymentId } = await startedPayment(cast);
+      await provider.pay(paymentId);
+      return { estateId: cast.estateId, paymentId, reason: 'Paid by mistake' };
     },
   },
 });
@@ -101,7 +107,7 @@ describe('notifications', () => {
       400,
       'invalidInput',
     ],
-  ])('one with %s is refused and changes nothing', async (_, forge, status, code) => {
+  ])('one with %s is refused and settles nothing', async (_, forge, status, code) => {
     const { paymentId, payment, bill } = await atCashier();
     const before = [await payment(), await bill()];
     const message = {
@@ -113,6 +119,8 @@ describe('notifications', () => {
       ...forge(message),
     });
     expect([response.status, (await response.json()).error.code]).toEqual([status, code]);
+    // The provider's own word on another amount is noted, for the office to look into.
+    if (code === 'wrongAmount') before[0].reportedFen = 1;
     expect([await payment(), await bill()]).toEqual(before);
   });
 

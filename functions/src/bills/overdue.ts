@@ -1,15 +1,14 @@
 import { dayOf } from '../../../domain/dates';
 import type { Context } from '../shared/area';
-import { writeEach } from '../shared/bulk';
+import { retryOnConflict } from '../shared/conflicts';
+import { batchChanging, bulkTries, pacedBatchesOf } from './batches';
 import { bills } from './store';
 
-export async function markOverdue({ now }: Context) {
-  const late = bills.where('status', '==', 'unpaid').where('dueDate', '<', dayOf(now));
-  let conflicts: number;
-  do {
-    // The precondition spares a bill paid a moment ago. One that only changed is met again.
-    ({ conflicts } = await writeEach(late.select('dueDate'), (writer, { ref, updateTime }) =>
-      writer.update(ref, { status: 'overdue' }, { lastUpdateTime: updateTime }),
-    ));
-  } while (conflicts > 0);
-}
+/** A bill paid a moment ago fails its batch. The next try finds only what is still to do. */
+export const markOverdue = ({ now }: Context) =>
+  retryOnConflict(async () => {
+    const late = bills.where('status', '==', 'unpaid').where('dueDate', '<', dayOf(now));
+    for await (const snapshots of pacedBatchesOf(late)) {
+      await (await batchChanging(snapshots, { status: 'overdue' })).commit();
+    }
+  }, bulkTries);

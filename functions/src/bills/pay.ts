@@ -1,5 +1,5 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
-import { oldestFirst, type Bill } from '../../../domain/bills';
+import { oldestFirst, paymentLineOf, type Bill } from '../../../domain/bills';
 import { refuse } from '../../../domain/errors';
 import type { Quote } from '../payments/payable';
 import { startPayment } from '../payments/start';
@@ -18,7 +18,7 @@ function quoteFor(snapshots: DocumentSnapshot<Bill>[]): Quote {
     householdId,
     payee: { kind: 'estate', id: estateId },
     reference: `${building} · ${unit}`,
-    lines: covered.map(({ id, title, totalFen }) => ({ itemId: id, title, amountFen: totalFen })),
+    lines: covered.map(paymentLineOf),
     items: snapshots,
   };
 }
@@ -32,10 +32,10 @@ export const payAll: Bills['payAll'] = (input, caller) =>
 export const payOne: Bills['payOne'] = (input, caller) => {
   async function quote() {
     const snapshot = await bills.doc(input.billId).get();
-    const { householdId, status } = found(snapshot);
+    const { householdId, status, settlementId } = found(snapshot);
     if (householdId !== input.householdId) refuse('notFound');
+    if (status === 'paid' || settlementId) refuse('billPaid');
     if (status === 'void') refuse('billVoid');
-    if (status === 'paid') refuse('billPaid');
     return quoteFor([snapshot]);
   }
   return startPayment(input, caller.uid, quote, caller);

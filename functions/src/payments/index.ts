@@ -3,7 +3,9 @@ import type { Area, WebEnv } from '../shared/area';
 import { serve } from '../shared/operations';
 import { signedRequestOf } from '../shared/web';
 import { returnPages } from './pages';
+import { erase, exportData } from './personal';
 import { checkReturn } from './reconcile';
+import { refund } from './requestedRefund';
 import { settle } from './settle';
 import { sweepPayments } from './sweep';
 
@@ -17,7 +19,10 @@ export const payments: Area = {
   name: 'payments',
   operations: serve('payments', {
     check: ({ paymentId }, caller) => checkReturn(paymentId, caller.uid, caller),
+    refund,
   }),
   jobs: { sweepPayments: { schedule: 'every 1 minutes', run: sweepPayments } },
   routes,
+  erase,
+  exportData,
 };

@@ -29,7 +29,7 @@ export interface Payable {
 export async function itemsOf<Item extends DocumentData>(
   transaction: Transaction,
   collection: CollectionReference<Item, Item>,
-  { lines }: Payment,
+  { lines }: Pick<Payment, 'lines'>,
 ) {
   const snapshots = await transaction.getAll(...lines.map(({ itemId }) => collection.doc(itemId)));
   return snapshots.map(found);

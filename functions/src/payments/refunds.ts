@@ -29,16 +29,18 @@ export function recordRefund(
 
 /** Asks the provider for a recorded refund, always under the same number, and notes its answer. */
 export async function sendRefund({ id, amountFen }: Payment, { gateways, now }: Context) {
-  const status = await gateways.payment
+  const asking = gateways.payment
     .refund({ tradeNo: id, refundNo: idFrom('refund', id), amountFen })
     .catch((error: unknown) => {
       // The intent is stored, so a provider that is down only delays it.
       if (error instanceof Refusal) return 'processing' as const;
       throw error;
     });
+  // The payment is read while the provider answers, and again only if it changed meanwhile.
+  const [status, ...readAhead] = await Promise.all([asking, payments.doc(id).get()]);
 
   await retryOnConflict(async () => {
-    const snapshot = await payments.doc(id).get();
+    const snapshot = readAhead.pop() ?? (await payments.doc(id).get());
     const { refund } = found(snapshot);
     if (!refund || refund.status === 'done') return;
     const done = status === 'done';

@@ -16,12 +16,13 @@ import { payments } from './store';
  */
 export async function settle(trade: PaidTrade, context: Context) {
   const { now } = context;
-  const toRefund = await db.runTransaction(async (transaction) => {
+  const outcome = await db.runTransaction(async (transaction) => {
     const ref = payments.doc(trade.tradeNo);
     const payment = found(await transaction.get(ref));
     if (trade.amountFen !== payment.amountFen) {
       logger.error('The provider reports another amount', { paymentId: payment.id });
-      refuse('wrongAmount');
+      transaction.update(ref, { reportedFen: trade.amountFen });
+      return 'wrongAmount';
     }
     if (!canMove(paymentStatuses, payment.status, 'paid')) return null;
 
@@ -31,6 +32,7 @@ export async function settle(trade: PaidTrade, context: Context) {
       status: 'paid',
       applied,
       providerTradeNo,
+      reportedFen: null,
       paidAt: now,
       checkAt: null,
     });
@@ -38,5 +40,6 @@ export async function settle(trade: PaidTrade, context: Context) {
       ? null
       : recordRefund(transaction, payment, { cause: 'notPayable', reason: '' }, now);
   });
-  if (toRefund) await sendRefund(toRefund, context);
+  if (outcome === 'wrongAmount') refuse(outcome);
+  if (outcome) await sendRefund(outcome, context);
 }

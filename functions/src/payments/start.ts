@@ -17,10 +17,10 @@ import { concludeTrade, giveUp } from './reconcile';
 import { payments } from './store';
 
 /** An item is in at most one open payment, so earlier ones are closed at the provider first. */
-async function closeEarlierAttempts({ items }: Quote, paymentId: string, context: Context) {
+export async function closeOpenAttempts(items: Quote['items'], context: Context, ownId = '') {
   const attemptIds = new Set(items.flatMap((item) => found(item).attemptId ?? []));
   // A twin of this very request may have got there first. Its payment is ours too.
-  attemptIds.delete(paymentId);
+  attemptIds.delete(ownId);
   await Promise.all(
     [...attemptIds].map(async (attemptId) => {
       const earlier = found(await payments.doc(attemptId).get());
@@ -45,7 +45,7 @@ async function recordIntent(
   if (items.length > maxPaymentLines) refuse('tooManyLines', { max: maxPaymentLines });
 
   // If an earlier attempt turns out paid, its items change, and the commit below starts us over.
-  await closeEarlierAttempts(quote, paymentId, context);
+  await closeOpenAttempts(items, context, paymentId);
 
   const payment: Payment = {
     ...terms,
@@ -57,6 +57,7 @@ async function recordIntent(
     refund: null,
     cashierUrl: null,
     providerTradeNo: null,
+    reportedFen: null,
     createdAt: now,
     expiresAt: Math.min(expiresAt, now + paymentLifeMs),
     paidAt: null,

@@ -5,6 +5,7 @@ import type {
   DocumentSnapshot,
   Query,
   QuerySnapshot,
+  Transaction,
 } from 'firebase-admin/firestore';
 import { refuse } from '../../../domain/errors';
 import { db } from './firebase';
@@ -40,4 +41,27 @@ export async function* pagesOf<Doc extends DocumentData>(query: Query<Doc, Doc>,
     if (page.size < size) return;
     page = await query.startAfter(page.docs.at(-1)).limit(size).get();
   }
+}
+
+/** A few fields of every document that a query finds. They must include any that it is ordered by. */
+export async function fieldsOfAll<Doc extends DocumentData, Field extends keyof Doc & string>(
+  query: Query<Doc, Doc>,
+  ...fields: Field[]
+) {
+  const all: Pick<Doc, Field>[] = [];
+  for await (const page of pagesOf(query.select(...fields), 5000)) {
+    for (const doc of page) all.push(doc.data() as Pick<Doc, Field>);
+  }
+  return all;
+}
+
+/** Reads any number of documents by id in one round trip. */
+export async function snapshotsOf<Doc extends DocumentData>(
+  collection: CollectionReference<Doc, Doc>,
+  ids: string[],
+  transaction?: Transaction,
+) {
+  const refs = [...new Set(ids)].map((id) => collection.doc(id));
+  const snapshots = refs.length > 0 ? await (transaction ?? db).getAll(...refs) : [];
+  return snapshots as DocumentSnapshot<Doc, Doc>[];
 }

@@ -1,0 +1,104 @@
+import './stack';
+import { readSheet } from 'read-excel-file/node';
+import { monthOf } from '../../domain/dates';
+import { newHousehold } from '../../functions/src/households/register';
+import { db } from '../../functions/src/shared/firebase';
+import { randomId } from '../../functions/src/shared/ids';
+import { inDays } from './bills';
+import { stored } from './estate';
+
+export const sum = (numbers) => numbers.reduce((total, each) => total + each, 0);
+export const totalOf = (bills) => sum(bills.map((bill) => bill.totalFen));
+
+/** Flats in buildings of a hundred, with areas from 60 m² up that round every which way. */
+export const manyFlats = (count) =>
+  Array.from({ length: count }, (_, index) => ({
+    building: String(Math.floor(index / 100) + 1),
+    unit: String(101 + (index % 100)),
+    areaCentiM2: 6000 + ((index * 37) % 8000),
+  }));
+
+/** Stores households and their roster entries, as an import leaves them. */
+export async function storeRoster({ estateId }, flats) {
+  const writer = db.bulkWriter({ throttling: false });
+  const blank = {
+    areaCentiM2: null,
+    ownerName: null,
+    ownerPhone: null,
+    rateFen: null,
+    paidThrough: null,
+  };
+  const homes = flats.map((flat) => {
+    const household = newHousehold(estateId, flat);
+    const { id, building, unit } = household;
+    void writer.set(db.doc(`households/${id}`), household);
+    void writer.set(db.doc(`roster/${id}`), { id, estateId, ...blank, ...flat });
+    return { estateId, householdId: id, building, unit };
+  });
+  await writer.close();
+  await db
+    .doc(`estates/${estateId}`)
+    .update({ buildings: [...new Set(flats.map(({ building }) => building))] });
+  return homes;
+}
+
+export const planInput = ({ estateId }, terms = {}) => ({
+  estateId,
+  planId: randomId(),
+  title: 'Service fee',
+  basis: 'area',
+  rateFen: 180,
+  cycle: 'monthly',
+  buildings: [],
+  followsRoster: true,
+  daysToPay: 14,
+  issueDay: null,
+  ...terms,
+});
+
+/** Saves a plan, and gives the source that runs it for this month. */
+export async function savedPlan(estate, terms?) {
+  const plan = planInput(estate, terms);
+  await estate.manager.at()('bills', 'savePlan', plan);
+  return { kind: 'plan', planId: plan.planId, period: monthOf(Date.now()), dueDate: inDays(14) };
+}
+
+export const temporarySource = (terms = {}) => ({
+  kind: 'temporary',
+  title: 'Roof repair',
+  dueDate: inDays(14),
+  items: [{ name: 'Roof', amountFen: 5000 }],
+  buildings: [],
+  householdIds: null,
+  ...terms,
+});
+
+export const sheetSource = (content, terms = {}) => ({
+  kind: 'sheet',
+  title: 'Water',
+  period: monthOf(Date.now()),
+  dueDate: inDays(14),
+  base64: Buffer.from(content).toString('base64'),
+  ...terms,
+});
+
+export async function settlementInput({ estateId, householdId }, billIds) {
+  const shownFen = totalOf(await Promise.all(billIds.map((id) => stored(`bills/${id}`))));
+  return {
+    estateId,
+    householdId,
+    settlementId: randomId(),
+    billIds,
+    shownFen,
+    method: 'cash',
+    reference: '',
+  };
+}
+
+/** A workbook's rows, by heading. */
+export async function rowsOfWorkbook(buffer) {
+  const [headings, ...rows] = await readSheet(buffer);
+  return rows.map((row) => Object.fromEntries(headings.map((heading, at) => [heading, row[at]])));
+}
+
+export const fenIn = (rows, heading) => sum(rows.map((row) => Math.round(row[heading] * 100)));
