@@ -37,10 +37,12 @@ interface TableRowProps<Item> {
   first: boolean;
   last: boolean;
   onPress?: () => unknown;
+  /** Without a frame, for a table inside a panel. */
+  bare?: boolean;
 }
 
 /** The first row carries the headings, so a list can draw a table one row at a time. */
-export function TableRow<Item>({ item, columns, first, last, onPress }: TableRowProps<Item>) {
+export function TableRow<Item>({ item, columns, first, last, onPress, bare }: TableRowProps<Item>) {
   const cells = (
     <Cells
       columns={columns}
@@ -56,11 +58,10 @@ export function TableRow<Item>({ item, columns, first, last, onPress }: TableRow
     />
   );
   const layout = 'min-h-14 flex-row items-center gap-4 border-t border-line py-2';
+  const frame = `border-x border-line bg-surface px-6 ${first ? 'rounded-t-panel border-t' : ''} ${last ? 'rounded-b-panel border-b pb-2' : ''}`;
 
   return (
-    <View
-      className={`border-x border-line bg-surface px-6 ${first ? 'rounded-t-panel border-t' : ''} ${last ? 'rounded-b-panel border-b pb-2' : ''}`}
-    >
+    <View className={bare ? 'px-2' : frame}>
       {first && (
         <View className="flex-row gap-4 pb-3 pt-5">
           <Cells

@@ -1,9 +1,12 @@
 import type { RefusalCode } from '../../domain/errors';
 import type { Language } from '../../domain/fields';
 import { accounts } from './accounts';
+import { billRuns } from './billRuns';
 import { bills } from './bills';
+import { books } from './books';
 import { common } from './common';
 import { consoleStrings } from './console';
+import { desk } from './desk';
 import { files } from './files';
 import { home } from './home';
 import { households } from './households';
@@ -14,9 +17,12 @@ import { sheets } from './sheets';
 
 const areas = {
   accounts,
+  billRuns,
   bills,
+  books,
   common,
   console: consoleStrings,
+  desk,
   files,
   home,
   households,

@@ -1,6 +1,7 @@
 import { orderBy, query, where } from 'firebase/firestore';
 import type { Home } from '../../domain/access';
 import { outstandingStatuses, type Bill, type BillStatus } from '../../domain/bills';
+import type { Settlement } from '../../domain/settlements';
 import { collectionAt } from './backend';
 import { call } from './call';
 import { livePages } from './live/pages';
@@ -56,3 +57,15 @@ export const estateBills = (estateId: string, status: BillStatus | 'all') =>
 
 export const qrBalance = (token: string) =>
   fetched(`qrBalance:${token}`, () => call('bills', 'readQr', { token }));
+
+export const settlementById = (settlementId: string, { mirrored = true } = {}) =>
+  liveDoc<Settlement>(`settlements/${settlementId}`, { mirrored });
+
+export const estateSettlements = (estateId: string) =>
+  livePages<Settlement>(`estateSettlements:${estateId}`, () =>
+    query(
+      collectionAt('settlements'),
+      where('estateId', '==', estateId),
+      orderBy('settledAt', 'desc'),
+    ),
+  );

@@ -8,11 +8,19 @@ import { householdById, householdsIn } from '../../services/households';
 import { LiveList } from '../LiveList';
 import { Sheet } from '../modals/Sheet';
 import { Row } from '../Row';
+import { CheckRow } from './CheckRow';
 import { everyHousehold, HouseholdSearch } from './HouseholdSearch';
 import { Labelled, type FieldProps } from './Labelled';
 import { PickerBox } from './PickerBox';
 
-function HouseholdChoices({ onChoose }: { onChoose: (householdId: string) => void }) {
+interface ChoicesProps {
+  onChoose: (householdId: string) => void;
+  /** Where several can be chosen, those that are. */
+  ticked?: string[];
+}
+
+/** The estate's households with a search above them, for a tall sheet. */
+export function HouseholdChoices({ onChoose, ticked }: ChoicesProps) {
   const { t } = useTranslation();
   const { estateId } = useWorkplace();
   const [filter, setFilter] = useState(everyHousehold);
@@ -21,9 +29,14 @@ function HouseholdChoices({ onChoose }: { onChoose: (householdId: string) => voi
       <HouseholdSearch estateId={estateId} filter={filter} onChange={setFilter} />
       <LiveList
         live={useLive(householdsIn(estateId, filter))}
-        renderItem={(household) => (
-          <Row title={formatAddress(household)} onPress={() => onChoose(household.id)} />
-        )}
+        renderItem={(household) => {
+          const row = { title: formatAddress(household), onPress: () => onChoose(household.id) };
+          return ticked ? (
+            <CheckRow {...row} on={ticked.includes(household.id)} />
+          ) : (
+            <Row {...row} />
+          );
+        }}
         empty={{
           icon: 'search-off',
           title: t('common.noMatch.title'),

@@ -9,16 +9,17 @@ import { useNow } from '../../hooks/useNow';
 import { formatAddress, formatDay, formatFullMoment, formatMonth } from '../../i18n/format';
 import { billRow } from './billRow';
 
-export function BillDetails({
-  bill,
-  receiptRoute,
-}: {
-  bill: Bill;
-  receiptRoute: 'Payment' | 'OfficePayment';
-}) {
+export function BillDetails({ bill, forOffice }: { bill: Bill; forOffice?: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { paymentId } = bill;
+  const { paymentId, settlementId, settledBy } = bill;
+
+  function showReceipt() {
+    if (paymentId) navigation.navigate(forOffice ? 'OfficePayment' : 'Payment', { paymentId });
+    if (settlementId)
+      navigation.navigate(forOffice ? 'OfficeSettlement' : 'Settlement', { settlementId });
+  }
+
   return (
     <>
       <Summary {...billRow(bill, useNow())} detail={formatAddress(bill)} />
@@ -34,16 +35,12 @@ export function BillDetails({
           [t('bills.fields.dueDate'), formatDay(bill.dueDate)],
           [t('bills.fields.issued'), formatFullMoment(bill.issuedAt)],
           [t('bills.fields.paid'), bill.paidAt && formatFullMoment(bill.paidAt)],
-          [t('bills.fields.voidReason'), bill.voidReason],
+          [t('desk.method'), settledBy && t(`desk.methods.${settledBy}`)],
+          [t('bills.fields.voidReason'), !settledBy && bill.voidReason],
         ]}
       />
-      {paymentId ? (
-        <Button
-          kind="soft"
-          icon="receipt"
-          label={t('bills.viewReceipt')}
-          onPress={() => navigation.navigate(receiptRoute, { paymentId })}
-        />
+      {paymentId || settlementId ? (
+        <Button kind="soft" icon="receipt" label={t('bills.viewReceipt')} onPress={showReceipt} />
       ) : null}
     </>
   );

@@ -33,7 +33,7 @@ export function BillScreen({ route }: ScreenProps<'Bill'>) {
       live={live}
       footer={live.data && isOutstanding(live.data) && <PayButton bill={live.data} />}
     >
-      <Loaded live={live}>{(bill) => <BillDetails bill={bill} receiptRoute="Payment" />}</Loaded>
+      <Loaded live={live}>{(bill) => <BillDetails bill={bill} />}</Loaded>
     </Page>
   );
 }

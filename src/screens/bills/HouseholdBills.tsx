@@ -45,6 +45,15 @@ export function HouseholdBills({ household }: { household: Household }) {
               label={t('bills.qr.show')}
               onPress={() => setShowingQr(true)}
             />
+            {bills.length > 0 && (
+              <Button
+                kind="veil"
+                className="grow"
+                icon="point-of-sale"
+                label={t('desk.take')}
+                onPress={() => navigation.navigate('Desk', { householdId: household.id })}
+              />
+            )}
           </OwedPanel>
           {[...bills].sort(oldestFirst).map((bill) => (
             <Row

@@ -1,56 +1,52 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isOutstanding, type Bill } from '../../../domain/bills';
-import { voidReason } from '../../../domain/contracts/bills';
+import { isOutstanding } from '../../../domain/bills';
+import { voidReason } from '../../../domain/contracts/billFields';
 import { Button } from '../../components/Button';
 import { Loaded } from '../../components/Loaded';
-import { ReasonSheet } from '../../components/modals/ReasonSheet';
+import { ReasonButton } from '../../components/modals/ReasonButton';
 import { Page } from '../../components/Page';
-import { useFeedback } from '../../context/feedback';
 import { useLive } from '../../hooks/useLive';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { billById } from '../../services/bills';
 import { call } from '../../services/call';
 import { BillDetails } from './BillDetails';
 
-function VoidButton({ bill }: { bill: Bill }) {
+export function OfficeBillScreen({ navigation, route }: ScreenProps<'OfficeBill'>) {
   const { t } = useTranslation();
-  const { toast } = useFeedback();
-  const [asking, setAsking] = useState(false);
+  const { billId } = route.params;
+  const live = useLive(billById(billId, null));
+  const owed = live.data && isOutstanding(live.data) && live.data;
+  const runId = live.data?.runId;
 
-  async function voidBill(reason: string) {
-    await call('bills', 'void', { estateId: bill.estateId, billId: bill.id, reason });
-    toast(t('bills.void.done'));
-  }
-
-  return (
-    <>
-      <Button kind="softDanger" label={t('bills.void.action')} onPress={() => setAsking(true)} />
-      {asking && (
-        <ReasonSheet
-          title={t('bills.void.title')}
-          body={t('bills.void.body')}
-          action={t('bills.void.confirm')}
-          rule={voidReason}
-          onConfirm={voidBill}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
-  );
-}
-
-export function OfficeBillScreen({ route }: ScreenProps<'OfficeBill'>) {
-  const { t } = useTranslation();
-  const live = useLive(billById(route.params.billId, null));
   return (
     <Page
       title={t('bills.bill')}
-      footer={live.data && isOutstanding(live.data) && <VoidButton bill={live.data} />}
+      footer={
+        owed && (
+          <>
+            <Button
+              label={t('desk.take')}
+              onPress={() => navigation.navigate('Desk', { householdId: owed.householdId })}
+            />
+            <ReasonButton
+              words={t('bills.void', { returnObjects: true })}
+              rule={voidReason}
+              onConfirm={(reason) =>
+                call('bills', 'void', { estateId: owed.estateId, billId, reason })
+              }
+            />
+          </>
+        )
+      }
     >
-      <Loaded live={live}>
-        {(bill) => <BillDetails bill={bill} receiptRoute="OfficePayment" />}
-      </Loaded>
+      <Loaded live={live}>{(bill) => <BillDetails bill={bill} forOffice />}</Loaded>
+      {runId ? (
+        <Button
+          kind="plain"
+          label={t('billRuns.open')}
+          onPress={() => navigation.navigate('BillRun', { runId })}
+        />
+      ) : null}
     </Page>
   );
 }

@@ -8,23 +8,24 @@ import { formatDay } from '../../i18n/format';
 
 const { t } = i18n;
 
-const looks: Record<BillStatus, { icon: IconName; tone: Tone }> = {
+const looks: Record<BillStatus | 'settled', { icon: IconName; tone: Tone }> = {
   overdue: { icon: 'schedule', tone: 'bad' },
   unpaid: { icon: 'receipt-long', tone: 'warning' },
   paid: { icon: 'check', tone: 'good' },
+  settled: { icon: 'check', tone: 'good' },
   void: { icon: 'block', tone: 'muted' },
 };
 
-function whenText({ status, dueDate, closedAt }: Bill) {
+function whenText({ status, dueDate, closedAt, settledBy }: Bill) {
   if (closedAt === null) return t('bills.due', { day: formatDay(dueDate) });
-  return t(status === 'paid' ? 'bills.paidOn' : 'bills.voidedOn', {
+  return t(status === 'paid' || settledBy ? 'bills.paidOn' : 'bills.voidedOn', {
     day: formatDay(dayOf(closedAt)),
   });
 }
 
 /** A bill as every list shows it. */
 export function billRow(bill: Bill, now: number) {
-  const status = statusAt(bill, now);
+  const status = bill.settledBy ? 'settled' : statusAt(bill, now);
   const { icon, tone } = looks[status];
   const daysLate = daysBetween(bill.dueDate, dayOf(now));
   const label =

@@ -6,6 +6,10 @@ import type { NoticeWording } from '../notices/wording';
 
 const { t } = i18n;
 const linkTo = (billId: string) => ({ path: `/bills/${billId}`, label: t('bills.notices.open') });
+const receiptLink = (settlementId: string) => ({
+  path: `/receipts/${settlementId}`,
+  label: t('bills.viewReceipt'),
+});
 
 export const billNotices: NoticeWording<BillNotice> = {
   billIssued: ({ billId, title, totalFen, dueDate }) => ({
@@ -21,5 +25,26 @@ export const billNotices: NoticeWording<BillNotice> = {
     title: t('bills.notices.voided', { title }),
     body: t('bills.notices.voidedBody', { reason }),
     link: linkTo(billId),
+  }),
+  billsSettled: ({ settlementId, amountFen }) => ({
+    icon: 'receipt',
+    tone: 'good',
+    title: t('bills.notices.settled', { amount: formatYuan(amountFen) }),
+    body: t('bills.notices.settledBody'),
+    link: receiptLink(settlementId),
+  }),
+  settlementReversed: ({ settlementId, amountFen, reason }) => ({
+    icon: 'undo',
+    tone: 'warning',
+    title: t('bills.notices.reversed', { amount: formatYuan(amountFen) }),
+    body: t('bills.notices.reversedBody', { reason }),
+    link: receiptLink(settlementId),
+  }),
+  arrearsReminder: ({ owedFen, billCount }) => ({
+    icon: 'schedule',
+    tone: 'bad',
+    title: t('bills.notices.reminder', { amount: formatYuan(owedFen) }),
+    body: t('bills.notices.reminderBody', { count: billCount }),
+    link: { path: '/bills', label: t('bills.notices.openAll') },
   }),
 };

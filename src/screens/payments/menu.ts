@@ -8,4 +8,11 @@ export const paymentMenu: MenuEntry[] = [
     label: 'payments.title',
     needs: 'office',
   },
+  {
+    route: 'Reconciliation',
+    group: 'money',
+    icon: 'balance',
+    label: 'books.reconciliation',
+    needs: 'office',
+  },
 ];

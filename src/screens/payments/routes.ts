@@ -3,12 +3,14 @@ import { OfficePaymentScreen } from './OfficePaymentScreen';
 import { OfficePaymentsScreen } from './OfficePaymentsScreen';
 import { PaymentHistoryScreen } from './PaymentHistoryScreen';
 import { PaymentScreen } from './PaymentScreen';
+import { ReconciliationScreen } from './ReconciliationScreen';
 
 export type PaymentRoutes = {
   Payment: { paymentId: string };
   PaymentHistory: undefined;
   OfficePayments: undefined;
   OfficePayment: { paymentId: string };
+  Reconciliation: { until?: string } | undefined;
 };
 
 export const paymentRoutes: RouteTable<PaymentRoutes> = {
@@ -20,4 +22,5 @@ export const paymentRoutes: RouteTable<PaymentRoutes> = {
     path: 'office/payments/:paymentId',
     needs: 'office',
   },
+  Reconciliation: { screen: ReconciliationScreen, path: 'office/reconciliation', needs: 'office' },
 };

@@ -1,6 +1,8 @@
 import {
+  getAggregateFromServer,
   getCountFromServer,
   onSnapshot,
+  sum,
   Timestamp,
   type DocumentSnapshot,
   type Query,
@@ -117,6 +119,9 @@ export const fetched = <Value>(
 });
 
 export const countOf = async (query: Query) => (await getCountFromServer(query)).data().count;
+
+export const sumOf = async (field: string, query: Query) =>
+  (await getAggregateFromServer(query, { total: sum(field) })).data().total;
 
 /** An answer that is asked again whenever one of a few small queries changes. */
 export const refetched = <Value>(
