@@ -5,7 +5,7 @@ import { secondMs } from '../../../domain/dates';
 import { writeIfUnchanged } from '../shared/conflicts';
 import { found, pagesOf } from '../shared/documents';
 import { db } from '../shared/firebase';
-import { readArrears } from './arrears';
+import { enterArrears, readArrears } from './arrears';
 
 // Bulk work on bills goes in batches, since `BulkWriter` could store a bill without its notice or
 // its arrears. With those and their index entries, this many stay well under a commit's 10 MiB.
