@@ -2,9 +2,12 @@ import type { RefusalCode } from '../../domain/errors';
 import type { Language } from '../../domain/fields';
 import { accounts } from './accounts';
 import { auditLog } from './auditLog';
+import { billRuns } from './billRuns';
 import { bills } from './bills';
+import { books } from './books';
 import { common } from './common';
 import { consoleStrings } from './console';
+import { desk } from './desk';
 import { files } from './files';
 import { home } from './home';
 import { households } from './households';
@@ -19,9 +22,12 @@ import { team } from './team';
 const areas = {
   accounts,
   auditLog,
+  billRuns,
   bills,
+  books,
   common,
   console: consoleStrings,
+  desk,
   files,
   home,
   households,
