@@ -127,7 +127,8 @@ service cloud.firestore {
     }
 
     match /notices/{noticeId} {
-      allow read: if receives(resource.data);
+      allow read: if receives(resource.data)
+        || (resource.data.kind == 'announcement' && isOffice(resource.data.estateId));
     }
 
     match /users/{uid}/noticeReads/{noticeId} {
@@ -144,12 +145,45 @@ service cloud.firestore {
         && marks(request.resource.data, get(/databases/$(database)/documents/notices/$(noticeId)).data);
     }
 
+    match /users/{uid}/noticeCutoffs/{id} {
+      allow read: if isUser(uid);
+      allow create, update: if isUser(uid) && (id in access().homes.keys().concat([uid]))
+        && hasExactly(['id', 'unreadFrom'])
+        && request.resource.data.id == id && request.resource.data.unreadFrom is int;
+    }
+
     // Payments
 
     match /payments/{paymentId} {
       allow read: if isUser(resource.data.payerId)
         || isMemberAt(resource.data.householdId, resource.data.createdAt)
         || isOffice(resource.data.estateId);
+    }
+
+    // Postings
+
+    match /postings/{postingId} {
+      allow read: if isResident(resource.data.estateId) || isOffice(resource.data.estateId);
+    }
+
+    // Votes. No client reads a vote's ballots or the head of its chain.
+
+    match /votes/{voteId} {
+      function vote() {
+        return get(/databases/$(database)/documents/votes/$(voteId)).data;
+      }
+
+      allow read: if (resource.data.status in ['open', 'closed'] && isResident(resource.data.estateId))
+        || isOffice(resource.data.estateId);
+
+      match /turnout/now {
+        allow get: if isResident(vote().estateId) || isOffice(vote().estateId);
+      }
+
+      // It never looks at the entry, so a refusal does not tell whether there is one.
+      match /roll/{householdId} {
+        allow get: if isMember(householdId) && access().homes[householdId].since <= vote().opensAt;
+      }
     }
   }
 }

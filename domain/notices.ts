@@ -1,12 +1,26 @@
 import type { BillNotice } from './bills';
-import type { HouseholdNotice } from './households';
+import type { Address, HouseholdNotice } from './households';
 import type { PaymentNotice } from './payments';
+import type { VoteNotice } from './votes';
+
+/** A notice in the office's own words. `address` is that of the one household that it went to. */
+export interface Announcement {
+  kind: 'announcement';
+  values: { title: string; body: string; address: Address | null };
+}
 
 /** A kind and values rather than text, so that each reader sees it in their own language. */
-export type NoticeContent = BillNotice | HouseholdNotice | PaymentNotice;
+export type NoticeContent =
+  Announcement | BillNotice | HouseholdNotice | PaymentNotice | VoteNotice;
 
 /** Stands in a notice's `buildings` for the whole estate. */
 export const everyBuilding = '*';
+
+export const coversBuilding = (buildings: string[], building: string) =>
+  buildings.includes(everyBuilding) || buildings.includes(building);
+
+export const audienceKinds = ['estate', 'buildings', 'household'] as const;
+export const noticeLimits = { title: 60, body: 2000, buildings: 100 };
 
 /** Exactly one of `buildings`, `householdId` and `userId` is filled. */
 export interface Audience {
@@ -27,4 +41,19 @@ export interface NoticeRead extends Audience {
   noticeId: string;
   sentAt: number;
   readAt: number;
+}
+
+/**
+ * `users/{uid}/noticeCutoffs/{id}`: "mark all as read", in one write for any backlog. Its id is a
+ * household's for the notices to that home, or the reader's own for those to them alone.
+ */
+export interface ReadCutoff {
+  id: string;
+  unreadFrom: number;
+}
+
+export interface Readership {
+  /** Those who opened the notice. */
+  readers: number;
+  residents: number;
 }

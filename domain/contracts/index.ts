@@ -2,18 +2,31 @@ import type { FileRefusal } from '../files';
 import { accounts, type AccountRefusal } from './accounts';
 import { bills, type BillRefusal } from './bills';
 import { households, type HouseholdRefusal } from './households';
+import { notices, type NoticeRefusal } from './notices';
 import { payments, type PaymentRefusal } from './payments';
+import { postings, type PostingRefusal } from './postings';
+import { votes, type VoteRefusal } from './votes';
 
 /** Every callable operation. The app's client and the server's checks both derive from this. */
 export const contracts = {
   accounts,
   bills,
   households,
+  notices,
   payments,
+  postings,
+  votes,
 };
 
 export type Contracts = typeof contracts;
 export type AreaName = keyof Contracts;
 
 export type AreaRefusal =
-  AccountRefusal | BillRefusal | FileRefusal | HouseholdRefusal | PaymentRefusal;
+  | AccountRefusal
+  | BillRefusal
+  | FileRefusal
+  | HouseholdRefusal
+  | NoticeRefusal
+  | PaymentRefusal
+  | PostingRefusal
+  | VoteRefusal;

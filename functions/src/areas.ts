@@ -2,8 +2,11 @@ import { accounts } from './accounts';
 import { bills } from './bills';
 import { files } from './files';
 import { households } from './households';
+import { notices } from './notices';
 import { payments } from './payments';
+import { postings } from './postings';
 import type { Area } from './shared/area';
+import { votes } from './votes';
 
 export const areas: Area[] = [
   // In alphabetical order.
@@ -11,5 +14,8 @@ export const areas: Area[] = [
   bills,
   files,
   households,
+  notices,
   payments,
+  postings,
+  votes,
 ];

@@ -1,0 +1,66 @@
+import { isDeepStrictEqual } from 'node:util';
+import { hourMs } from '../../../domain/dates';
+import { refuse } from '../../../domain/errors';
+import { everyBuilding } from '../../../domain/notices';
+import { households, memberships } from '../households/store';
+import { checkAllowance } from '../shared/allowances';
+import { retryOnConflict } from '../shared/conflicts';
+import { foundIn } from '../shared/documents';
+import { db } from '../shared/firebase';
+import type { Handlers } from '../shared/operations';
+import { checkBuildings, sizeIn, sizeOf } from './audience';
+import { notices, raiseNotice } from './raise';
+
+type Notices = Handlers<'notices'>;
+
+const noticesPerPerson = [{ max: 120, perMs: hourMs }];
+
+async function recipientsOf({ estateId, to, ...chosen }: Parameters<Notices['send']>[0]) {
+  if (to === 'household' && chosen.householdId) {
+    const { id, building, unit } = foundIn(
+      estateId,
+      await households.doc(chosen.householdId).get(),
+    );
+    return { recipients: { estateId, householdId: id }, address: { building, unit } };
+  }
+  const buildings = to === 'estate' ? [everyBuilding] : chosen.buildings;
+  await checkBuildings(estateId, buildings);
+  return { recipients: { estateId, buildings }, address: null };
+}
+
+export const send: Notices['send'] = (input, { uid, now, audit }) =>
+  retryOnConflict(async () => {
+    const { noticeId, title, body } = input;
+    const [{ recipients, address }, earlier, spend] = await Promise.all([
+      recipientsOf(input),
+      notices.doc(noticeId).get(),
+      checkAllowance(`notice-${uid}`, noticesPerPerson, now),
+    ]);
+    const content = { kind: 'announcement', values: { title, body, address } } as const;
+    const sent = earlier.data();
+    if (sent) {
+      if (!isDeepStrictEqual({ ...sent, ...recipients, ...content }, sent)) refuse('alreadySaved');
+      return;
+    }
+    const batch = spend(db.batch());
+    raiseNotice(batch, recipients, content, now, noticeId);
+    // The title of a notice to one household may well name someone.
+    audit(batch, address ?? { title });
+    await batch.commit();
+  });
+
+export const readership: Notices['readership'] = async ({ estateId, noticeId }) => {
+  const { kind, householdId, buildings } = foundIn(estateId, await notices.doc(noticeId).get());
+  // When the notice of a bill or a vote is opened is none of the office's business.
+  if (kind !== 'announcement') refuse('notFound');
+
+  const members = memberships.where('estateId', '==', estateId).where('status', '==', 'active');
+  const [readers, residents] = await Promise.all([
+    sizeOf(db.collectionGroup('noticeReads').where('noticeId', '==', noticeId)),
+    householdId
+      ? sizeOf(members.where('householdId', '==', householdId))
+      : sizeIn(buildings, members),
+  ]);
+  // Some who read it may have moved out since.
+  return { readers, residents: Math.max(residents, readers) };
+};
