@@ -180,9 +180,10 @@ service cloud.firestore {
         allow get: if isResident(vote().estateId) || isOffice(vote().estateId);
       }
 
-      // It never looks at the entry, so a refusal does not tell whether there is one.
+      // All others are refused alike, whether or not the household has an entry.
       match /roll/{householdId} {
-        allow get: if isMember(householdId) && access().homes[householdId].since <= vote().opensAt;
+        allow read: if isMember(resource.data.id)
+          && access().homes[resource.data.id].since <= vote().opensAt;
       }
     }
   }

@@ -28,8 +28,9 @@ export const tagText = (salt: string, receiptHash: string) => salt + receiptHash
 
 export type Sha256 = (text: string) => Promise<string>;
 
-/** What the casting phone keeps. It has the option's words, so swapping two options shows. */
+/** What the casting phone keeps. It has the words that were voted on, so changing them shows. */
 export interface OwnChoice extends Choice {
+  question: string;
   option: string;
 }
 
@@ -68,6 +69,7 @@ export async function checkRecord(
   const findings: Findings = {
     record:
       record.voteId === vote.id &&
+      record.question === (choice ?? vote).question &&
       termsText(record) === termsText(vote) &&
       chain.at(-1) === count.lastHash,
   };

@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentProps } from 'react';
 import { App } from '../App';
+import { followAlerts } from './services/alerts';
 import { connectBackend, type Backend } from './services/backend';
 import { followSession } from './services/session';
 
@@ -10,5 +11,6 @@ export function start({ gateways, Frame, ...backend }: Backend & ComponentProps<
   void preventAutoHideAsync();
   connectBackend(backend);
   void followSession();
+  if (gateways.alerts) void followAlerts(gateways.alerts);
   registerRootComponent(() => <App gateways={gateways} Frame={Frame} />);
 }

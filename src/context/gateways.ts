@@ -1,7 +1,10 @@
 import { createContext, useContext } from 'react';
+import type { AlertsGateway } from '../gateways/alerts';
 import type { PushGateway } from '../gateways/push';
 
 export interface Gateways {
+  /** A browser has none. */
+  alerts?: AlertsGateway;
   /** Without one, notices still arrive through their listeners. */
   push?: PushGateway;
 }

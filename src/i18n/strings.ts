@@ -1,6 +1,7 @@
 import type { RefusalCode } from '../../domain/errors';
 import type { Language } from '../../domain/fields';
 import { accounts } from './accounts';
+import { alerts } from './alerts';
 import { bills } from './bills';
 import { common } from './common';
 import { consoleStrings } from './console';
@@ -9,10 +10,13 @@ import { home } from './home';
 import { households } from './households';
 import { notices } from './notices';
 import { payments } from './payments';
+import { postings } from './postings';
 import { privacy } from './privacy';
+import { votes } from './votes';
 
 const areas = {
   accounts,
+  alerts,
   bills,
   common,
   console: consoleStrings,
@@ -21,7 +25,9 @@ const areas = {
   households,
   notices,
   payments,
+  postings,
   privacy,
+  votes,
 };
 
 type English = { [Name in keyof typeof areas]: (typeof areas)[Name]['en'] };

@@ -6,7 +6,10 @@ import { useLive } from '../hooks/useLive';
 import { billMenu } from '../screens/bills/menu';
 import { consoleMenu } from '../screens/console/menu';
 import { householdMenu } from '../screens/households/menu';
+import { noticeMenu } from '../screens/notices/menu';
 import { paymentMenu } from '../screens/payments/menu';
+import { postingMenu } from '../screens/postings/menu';
+import { voteMenu } from '../screens/votes/menu';
 import type { Source } from '../services/live/sources';
 import { useAccess } from '../stores/session';
 import type { RouteParams } from './routes';
@@ -29,6 +32,9 @@ const menu: MenuEntry[] = [
   ...householdMenu,
   ...billMenu,
   ...paymentMenu,
+  ...postingMenu,
+  ...noticeMenu,
+  ...voteMenu,
 ].sort((a, b) => groups.indexOf(a.group) - groups.indexOf(b.group));
 
 /** The console screens that this person may open in an estate. */

@@ -6,6 +6,8 @@ import { homeRoutes, type HomeRoutes } from '../screens/home/routes';
 import { householdRoutes, type HouseholdRoutes } from '../screens/households/routes';
 import { noticeRoutes, type NoticeRoutes } from '../screens/notices/routes';
 import { paymentRoutes, type PaymentRoutes } from '../screens/payments/routes';
+import { postingRoutes, type PostingRoutes } from '../screens/postings/routes';
+import { voteRoutes, type VoteRoutes } from '../screens/votes/routes';
 import type { RouteEntry } from './routeTable';
 import type { TabRoutes } from './tabs';
 
@@ -22,7 +24,9 @@ export type RouteParams = EntryRoutes &
   HomeRoutes &
   HouseholdRoutes &
   NoticeRoutes &
-  PaymentRoutes;
+  PaymentRoutes &
+  PostingRoutes &
+  VoteRoutes;
 
 /** Every signed-in screen that is not a tab. */
 export const routes: Record<string, RouteEntry> = {
@@ -33,6 +37,8 @@ export const routes: Record<string, RouteEntry> = {
   ...householdRoutes,
   ...noticeRoutes,
   ...paymentRoutes,
+  ...postingRoutes,
+  ...voteRoutes,
 };
 
 declare global {

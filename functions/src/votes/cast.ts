@@ -24,7 +24,7 @@ type Votes = Handlers<'votes'>;
 /** The same ballot again gets its receipt. Without its salt, every guess gets the same refusal. */
 function answerRepeat(voteId: string, choice: Choice, { receiptHash, prevHash }: Receipt) {
   const same = sha256(receiptText(voteId, choice, prevHash)) === receiptHash;
-  return same ? { receiptHash, prevHash } : refuse('alreadyVoted', { receiptHash });
+  return same ? { receiptHash, prevHash } : refuse('alreadyVoted', { receiptHash, prevHash });
 }
 
 /** What may be shown once the chain is `ballots` long. */

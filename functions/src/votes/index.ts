@@ -1,6 +1,7 @@
 import pMap from 'p-map';
 import type { Area, Context } from '../shared/area';
 import { serve } from '../shared/operations';
+import { toRefusal } from '../shared/refusals';
 import { cast, findReceipt } from './cast';
 import { closeVote } from './close';
 import { discardDraft, saveDraft } from './drafts';
@@ -16,11 +17,8 @@ async function advanceVotes(context: Context) {
     ...opening.docs.map(({ id }) => ({ id, advance: openScheduled })),
     ...closing.docs.map(({ id }) => ({ id, advance: closeVote })),
   ];
-  // One vote that fails must not hold up the others.
-  await pMap(due, ({ id, advance }) => advance(id, context), {
-    concurrency: 2,
-    stopOnError: false,
-  });
+  // A vote that fails is logged and met again in a minute. It must not hold up the others.
+  await pMap(due, ({ id, advance }) => advance(id, context).catch(toRefusal), { concurrency: 2 });
 }
 
 /** Nothing here names a person, so there is nothing to erase, export or end on a move-out. */

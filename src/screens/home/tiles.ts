@@ -13,4 +13,6 @@ export interface Tile {
 
 export const tiles: Tile[] = [
   { path: '/bills', icon: 'receipt-long', tone: 'accent', label: 'bills.title' },
+  { path: '/postings', icon: 'campaign', tone: 'warning', label: 'postings.title' },
+  { path: '/votes', icon: 'how-to-vote', tone: 'violet', label: 'votes.title' },
 ];

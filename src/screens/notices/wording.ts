@@ -5,6 +5,7 @@ import { i18n } from '../../i18n';
 import { billNotices } from '../bills/notices';
 import { householdNotices } from '../households/notices';
 import { paymentNotices } from '../payments/notices';
+import { voteNotices } from '../votes/notices';
 
 export interface WordedNotice {
   icon: IconName;
@@ -21,9 +22,11 @@ export type NoticeWording<Content extends NoticeContent> = {
 };
 
 const wording: NoticeWording<NoticeContent> = {
+  announcement: ({ title, body }) => ({ icon: 'notifications-active', tone: 'sky', title, body }),
   ...billNotices,
   ...householdNotices,
   ...paymentNotices,
+  ...voteNotices,
 };
 
 export function wordNotice({ kind, values }: Notice): WordedNotice {

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { noticeFields } from '../../../domain/contracts/notices';
+import { audienceKinds } from '../../../domain/notices';
+import { Button } from '../../components/Button';
+import { ChipsField } from '../../components/forms/Chips';
+import { FormError } from '../../components/forms/FormError';
+import { HouseholdField } from '../../components/forms/HouseholdField';
+import { TextField } from '../../components/forms/TextField';
+import { Page } from '../../components/Page';
+import { Panel } from '../../components/Panel';
+import { useFeedback } from '../../context/feedback';
+import { useWorkplace } from '../../context/place';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import type { ScreenProps } from '../../navigation/routeTable';
+import { call, newId } from '../../services/call';
+import { BuildingChoice } from './BuildingChoice';
+
+export function SendNoticeScreen({ navigation, route }: ScreenProps<'SendNotice'>) {
+  const { t } = useTranslation();
+  const { confirm, toast } = useFeedback();
+  const { estateId } = useWorkplace();
+  const [noticeId] = useState(newId);
+  const householdId = route.params?.householdId ?? null;
+  const { control, submit } = useSchemaForm(noticeFields, {
+    to: householdId ? 'household' : 'estate',
+    buildings: [],
+    householdId,
+    title: '',
+    body: '',
+  });
+  const leave = useLeaveGuard(control);
+  const to = useWatch({ control, name: 'to' });
+
+  const send = submit(async (notice) => {
+    const question = {
+      title: t('notices.send.confirmTitle'),
+      body: `${t(`notices.audiences.${notice.to}`)} · ${notice.title}\n\n${t('notices.send.confirmBody')}`,
+      action: t('notices.send.submit'),
+    };
+    if (!(await confirm(question))) return;
+    await call('notices', 'send', { ...notice, estateId, noticeId });
+    toast(t('notices.send.done'));
+    leave(() => navigation.replace('OfficeNotice', { noticeId }));
+  });
+
+  return (
+    <Page
+      title={t('notices.send.title')}
+      footer={
+        <>
+          <FormError control={control} />
+          <Button needsNetwork label={t('notices.send.submit')} onPress={send} />
+        </>
+      }
+    >
+      <Panel>
+        <ChipsField
+          control={control}
+          name="to"
+          label={t('notices.fields.to')}
+          options={audienceKinds.map((value) => ({
+            value,
+            label: t(`notices.audiences.${value}`),
+          }))}
+        />
+        {to === 'buildings' && (
+          <BuildingChoice
+            control={control}
+            name="buildings"
+            label={t('notices.fields.buildings')}
+          />
+        )}
+        {to === 'household' && (
+          <HouseholdField control={control} name="householdId" label={t('households.household')} />
+        )}
+      </Panel>
+      <Panel>
+        <TextField control={control} name="title" label={t('notices.fields.title')} />
+        <TextField control={control} name="body" label={t('notices.fields.body')} multiline />
+      </Panel>
+    </Page>
+  );
+}

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
+import { useWorkplace } from '../../context/place';
+import { useLive } from '../../hooks/useLive';
+import type { ScreenProps } from '../../navigation/routeTable';
+import { voteById } from '../../services/votes';
+import { VoteForm } from './VoteForm';
+
+export function VoteDraftScreen({ route }: ScreenProps<'VoteDraft'>) {
+  const { t } = useTranslation();
+  const { estateId } = useWorkplace();
+  const voteId = route.params?.voteId;
+  const draft = useLive(voteId ? voteById(voteId, estateId) : null);
+  const title = t(voteId ? 'votes.draft.edit' : 'votes.draft.create');
+
+  if (!voteId || draft.data) return <VoteForm title={title} draft={draft.data} />;
+  return (
+    <Page title={title}>
+      <Loaded live={draft}>{() => null}</Loaded>
+    </Page>
+  );
+}
