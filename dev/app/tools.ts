@@ -1,3 +1,4 @@
+import { AlertsTool } from './AlertsTool';
 import { InvitesTool } from './InvitesTool';
 import { JobsTool } from './JobsTool';
 import { LoginsTool } from './LoginsTool';
@@ -9,4 +10,5 @@ export const tools = {
   'A flat to join': InvitesTool,
   'Sign in as': LoginsTool,
   'Run a job': JobsTool,
+  'Alerts that are set': AlertsTool,
 };

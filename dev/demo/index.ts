@@ -2,11 +2,17 @@ import { estates } from '../../functions/src/households/store';
 import { runJob } from '../perform';
 import { seedBills } from './bills';
 import { seedEstate, type Demo } from './households';
+import { seedNotices } from './notices';
+import { seedPostings } from './postings';
 import { seedReadMarks } from './readMarks';
+import { seedVotes } from './votes';
 
 const areaSeeds: ((demo: Demo) => Promise<void>)[] = [
   // These run side by side.
   seedBills,
+  seedNotices,
+  seedPostings,
+  seedVotes,
 ];
 
 /** Two lived-in estates, made by the real operations with the clock turned back. */
