@@ -3,8 +3,9 @@ import { expect, test } from 'vitest';
 import { raiseNotice } from '../../functions/src/notices/raise';
 import { db } from '../../functions/src/shared/firebase';
 import { randomId } from '../../functions/src/shared/ids';
-import { residents } from '../support/cast';
+import { office, residents } from '../support/cast';
 import { stored } from '../support/estate';
+import { sendNotice } from '../support/notices';
 import { describeRules, isAllowed, readableBy } from './table';
 
 async function noticeTo(recipients, sentAt = Date.now()) {
@@ -62,6 +63,21 @@ const cast = describeRules({
       filters: [where('userId', '==', removed.uid)],
     }),
   },
+  "the office's own notices": {
+    allow: { get: ['member', ...office], list: office },
+    sample: async ({ estate, estateId, householdId }) => ({
+      path: `notices/${(await sendNotice(estate, { to: 'household', householdId })).noticeId}`,
+      filters: [where('estateId', '==', estateId), where('kind', '==', 'announcement')],
+    }),
+  },
+  noticeCutoffs: {
+    allow: { ...readableBy(['member']), create: ['member'], update: ['member'] },
+    async sample({ householdId, member }) {
+      const path = `users/${member.uid}/noticeCutoffs/${householdId}`;
+      await setDoc(doc(member.db, path), { id: householdId, unreadFrom: 1 });
+      return { path };
+    },
+  },
   noticeReads: {
     allow: { ...readableBy(['member']), create: ['member'], update: ['member'] },
     async sample({ estateId, member }) {
@@ -83,4 +99,15 @@ test.each([
   const mark = { ...(await markFor(await noticeTo({ estateId, buildings }))), ...change };
   const ref = doc(member.db, `users/${member.uid}/noticeReads/${mark.noticeId}`);
   expect(await isAllowed(setDoc(ref, mark))).toBe(false);
+});
+
+test.each([
+  ["for another's home", ({ neighbour }) => neighbour.householdId, {}],
+  ['under another id', ({ member }) => member.uid, { id: 'other' }],
+  ['that is no time', ({ member }) => member.uid, { unreadFrom: 'now' }],
+  ['with a field of its own', ({ member }) => member.uid, { padding: 'x' }],
+])('a cutoff %s is refused', async (_, idOf, change) => {
+  const [{ member }, id] = [cast(), idOf(cast())];
+  const ref = doc(member.db, `users/${member.uid}/noticeCutoffs/${id}`);
+  expect(await isAllowed(setDoc(ref, { id, unreadFrom: 1, ...change }))).toBe(false);
 });
