@@ -55,5 +55,6 @@ export interface ReadCutoff {
 export interface Readership {
   /** Those who opened the notice. */
   readers: number;
-  residents: number;
+  /** How many it was sent to. */
+  households: number;
 }

@@ -27,7 +27,7 @@ test('a notice reaches its buildings and is counted as read; a newcomer can mark
   await office.getByRole('checkbox', { name: 'Building 2' }).click();
   await tap(office, /^Send$/);
   await tap(dialog(office), 'Send');
-  await see(office, 'Read by 0 of 1');
+  await see(office, 'Read by 0 residents');
 
   await tap(page, 'Notices, 3 new');
   await expect(button(page, 'Before their time')).not.toContainText('Unread');
@@ -38,7 +38,7 @@ test('a notice reaches its buildings and is counted as read; a newcomer can mark
   await tap(page, 'Mark all as read');
   await expect(button(page, /Unread|Mark all as read/)).toHaveCount(0);
   await tap(office, 'Count again');
-  await see(office, 'Read by 1 of 1');
+  await see(office, 'Read by 1 resident');
 
   await sendNotice(estate, {
     title: 'A parcel',

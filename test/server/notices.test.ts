@@ -45,17 +45,17 @@ async function read({ db, uid }, { noticeId }) {
 test.each([
   ['estate', { buildings: ['*'], householdId: null }, 3],
   ['buildings', { buildings: ['2'], householdId: null }, 1],
-  ['household', { buildings: [], householdId: expect.any(String) }, 2],
-])('a notice to the %s has that audience alone', async (to, audience, residents) => {
+  ['household', { buildings: [], householdId: expect.any(String) }, 1],
+])('a notice to the %s has that audience alone', async (to, audience, households) => {
   const notice = await sendNotice(estate, { to, buildings: ['2'], householdId: owner.householdId });
   expect(await stored(`notices/${notice.noticeId}`)).toMatchObject(audience);
-  expect(await readership(notice)).toEqual({ readers: 0, residents });
+  expect(await readership(notice)).toEqual({ readers: 0, households });
 });
 
 test('each reader counts once, and only the office’s own notices are counted', async () => {
   const notice = await sendNotice(estate);
   for (const reader of [owner, owner, neighbour]) await read(reader, notice);
-  expect(await readership(notice)).toEqual({ readers: 2, residents: 3 });
+  expect(await readership(notice)).toEqual({ readers: 2, households: 3 });
   expect(await outcome(readership({ ...notice, noticeId: await issueBill(estate, owner) }))).toBe(
     'notFound',
   );

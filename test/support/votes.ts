@@ -6,8 +6,7 @@ import { runtime } from '../../dev/runtime';
 import { noAccess, withHome } from '../../domain/access';
 import { dayMs } from '../../domain/dates';
 import { accessOf } from '../../functions/src/accounts/store';
-import { newHousehold } from '../../functions/src/households/register';
-import { db } from '../../functions/src/shared/firebase';
+import { buildingsOf, householdIdOf } from '../../functions/src/households/store';
 import { randomId } from '../../functions/src/shared/ids';
 import { closeVote } from '../../functions/src/votes/close';
 import { stored } from './estate';
@@ -64,29 +63,20 @@ export async function closeOnTime({ voteId, closesAt }) {
   return stored(`votes/${voteId}`);
 }
 
+/** Lists a building's units, which is what an audience is counted from. */
+export async function listUnits({ estateId }, building, count) {
+  const units = Array.from({ length: count }, (_, unit) => String(unit));
+  await buildingsOf(estateId).doc(building).set({ id: building, units });
+  return units;
+}
+
 /** Households with an owner each, who has access but no account. Thousands take seconds. */
-export const addVoters = ({ estateId }, count, building = 'V') =>
-  pMap(
-    Array.from({ length: count }, (_, unit) =>
-      newHousehold(estateId, { building, unit: String(unit) }),
-    ),
-    async (household) => {
-      const [uid, householdId, unit] = [randomId(), household.id, household.unit];
-      const home = {
-        estateId,
-        householdId,
-        building,
-        unit,
-        relation: 'owner',
-        since: 0,
-        historyFrom: 0,
-      };
-      await db
-        .batch()
-        .create(db.doc(`households/${householdId}`), household)
-        .create(accessOf(uid), withHome(noAccess, home))
-        .commit();
-      return { uid, householdId, at: (now?) => performAs(uid, now) };
-    },
-    { concurrency: 20 },
-  );
+export async function addVoters({ estateId }, count, building = 'V') {
+  async function addOwner(unit) {
+    const [uid, householdId] = [randomId(), householdIdOf(estateId, { building, unit })];
+    const home = { estateId, householdId, building, unit, relation: 'owner' };
+    await accessOf(uid).create(withHome(noAccess, { ...home, since: 0, historyFrom: 0 }));
+    return { uid, householdId, at: (now?) => performAs(uid, now) };
+  }
+  return pMap(await listUnits({ estateId }, building, count), addOwner, { concurrency: 20 });
+}

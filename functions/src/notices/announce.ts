@@ -2,13 +2,13 @@ import { isDeepStrictEqual } from 'node:util';
 import { hourMs } from '../../../domain/dates';
 import { refuse } from '../../../domain/errors';
 import { everyBuilding } from '../../../domain/notices';
-import { households, memberships } from '../households/store';
+import { households } from '../households/store';
 import { checkAllowance } from '../shared/allowances';
 import { retryOnConflict } from '../shared/conflicts';
 import { foundIn } from '../shared/documents';
 import { db } from '../shared/firebase';
 import type { Handlers } from '../shared/operations';
-import { checkBuildings, sizeIn, sizeOf } from './audience';
+import { checkBuildings, householdsIn } from './audience';
 import { notices, raiseNotice } from './raise';
 
 type Notices = Handlers<'notices'>;
@@ -54,13 +54,9 @@ export const readership: Notices['readership'] = async ({ estateId, noticeId }) 
   // When the notice of a bill or a vote is opened is none of the office's business.
   if (kind !== 'announcement') refuse('notFound');
 
-  const members = memberships.where('estateId', '==', estateId).where('status', '==', 'active');
-  const [readers, residents] = await Promise.all([
-    sizeOf(db.collectionGroup('noticeReads').where('noticeId', '==', noticeId)),
-    householdId
-      ? sizeOf(members.where('householdId', '==', householdId))
-      : sizeIn(buildings, members),
+  const [marks, addressed] = await Promise.all([
+    db.collectionGroup('noticeReads').where('noticeId', '==', noticeId).count().get(),
+    householdId ? 1 : householdsIn(estateId, buildings),
   ]);
-  // Some who read it may have moved out since.
-  return { readers, residents: Math.max(residents, readers) };
+  return { readers: marks.data().count, households: addressed };
 };

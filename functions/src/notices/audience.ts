@@ -1,8 +1,7 @@
-import type { Query } from 'firebase-admin/firestore';
 import { refuse } from '../../../domain/errors';
-import { everyBuilding } from '../../../domain/notices';
-import { estates } from '../households/store';
-import { found } from '../shared/documents';
+import { coversBuilding, everyBuilding } from '../../../domain/notices';
+import { buildingsOf, estates } from '../households/store';
+import { docsOf, found } from '../shared/documents';
 
 export async function checkBuildings(estateId: string, buildings: string[]) {
   if (buildings.includes(everyBuilding)) return;
@@ -12,11 +11,9 @@ export async function checkBuildings(estateId: string, buildings: string[]) {
   }
 }
 
-export const sizeOf = async (query: Query) => (await query.count().get()).data().count;
-
-/** Counts an estate's households or memberships in the given buildings, without reading them. */
-export async function sizeIn(buildings: string[], inEstate: Query) {
-  if (buildings.includes(everyBuilding)) return sizeOf(inEstate);
-  const sizes = buildings.map((building) => sizeOf(inEstate.where('building', '==', building)));
-  return (await Promise.all(sizes)).reduce((total, size) => total + size, 0);
+/** From the buildings' lists of units, so that it reads no household. */
+export async function householdsIn(estateId: string, buildings: string[]) {
+  return docsOf(await buildingsOf(estateId).get())
+    .filter(({ id }) => coversBuilding(buildings, id))
+    .reduce((total, { units }) => total + units.length, 0);
 }

@@ -1,7 +1,6 @@
 import { move } from '../../../domain/status';
 import { phaseAt, voteStatuses, type Vote, type VoteResult } from '../../../domain/votes';
 import { storeFile } from '../files/store';
-import { sizeOf } from '../notices/audience';
 import { raiseNotice } from '../notices/raise';
 import { postResult } from '../postings/publish';
 import type { Context } from '../shared/area';
@@ -27,10 +26,10 @@ async function readBallots(voteId: string) {
 
 async function count(vote: Vote, secret: string): Promise<VoteResult> {
   const head = await shutChain(vote.id);
-  const [ballots, voters] = await Promise.all([readBallots(vote.id), sizeOf(rollOf(vote.id))]);
+  const [ballots, roll] = await Promise.all([readBallots(vote.id), rollOf(vote.id).count().get()]);
   const record = head && chainOf(vote, secret).recount(head, ballots);
   // A household that was struck off the roll could have voted twice.
-  if (!record || voters !== ballots.length) return { state: 'broken' };
+  if (!record || roll.data().count !== ballots.length) return { state: 'broken' };
 
   const text = JSON.stringify(record, null, 1);
   const name = `vote-${vote.id.slice(0, 8)}.json`;

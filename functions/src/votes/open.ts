@@ -2,8 +2,7 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { refuse } from '../../../domain/errors';
 import { move } from '../../../domain/status';
 import { voteStatuses, waitsToOpen, type Vote, type VoteStatus } from '../../../domain/votes';
-import { households } from '../households/store';
-import { sizeIn } from '../notices/audience';
+import { householdsIn } from '../notices/audience';
 import { raiseNotice } from '../notices/raise';
 import type { Context } from '../shared/area';
 import { retryOnConflict, writeIfUnchanged } from '../shared/conflicts';
@@ -23,7 +22,7 @@ async function opening(stored: DocumentSnapshot<Vote>, opensAt: number, { now, s
   const change = {
     status: move(voteStatuses, draft.status, 'open'),
     opensAt,
-    households: await sizeIn(buildings, households.where('estateId', '==', estateId)),
+    households: await householdsIn(estateId, buildings),
   };
   const turnout = turnoutOf(voteId);
   const batch = writeIfUnchanged(db.batch(), stored, change)

@@ -1,40 +1,35 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import type { Notice } from '../../../domain/notices';
-import { Facts } from '../../components/Facts';
 import { IconButton } from '../../components/IconButton';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
-import { Panel } from '../../components/Panel';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Text } from '../../components/Text';
+import { Row } from '../../components/Row';
 import { useLive } from '../../hooks/useLive';
 import type { ScreenProps } from '../../navigation/routeTable';
-import { readershipOf, sentNoticeById } from '../../services/notices';
+import { readershipOf, sentNoticeById, type SentNotice } from '../../services/notices';
 import { formatAudience } from './audience';
 import { NoticePanel } from './NoticePanel';
 
-function Readership({ notice }: { notice: Notice }) {
+function Readership({ notice }: { notice: SentNotice }) {
   const { t } = useTranslation();
   const live = useLive(readershipOf(notice));
+  const households = live.data && t('notices.office.households', { count: live.data.households });
   return (
-    <Loaded live={live} rows={1}>
-      {({ readers, residents }) => {
-        const label = t('notices.office.readBy', { readers, residents });
-        return (
-          <Panel>
-            <View className="flex-row items-center gap-3">
-              <Text aria-live="polite" variant="heading" className="flex-1">
-                {label}
-              </Text>
+    <>
+      <Row icon="apartment" title={formatAudience(notice)} detail={households} />
+      <Loaded live={live} rows={1}>
+        {({ readers }) => (
+          <Row
+            icon="done-all"
+            tone="good"
+            title={t('notices.office.readBy', { count: readers })}
+            detail={t('notices.office.readHint')}
+            trailing={
               <IconButton icon="refresh" label={t('notices.office.recount')} onPress={live.retry} />
-            </View>
-            <ProgressBar label={label} share={readers / (residents || 1)} />
-            <Text variant="caption">{t('notices.office.readHint')}</Text>
-          </Panel>
-        );
-      }}
-    </Loaded>
+            }
+          />
+        )}
+      </Loaded>
+    </>
   );
 }
 
@@ -46,7 +41,6 @@ export function OfficeNoticeScreen({ route }: ScreenProps<'OfficeNotice'>) {
         {(notice) => (
           <>
             <NoticePanel notice={notice} />
-            <Facts facts={[[t('notices.office.sentTo'), formatAudience(notice)]]} />
             <Readership notice={notice} />
           </>
         )}
