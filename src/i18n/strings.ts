@@ -1,6 +1,7 @@
 import type { RefusalCode } from '../../domain/errors';
 import type { Language } from '../../domain/fields';
 import { accounts } from './accounts';
+import { alerts } from './alerts';
 import { auditLog } from './auditLog';
 import { billRuns } from './billRuns';
 import { bills } from './bills';
@@ -13,14 +14,17 @@ import { home } from './home';
 import { households } from './households';
 import { notices } from './notices';
 import { payments } from './payments';
+import { postings } from './postings';
 import { privacy } from './privacy';
 import { roster } from './roster';
 import { sheets } from './sheets';
 import { slips } from './slips';
 import { team } from './team';
+import { votes } from './votes';
 
 const areas = {
   accounts,
+  alerts,
   auditLog,
   billRuns,
   bills,
@@ -33,11 +37,13 @@ const areas = {
   households,
   notices,
   payments,
+  postings,
   privacy,
   roster,
   sheets,
   slips,
   team,
+  votes,
 };
 
 type English = { [Name in keyof typeof areas]: (typeof areas)[Name]['en'] };
