@@ -95,6 +95,24 @@ service cloud.firestore {
         || isOffice(resource.data.estateId);
     }
 
+    // Doors
+
+    match /doors/{doorId} {
+      allow read: if (resource.data.inUse == true && livesIn(resource.data.estateId, resource.data.buildings))
+        || hasDuty(resource.data.estateId, ['guard', 'clerk', 'manager']);
+    }
+
+    // The office gets events from a callable, which leaves the names out.
+    match /doorEvents/{eventId} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    match /passes/{passId} {
+      allow read: if isMemberAt(resource.data.householdId, resource.data.createdAt);
+      // A notice can link to a pass that has since been deleted.
+      allow get: if signedIn() && resource == null;
+    }
+
     // Households
 
     match /estates/{estateId} {

@@ -7,6 +7,8 @@ const webhookSecret = (name: string) =>
 export const localSettings = {
   SERVER_URL: local.serverUrl,
   SIGN_IN_SECRET: 'stand-in secret for hashing sign-in codes',
+  DOOR_URL: `${local.standInsUrl}/door`,
+  DOOR_SECRET: webhookSecret('door'),
   PAYMENT_URL: `${local.standInsUrl}/payment`,
   PAYMENT_SECRET: webhookSecret('payment'),
   SMS_URL: `${local.standInsUrl}/sms`,

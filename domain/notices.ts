@@ -1,9 +1,10 @@
 import type { BillNotice } from './bills';
 import type { HouseholdNotice } from './households';
+import type { PassNotice } from './passes';
 import type { PaymentNotice } from './payments';
 
 /** A kind and values rather than text, so that each reader sees it in their own language. */
-export type NoticeContent = BillNotice | HouseholdNotice | PaymentNotice;
+export type NoticeContent = BillNotice | HouseholdNotice | PassNotice | PaymentNotice;
 
 /** Stands in a notice's `buildings` for the whole estate. */
 export const everyBuilding = '*';

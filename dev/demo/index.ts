@@ -1,12 +1,14 @@
 import { estates } from '../../functions/src/households/store';
 import { runJob } from '../perform';
 import { seedBills } from './bills';
+import { seedDoors } from './doors';
 import { seedEstate, type Demo } from './households';
 import { seedReadMarks } from './readMarks';
 
 const areaSeeds: ((demo: Demo) => Promise<void>)[] = [
   // These run side by side.
   seedBills,
+  seedDoors,
 ];
 
 /** Two lived-in estates, made by the real operations with the clock turned back. */

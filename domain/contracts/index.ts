@@ -1,6 +1,7 @@
 import type { FileRefusal } from '../files';
 import { accounts, type AccountRefusal } from './accounts';
 import { bills, type BillRefusal } from './bills';
+import { doors, type DoorRefusal } from './doors';
 import { households, type HouseholdRefusal } from './households';
 import { payments, type PaymentRefusal } from './payments';
 
@@ -8,6 +9,7 @@ import { payments, type PaymentRefusal } from './payments';
 export const contracts = {
   accounts,
   bills,
+  doors,
   households,
   payments,
 };
@@ -16,4 +18,4 @@ export type Contracts = typeof contracts;
 export type AreaName = keyof Contracts;
 
 export type AreaRefusal =
-  AccountRefusal | BillRefusal | FileRefusal | HouseholdRefusal | PaymentRefusal;
+  AccountRefusal | BillRefusal | DoorRefusal | FileRefusal | HouseholdRefusal | PaymentRefusal;

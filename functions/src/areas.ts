@@ -1,5 +1,6 @@
 import { accounts } from './accounts';
 import { bills } from './bills';
+import { doors } from './doors';
 import { files } from './files';
 import { households } from './households';
 import { payments } from './payments';
@@ -9,6 +10,7 @@ export const areas: Area[] = [
   // In alphabetical order.
   accounts,
   bills,
+  doors,
   files,
   households,
   payments,

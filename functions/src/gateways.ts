@@ -1,8 +1,10 @@
 import type { SmsGateway } from './accounts/gateway';
+import type { DoorGateway } from './doors/gateway';
 import type { PaymentGateway } from './payments/gateway';
 
 /** The outside world, as the server knows it. An entry point hands these in. */
 export interface Gateways {
+  door: DoorGateway;
   payment: PaymentGateway;
   sms: SmsGateway;
 }
