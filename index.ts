@@ -1,3 +1,4 @@
+import { beaconScanner } from './src/gateways/beacons/scanner';
 import { start } from './src/start';
 
 function required(name: string, value: string | undefined) {
@@ -15,5 +16,5 @@ start({
     ),
   },
   serverUrl: required('EXPO_PUBLIC_SERVER_URL', process.env.EXPO_PUBLIC_SERVER_URL),
-  gateways: {},
+  gateways: { beacons: beaconScanner },
 });

@@ -3,6 +3,7 @@ const untranspiled = [
   '@react-native',
   'expo',
   '@expo',
+  '@notifee',
   '@react-navigation',
   '@shopify',
   'nativewind',

@@ -4,6 +4,7 @@ import { accounts } from './accounts';
 import { bills } from './bills';
 import { common } from './common';
 import { consoleStrings } from './console';
+import { doors } from './doors';
 import { files } from './files';
 import { home } from './home';
 import { households } from './households';
@@ -16,6 +17,7 @@ const areas = {
   bills,
   common,
   console: consoleStrings,
+  doors,
   files,
   home,
   households,

@@ -5,6 +5,7 @@ import { useWorkplace } from '../context/place';
 import { useLive } from '../hooks/useLive';
 import { billMenu } from '../screens/bills/menu';
 import { consoleMenu } from '../screens/console/menu';
+import { doorMenu } from '../screens/doors/menu';
 import { householdMenu } from '../screens/households/menu';
 import { paymentMenu } from '../screens/payments/menu';
 import type { Source } from '../services/live/sources';
@@ -28,6 +29,7 @@ const menu: MenuEntry[] = [
   ...consoleMenu,
   ...householdMenu,
   ...billMenu,
+  ...doorMenu,
   ...paymentMenu,
 ].sort((a, b) => groups.indexOf(a.group) - groups.indexOf(b.group));
 

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import { accountRoutes, type AccountRoutes } from '../screens/accounts/routes';
 import { billRoutes, type BillRoutes } from '../screens/bills/routes';
 import { consoleRoutes, type ConsoleRoutes } from '../screens/console/routes';
+import { doorRoutes, type DoorRoutes } from '../screens/doors/routes';
 import { homeRoutes, type HomeRoutes } from '../screens/home/routes';
 import { householdRoutes, type HouseholdRoutes } from '../screens/households/routes';
 import { noticeRoutes, type NoticeRoutes } from '../screens/notices/routes';
@@ -19,6 +20,7 @@ export type RouteParams = EntryRoutes &
   AccountRoutes &
   BillRoutes &
   ConsoleRoutes &
+  DoorRoutes &
   HomeRoutes &
   HouseholdRoutes &
   NoticeRoutes &
@@ -29,6 +31,7 @@ export const routes: Record<string, RouteEntry> = {
   ...accountRoutes,
   ...billRoutes,
   ...consoleRoutes,
+  ...doorRoutes,
   ...homeRoutes,
   ...householdRoutes,
   ...noticeRoutes,

@@ -1,11 +1,13 @@
 import type { ParseKeys } from 'i18next';
 import type { IconName } from '../components/Icon';
 import { MeScreen } from '../screens/accounts/MeScreen';
+import { DoorScreen } from '../screens/doors/DoorScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import type { RouteEntry } from './routeTable';
 
 export type TabRoutes = {
   Home: undefined;
+  Door: undefined;
   Me: undefined;
 };
 
@@ -17,5 +19,12 @@ export interface TabEntry extends RouteEntry {
 
 export const tabs: Record<keyof TabRoutes, TabEntry> = {
   Home: { screen: HomeScreen, path: '', icon: 'home', label: 'home.title' },
+  Door: {
+    screen: DoorScreen,
+    path: 'door',
+    needs: 'home',
+    icon: 'meeting-room',
+    label: 'doors.tab',
+  },
   Me: { screen: MeScreen, path: 'me', icon: 'person', label: 'accounts.me' },
 };

@@ -3,6 +3,7 @@ import { jest } from '@jest/globals';
 import 'react-native-gesture-handler/jestSetup';
 
 // Only native modules are mocked, each with the mock that its makers ship where there is one.
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

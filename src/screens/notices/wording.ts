@@ -3,6 +3,7 @@ import type { IconName } from '../../components/Icon';
 import type { Tone } from '../../components/tones';
 import { i18n } from '../../i18n';
 import { billNotices } from '../bills/notices';
+import { doorNotices } from '../doors/notices';
 import { householdNotices } from '../households/notices';
 import { paymentNotices } from '../payments/notices';
 
@@ -22,6 +23,7 @@ export type NoticeWording<Content extends NoticeContent> = {
 
 const wording: NoticeWording<NoticeContent> = {
   ...billNotices,
+  ...doorNotices,
   ...householdNotices,
   ...paymentNotices,
 };

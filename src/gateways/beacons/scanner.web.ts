@@ -1,0 +1,2 @@
+/** Browsers cannot scan for beacons. */
+export const beaconScanner = undefined;

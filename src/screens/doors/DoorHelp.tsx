@@ -1,0 +1,34 @@
+import { useLinkTo } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Linking, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { useHome } from '../../context/place';
+import { useLive } from '../../hooks/useLive';
+import { estateById } from '../../services/households';
+
+/** Two ways to reach the office, for someone whom a door keeps out. */
+export function DoorHelp() {
+  const { t } = useTranslation();
+  const linkTo = useLinkTo();
+  const phone = useLive(estateById(useHome().estateId)).data?.officePhone;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {phone ? (
+        <Button
+          kind="soft"
+          icon="call"
+          className="max-w-full grow"
+          label={phone}
+          spokenLabel={t('doors.callOffice', { phone })}
+          onPress={() => Linking.openURL(`tel:${phone.normalize('NFKC').replace(/[^\d+]/g, '')}`)}
+        />
+      ) : null}
+      <Button
+        kind="soft"
+        className="max-w-full grow"
+        label={t('doors.contactService')}
+        onPress={() => linkTo('/service')}
+      />
+    </View>
+  );
+}
