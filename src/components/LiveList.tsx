@@ -61,6 +61,8 @@ export function LiveList<Item extends { id: string }>(props: LiveListProps<Item>
       // A row that arrives at the top should be seen, not scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      // A keyboard can scroll it even when no row is a control.
+      tabIndex={0}
     />
   );
 }

@@ -22,10 +22,10 @@ import { asRefusal } from './refusals';
 const doorsOf = (estateId: string) =>
   query(collectionAt('doors'), where('estateId', '==', estateId), limit(doorLimits.perEstate));
 
-const placeOf = ({ buildings, name }: Door) =>
-  `${buildings.includes(everyBuilding) ? 0 : 1}${naturalKey(name)}`;
+const placeOf = ({ beaconId, buildings, name }: Door) =>
+  `${beaconId ? 0 : 1}${buildings.includes(everyBuilding) ? 0 : 1}${naturalKey(name)}`;
 
-/** In the order of the way home: the estate's shared doors, then those of buildings. */
+/** In the order of the way home: gates, then lobbies. Side doors, with no beacon, come last. */
 const inOrder = (doors: Source<Door[]>): Source<Door[]> => ({
   ...doors,
   listen: ({ next, error }) =>

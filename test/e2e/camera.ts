@@ -2,6 +2,8 @@
 export async function showToCamera(page, png) {
   await page.context().grantPermissions(['camera']);
   await page.addInitScript((picture) => {
+    // A blank page has no camera.
+    if (!navigator.mediaDevices) return;
     navigator.mediaDevices.getUserMedia = async () => {
       const image = Object.assign(new Image(), { src: `data:image/png;base64,${picture}` });
       await image.decode();

@@ -17,7 +17,8 @@ test('acceptance 8: walking up opens the door from any screen, and once in 30 s'
   await estate.addHousehold('2');
   const gate = await addDoor(estate, { buildings: ['1'] });
   const foreign = await addDoor(estate, { name: 'Building 2 lobby', buildings: ['2'] });
-  const page = await open(resident, '/door');
+  const page = await open(resident, '/');
+  await tap(page, /^Door$/);
   await see(page, 'East gate');
   await expect(page.getByText('Building 2 lobby')).toHaveCount(0);
 

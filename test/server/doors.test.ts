@@ -20,7 +20,8 @@ const atADoor = async ({ estate }) => (await addDoor(estate)).request({ reason: 
 
 async function withAPass({ estate, member }) {
   const door = await addDoor(estate);
-  return door.request(await issuePass(member, door));
+  const { householdId, passId, code } = await issuePass(member, door);
+  return door.request({ householdId, passId, code });
 }
 
 async function anOpening({ estate, member }, at?) {
@@ -40,7 +41,10 @@ describePermissions('doors', {
   scanPass: { allow: staff, input: withAPass },
   openForCaller: { allow: staff, input: atADoor },
   check: { allow: staff, input: atADoor, reads: true, createsOnly: true },
-  save: { allow: office, input: ({ estate }) => addDoor(estate) },
+  save: {
+    allow: office,
+    input: async ({ estate }) => doorInput(estate, { doorId: (await addDoor(estate)).doorId }),
+  },
   listEvents: { allow: office, input: (cast) => anOpening(cast), reads: true, createsOnly: true },
   reveal: { allow: office, input: (cast) => anOpening(cast) },
 });
@@ -183,7 +187,7 @@ describe('a visitor pass', () => {
     await expect(
       doors.operations({ ...context(), gateways, uid: guard.uid, operation: 'scanPass', input }),
     ).rejects.toMatchObject({ code: 'notConfigured', values: { setting: 'DOOR_URL' } });
-    expect((await input.read()).usesLeft).toBe(1);
+    expect((await stored(`passes/${input.passId}`)).usesLeft).toBe(1);
   });
 
   test('opens only its own doors, while its issuer may and until it ends', async () => {

@@ -13,9 +13,12 @@ type Doors = Handlers<'doors'>;
 const pageSize = 30;
 
 export const listEvents: Doors['listEvents'] = async ({ estateId, doorId, after }, { now }) => {
+  const keptFrom = now - doorRecordLifeMs;
+  if (after && after.at < keptFrom) return { events: [], hasMore: false };
+
   const ofEstate = doorEvents.where('estateId', '==', estateId);
   const newestFirst = (doorId ? ofEstate.where('doorId', '==', doorId) : ofEstate)
-    .where('at', '>=', now - doorRecordLifeMs)
+    .where('at', '>=', keptFrom)
     .orderBy('at', 'desc')
     .orderBy(FieldPath.documentId(), 'desc')
     .limit(pageSize + 1);

@@ -1,5 +1,5 @@
-import { minuteMs } from '../../../domain/dates';
 import { standingIn } from '../../../domain/access';
+import { minuteMs } from '../../../domain/dates';
 import { opensFor } from '../../../domain/doors';
 import { refuse } from '../../../domain/errors';
 import { autoOpenGapMs } from '../../../domain/proximity';

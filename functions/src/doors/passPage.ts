@@ -67,16 +67,13 @@ export const passPage = new Hono<WebEnv>()
       doorsAmong(pass.estateId, pass.doorIds),
     ]);
     const names = doors.filter((door) => opensFor(door, [home.building])).map(({ name }) => name);
+    const until = wallClock(pass.validUntil).format(say.untilFormat);
     const content = html`<p>${say.pass}</p>
       <p>
         <img src="${qrPicture(link)}" alt="${say.pass}" style="width:100%;border-radius:16px" />
       </p>
-      <p>
-        <strong
-          >${wallClock(pass.validUntil).format(say.untilFormat)} ·
-          ${say.usesLeft(pass.usesLeft)}</strong
-        >
-      </p>
+      <p><strong>${until}</strong></p>
+      <p><strong>${say.usesLeft(pass.usesLeft)}</strong></p>
       <p>${say.opens(names)}</p>
       <p>${say.hint}</p>`;
     return page(c, estate.name, content);

@@ -54,6 +54,7 @@ export function AutoOpenPanel() {
   const { largeText } = useLook();
   const { beacons } = useGateways();
   const { autoOpen, obstacle } = useDoorSettings();
+  const explanation = autoOpen ? 'doors.auto.privacy' : 'doors.auto.offer';
   const fixedInSettings = obstacle === 'bluetoothDenied' || obstacle === 'locationDenied';
 
   return (
@@ -77,7 +78,7 @@ export function AutoOpenPanel() {
           {t(`doors.auto.obstacles.${obstacle}`)}
         </Text>
       ) : (
-        <Text tone="white">{t(beacons ? 'doors.auto.privacy' : 'doors.auto.notInBrowser')}</Text>
+        <Text tone="white">{t(beacons ? explanation : 'doors.auto.notInBrowser')}</Text>
       )}
       {autoOpen && beacons && (
         <Text variant="caption" tone="white">

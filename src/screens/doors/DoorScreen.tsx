@@ -35,7 +35,7 @@ function Visitors() {
               key={pass.id}
               icon="qr-code-2"
               title={passTitle(pass)}
-              detail={passTerms(pass)}
+              detail={passTerms(pass).join(' · ')}
               onPress={() => navigation.navigate('Pass', { passId: pass.id })}
             />
           ))

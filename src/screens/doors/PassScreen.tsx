@@ -51,7 +51,7 @@ function GoodPass({ pass }: { pass: VisitorPass }) {
         </Text>
         <QrCode value={link} label={t('doors.pass.qr')} />
         <Text variant="strong" className="text-center">
-          {passTerms(pass)}
+          {passTerms(pass).join('\n')}
         </Text>
         <Text tone="muted" className="text-center">
           {doors

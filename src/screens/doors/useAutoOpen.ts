@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import { estatesWithRole } from '../../../domain/access';
@@ -16,6 +17,7 @@ import { useOpenDoor } from './useOpenDoor';
 export function useAutoOpen() {
   const { beacons } = useGateways();
   const { toast } = useFeedback();
+  const navigation = useNavigation();
   const open = useOpenDoor();
   const offline = useIsOffline();
   const access = useAccess();
@@ -33,7 +35,8 @@ export function useAutoOpen() {
 
   const onObstacle = useEffectEvent((obstacle: Obstacle) => {
     useDoorSettings.setState({ autoOpen: false, obstacle });
-    toast(i18n.t('doors.auto.off'), { tone: 'bad' });
+    const showWhy = () => navigation.navigate('Tabs', { screen: 'Door' }, { pop: true });
+    toast(i18n.t('doors.auto.off'), { tone: 'bad', onPress: showWhy });
   });
 
   useEffect(() => {

@@ -24,11 +24,10 @@ export const eventRow = (event: Pick<DoorEvent, 'doorName' | 'method' | 'at'>) =
 
 export const passTitle = ({ label }: VisitorPass) => label || t('doors.pass.title');
 
-export const passTerms = ({ validUntil, usesLeft }: VisitorPass) =>
-  [
-    t('doors.pass.until', { moment: formatMoment(validUntil) }),
-    t('doors.pass.usesLeft', { count: usesLeft }),
-  ].join(' · ');
+export const passTerms = ({ validUntil, usesLeft }: VisitorPass) => [
+  t('doors.pass.until', { moment: formatMoment(validUntil) }),
+  t('doors.pass.usesLeft', { count: usesLeft }),
+];
 
 export const formatThreshold = (dbm: number) => `−${-dbm} dBm`;
 
