@@ -35,15 +35,10 @@ export async function seedDoors({ estateId, now, foundedAt, say, as, householdOf
     ['neighbour', lobby, 'auto', 7.1],
     ['resident', gate, 'auto', 3.6],
   ] as const;
-  await Promise.all([
-    ...openings.map(([role, doorId, method, hours]) =>
-      as(role, hoursAgo(hours))('doors', 'open', { ...at(doorId), method }),
-    ),
-    as('guard', hoursAgo(5.2))('doors', 'openForCaller', {
-      ...at(gate),
-      reason: say('快递或外卖', 'A delivery'),
-    }),
-  ]);
+  for (const [role, doorId, method, hours] of openings)
+    await as(role, hoursAgo(hours))('doors', 'open', { ...at(doorId), method });
+  const delivery = { ...at(gate), reason: say('快递或外卖', 'A delivery') };
+  await as('guard', hoursAgo(5.2))('doors', 'openForCaller', delivery);
 
   const inStore = { estateId, doorId: store, after: null };
   for (const { id: eventId } of (await as('manager')('doors', 'listEvents', inStore)).events) {

@@ -12,6 +12,8 @@ const timeoutMs = 3 * secondMs;
 // A signature is good for five minutes, by when the visitor has gone.
 const scanLifeMs = 30 * secondMs;
 
+export const doorEndpoint = { url: 'DOOR_URL', secret: 'DOOR_SECRET', timeoutMs } as const;
+
 const replies = {
   open: z.object({ outcome: z.enum(['opened', 'offline']) }),
   status: z.object({ onlineIds: z.array(id) }),
@@ -19,7 +21,7 @@ const replies = {
 const scanned = z.object({ scanId: id, doorId: id, code: scannedCode, scannedAt: z.int() });
 
 export function doorConnector(setting: Setting): DoorGateway {
-  const ask = askerFor(setting, { url: 'DOOR_URL', secret: 'DOOR_SECRET', timeoutMs });
+  const ask = askerFor(setting, doorEndpoint);
   return {
     async open(command) {
       // It expires as we stop waiting, so no door opens after we have called it offline.
