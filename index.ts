@@ -1,4 +1,5 @@
 import { phoneAlerts } from './src/gateways/phoneAlerts';
+import { beaconScanner } from './src/gateways/beacons/scanner';
 import { start } from './src/start';
 
 function required(name: string, value: string | undefined) {
@@ -16,5 +17,5 @@ start({
     ),
   },
   serverUrl: required('EXPO_PUBLIC_SERVER_URL', process.env.EXPO_PUBLIC_SERVER_URL),
-  gateways: { alerts: phoneAlerts },
+  gateways: { alerts: phoneAlerts, beacons: beaconScanner },
 });

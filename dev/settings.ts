@@ -8,6 +8,8 @@ export const localSettings = {
   SERVER_URL: local.serverUrl,
   SIGN_IN_SECRET: 'stand-in secret for hashing sign-in codes',
   BALLOT_SECRET: 'stand-in secret for sealing ballots',
+  DOOR_URL: `${local.standInsUrl}/door`,
+  DOOR_SECRET: webhookSecret('door'),
   PAYMENT_URL: `${local.standInsUrl}/payment`,
   PAYMENT_SECRET: webhookSecret('payment'),
   SMS_URL: `${local.standInsUrl}/sms`,

@@ -1,5 +1,6 @@
 import type { BillNotice } from './bills';
 import type { Address, HouseholdNotice } from './households';
+import type { PassNotice } from './passes';
 import type { PaymentNotice } from './payments';
 import type { VoteNotice } from './votes';
 
@@ -11,7 +12,7 @@ export interface Announcement {
 
 /** A kind and values rather than text, so that each reader sees it in their own language. */
 export type NoticeContent =
-  Announcement | BillNotice | HouseholdNotice | PaymentNotice | VoteNotice;
+  Announcement | BillNotice | HouseholdNotice | PassNotice | PaymentNotice | VoteNotice;
 
 /** Stands in a notice's `buildings` for the whole estate. */
 export const everyBuilding = '*';

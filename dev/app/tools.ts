@@ -1,4 +1,5 @@
 import { AlertsTool } from './AlertsTool';
+import { DoorsTool } from './DoorsTool';
 import { InvitesTool } from './InvitesTool';
 import { JobsTool } from './JobsTool';
 import { LoginsTool } from './LoginsTool';
@@ -9,6 +10,7 @@ export const tools = {
   'Last SMS': SmsTool,
   'A flat to join': InvitesTool,
   'Sign in as': LoginsTool,
+  'At a door': DoorsTool,
   'Run a job': JobsTool,
   'Alerts that are set': AlertsTool,
 };

@@ -1,6 +1,7 @@
 import { estates } from '../../functions/src/households/store';
 import { runJob } from '../perform';
 import { seedBills } from './bills';
+import { seedDoors } from './doors';
 import { seedEstate, type Demo } from './households';
 import { seedNotices } from './notices';
 import { seedPostings } from './postings';
@@ -13,6 +14,7 @@ const areaSeeds: ((demo: Demo) => Promise<void>)[] = [
   seedNotices,
   seedPostings,
   seedVotes,
+  seedDoors,
 ];
 
 /** Two lived-in estates, made by the real operations with the clock turned back. */

@@ -6,6 +6,7 @@ import { HTTPException } from 'hono/http-exception';
 import { Refusal } from '../../domain/errors';
 import { local } from '../local';
 import { listen } from '../stack/listen';
+import { door } from './door';
 import { logins } from './logins';
 import { payment } from './payment';
 import { scheduler } from './scheduler';
@@ -14,6 +15,7 @@ import { trades, type Trade } from './trades';
 
 const standIns = [
   // The estate's endpoints
+  door,
   payment,
   sms,
   // Google's part

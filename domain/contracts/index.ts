@@ -2,6 +2,7 @@ import type { FileRefusal } from '../files';
 import type { SheetRefusal } from '../sheets';
 import { accounts, type AccountRefusal } from './accounts';
 import { bills, type BillRefusal } from './bills';
+import { doors, type DoorRefusal } from './doors';
 import { households, type HouseholdRefusal } from './households';
 import { notices, type NoticeRefusal } from './notices';
 import { payments, type PaymentRefusal } from './payments';
@@ -12,6 +13,7 @@ import { votes, type VoteRefusal } from './votes';
 export const contracts = {
   accounts,
   bills,
+  doors,
   households,
   notices,
   payments,
@@ -25,6 +27,7 @@ export type AreaName = keyof Contracts;
 export type AreaRefusal =
   | AccountRefusal
   | BillRefusal
+  | DoorRefusal
   | FileRefusal
   | HouseholdRefusal
   | NoticeRefusal

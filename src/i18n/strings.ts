@@ -9,6 +9,7 @@ import { books } from './books';
 import { common } from './common';
 import { consoleStrings } from './console';
 import { desk } from './desk';
+import { doors } from './doors';
 import { files } from './files';
 import { home } from './home';
 import { households } from './households';
@@ -32,6 +33,7 @@ const areas = {
   common,
   console: consoleStrings,
   desk,
+  doors,
   files,
   home,
   households,

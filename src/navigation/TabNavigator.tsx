@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useOpenedAlerts } from '../screens/notices/useOpenedAlerts';
+import { useAutoOpen } from '../screens/doors/useAutoOpen';
 import { usePushedNotices } from '../screens/notices/usePushedNotices';
 import { screenPropsOf } from './Gate';
 import { TabPill } from './TabPill';
@@ -10,6 +11,7 @@ const Tabs = createBottomTabNavigator();
 /** It lies under every signed-in screen, so it also runs what must go on everywhere. */
 export function TabNavigator() {
   useOpenedAlerts();
+  useAutoOpen();
   usePushedNotices();
 
   return (

@@ -5,6 +5,7 @@ import { useWorkplace } from '../context/place';
 import { useLive } from '../hooks/useLive';
 import { billMenu } from '../screens/bills/menu';
 import { consoleMenu } from '../screens/console/menu';
+import { doorMenu } from '../screens/doors/menu';
 import { householdMenu } from '../screens/households/menu';
 import { noticeMenu } from '../screens/notices/menu';
 import { paymentMenu } from '../screens/payments/menu';
@@ -31,6 +32,7 @@ const menu: MenuEntry[] = [
   ...consoleMenu,
   ...householdMenu,
   ...billMenu,
+  ...doorMenu,
   ...paymentMenu,
   ...postingMenu,
   ...noticeMenu,

@@ -15,4 +15,5 @@ export const tiles: Tile[] = [
   { path: '/bills', icon: 'receipt-long', tone: 'accent', label: 'bills.title' },
   { path: '/postings', icon: 'campaign', tone: 'warning', label: 'postings.title' },
   { path: '/votes', icon: 'how-to-vote', tone: 'violet', label: 'votes.title' },
+  { path: '/door', icon: 'meeting-room', tone: 'good', label: 'doors.title' },
 ];
