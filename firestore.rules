@@ -144,6 +144,29 @@ service cloud.firestore {
         && marks(request.resource.data, get(/databases/$(database)/documents/notices/$(noticeId)).data);
     }
 
+    // Parking
+
+    function worksTheBarrier(estateId) {
+      return hasDuty(estateId, ['guard', 'clerk', 'manager']);
+    }
+
+    match /carParks/{estateId} {
+      allow get: if isResident(estateId) || worksTheBarrier(estateId);
+    }
+
+    match /parkingGates/{gateId} {
+      allow read: if worksTheBarrier(resource.data.estateId);
+    }
+
+    match /parkingSessions/{sessionId} {
+      allow read: if isMemberAt(resource.data.householdId, resource.data.entryAt)
+        || isOffice(resource.data.estateId);
+    }
+
+    match /vehicles/{vehicleId} {
+      allow read: if isMember(resource.data.householdId) || isOffice(resource.data.estateId);
+    }
+
     // Payments
 
     match /payments/{paymentId} {

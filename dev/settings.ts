@@ -7,6 +7,7 @@ const webhookSecret = (name: string) =>
 export const localSettings = {
   SERVER_URL: local.serverUrl,
   SIGN_IN_SECRET: 'stand-in secret for hashing sign-in codes',
+  BARRIER_SECRET: webhookSecret('barrier'),
   PAYMENT_URL: `${local.standInsUrl}/payment`,
   PAYMENT_SECRET: webhookSecret('payment'),
   SMS_URL: `${local.standInsUrl}/sms`,

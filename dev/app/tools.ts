@@ -1,3 +1,4 @@
+import { CarTool } from './CarTool';
 import { InvitesTool } from './InvitesTool';
 import { JobsTool } from './JobsTool';
 import { LoginsTool } from './LoginsTool';
@@ -8,5 +9,6 @@ export const tools = {
   'Last SMS': SmsTool,
   'A flat to join': InvitesTool,
   'Sign in as': LoginsTool,
+  'Drive a car in or out': CarTool,
   'Run a job': JobsTool,
 };

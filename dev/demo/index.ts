@@ -2,11 +2,13 @@ import { estates } from '../../functions/src/households/store';
 import { runJob } from '../perform';
 import { seedBills } from './bills';
 import { seedEstate, type Demo } from './households';
+import { seedParking } from './parking';
 import { seedReadMarks } from './readMarks';
 
 const areaSeeds: ((demo: Demo) => Promise<void>)[] = [
   // These run side by side.
   seedBills,
+  seedParking,
 ];
 
 /** Two lived-in estates, made by the real operations with the clock turned back. */

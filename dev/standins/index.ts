@@ -4,6 +4,7 @@ import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { local } from '../local';
 import { listen } from '../stack/listen';
+import { barrier } from './barrier';
 import { logins } from './logins';
 import { payment } from './payment';
 import { scheduler } from './scheduler';
@@ -12,6 +13,7 @@ import { trades, type Trade } from './trades';
 
 const standIns = [
   // The estate's endpoints
+  barrier,
   payment,
   sms,
   // Google's part

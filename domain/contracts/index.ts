@@ -2,6 +2,7 @@ import type { FileRefusal } from '../files';
 import { accounts, type AccountRefusal } from './accounts';
 import { bills, type BillRefusal } from './bills';
 import { households, type HouseholdRefusal } from './households';
+import { parking, type ParkingRefusal } from './parking';
 import { payments, type PaymentRefusal } from './payments';
 
 /** Every callable operation. The app's client and the server's checks both derive from this. */
@@ -9,6 +10,7 @@ export const contracts = {
   accounts,
   bills,
   households,
+  parking,
   payments,
 };
 
@@ -16,4 +18,4 @@ export type Contracts = typeof contracts;
 export type AreaName = keyof Contracts;
 
 export type AreaRefusal =
-  AccountRefusal | BillRefusal | FileRefusal | HouseholdRefusal | PaymentRefusal;
+  AccountRefusal | BillRefusal | FileRefusal | HouseholdRefusal | ParkingRefusal | PaymentRefusal;

@@ -1,9 +1,11 @@
 import type { Gateways } from '../src/gateways';
 import type { Setting } from '../src/shared/settings';
+import { barrierConnector } from './barrier';
 import { paymentConnector } from './payment';
 import { smsConnector } from './sms';
 
 export const createConnectors = (setting: Setting): Gateways => ({
+  barrier: barrierConnector(setting),
   payment: paymentConnector(setting),
   sms: smsConnector(setting),
 });

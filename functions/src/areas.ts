@@ -2,6 +2,7 @@ import { accounts } from './accounts';
 import { bills } from './bills';
 import { files } from './files';
 import { households } from './households';
+import { parking } from './parking';
 import { payments } from './payments';
 import type { Area } from './shared/area';
 
@@ -11,5 +12,6 @@ export const areas: Area[] = [
   bills,
   files,
   households,
+  parking,
   payments,
 ];

@@ -1,8 +1,10 @@
 import type { SmsGateway } from './accounts/gateway';
+import type { BarrierGateway } from './parking/gateway';
 import type { PaymentGateway } from './payments/gateway';
 
 /** The outside world, as the server knows it. An entry point hands these in. */
 export interface Gateways {
+  barrier: BarrierGateway;
   payment: PaymentGateway;
   sms: SmsGateway;
 }

@@ -8,6 +8,7 @@ import { files } from './files';
 import { home } from './home';
 import { households } from './households';
 import { notices } from './notices';
+import { parking } from './parking';
 import { payments } from './payments';
 import { privacy } from './privacy';
 
@@ -20,6 +21,7 @@ const areas = {
   home,
   households,
   notices,
+  parking,
   payments,
   privacy,
 };

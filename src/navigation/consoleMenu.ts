@@ -6,6 +6,7 @@ import { useLive } from '../hooks/useLive';
 import { billMenu } from '../screens/bills/menu';
 import { consoleMenu } from '../screens/console/menu';
 import { householdMenu } from '../screens/households/menu';
+import { parkingMenu } from '../screens/parking/menu';
 import { paymentMenu } from '../screens/payments/menu';
 import type { Source } from '../services/live/sources';
 import { useAccess } from '../stores/session';
@@ -28,6 +29,7 @@ const menu: MenuEntry[] = [
   ...consoleMenu,
   ...householdMenu,
   ...billMenu,
+  ...parkingMenu,
   ...paymentMenu,
 ].sort((a, b) => groups.indexOf(a.group) - groups.indexOf(b.group));
 

@@ -5,6 +5,7 @@ import { consoleRoutes, type ConsoleRoutes } from '../screens/console/routes';
 import { homeRoutes, type HomeRoutes } from '../screens/home/routes';
 import { householdRoutes, type HouseholdRoutes } from '../screens/households/routes';
 import { noticeRoutes, type NoticeRoutes } from '../screens/notices/routes';
+import { parkingRoutes, type ParkingRoutes } from '../screens/parking/routes';
 import { paymentRoutes, type PaymentRoutes } from '../screens/payments/routes';
 import type { RouteEntry } from './routeTable';
 import type { TabRoutes } from './tabs';
@@ -22,6 +23,7 @@ export type RouteParams = EntryRoutes &
   HomeRoutes &
   HouseholdRoutes &
   NoticeRoutes &
+  ParkingRoutes &
   PaymentRoutes;
 
 /** Every signed-in screen that is not a tab. */
@@ -32,6 +34,7 @@ export const routes: Record<string, RouteEntry> = {
   ...homeRoutes,
   ...householdRoutes,
   ...noticeRoutes,
+  ...parkingRoutes,
   ...paymentRoutes,
 };
 

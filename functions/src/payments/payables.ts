@@ -1,7 +1,9 @@
 import type { PaymentPurpose } from '../../../domain/payments';
 import { billsPayable } from '../bills/payable';
+import { parkingPayable } from '../parking/payable';
 import type { Payable } from './payable';
 
 export const payables: Record<PaymentPurpose, Payable> = {
   bills: billsPayable,
+  parking: parkingPayable,
 };

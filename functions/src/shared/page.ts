@@ -20,6 +20,10 @@ h1{margin:0;font-size:22px;overflow-wrap:anywhere}
 p{margin:8px 0 0;color:var(--muted);overflow-wrap:anywhere}
 .brand{margin:0 0 20px;color:var(--accent);font-weight:800}
 .amount{margin-top:16px;color:var(--ink);font-size:40px;font-weight:800}
+.fields{display:grid;grid-template-columns:auto 1fr;gap:12px;margin-top:20px;color:var(--muted);text-align:left}
+.fields input,.fields select{display:block;box-sizing:border-box;width:100%;height:52px;padding:0 14px;
+border:1px solid var(--field-line);border-radius:16px;background:var(--surface);color:var(--ink);font:inherit}
+[role=alert]{color:var(--bad)}
 .button{display:block;box-sizing:border-box;width:100%;margin-top:24px;padding:16px;border:0;
 border-radius:16px;background:var(--filled);color:var(--white);font:inherit;font-weight:700;
 text-decoration:none;cursor:pointer}`;

@@ -12,6 +12,7 @@ const serverSecret = z.string().min(32);
 const schemas = {
   SERVER_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, '')),
   SIGN_IN_SECRET: serverSecret,
+  BARRIER_SECRET: webhookSecret,
   PAYMENT_URL: address,
   PAYMENT_SECRET: webhookSecret,
   SMS_URL: address,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { readScan } from '../../../domain/links';
+import { exitLink } from '../../../domain/parking';
 import { Page } from '../../components/Page';
 import { QrScanner } from '../../components/QrScanner';
 import { Text } from '../../components/Text';
@@ -15,6 +16,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
     const scan = readScan(text, serverUrl());
     if (scan?.kind === 'pay') navigation.replace('PayByQr', { token: scan.token });
     else if (scan?.kind === 'invite') navigation.popTo('JoinEstate', scan.invite);
+    else if (text.startsWith(exitLink(serverUrl(), ''))) navigation.replace('Parking');
     else toast(t('common.scanner.foreign'), { tone: 'bad' });
   }
 

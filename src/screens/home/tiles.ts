@@ -13,4 +13,5 @@ export interface Tile {
 
 export const tiles: Tile[] = [
   { path: '/bills', icon: 'receipt-long', tone: 'accent', label: 'bills.title' },
+  { path: '/parking', icon: 'local-parking', tone: 'sky', label: 'parking.title' },
 ];

@@ -4,6 +4,7 @@ import type { Tone } from '../../components/tones';
 import { i18n } from '../../i18n';
 import { billNotices } from '../bills/notices';
 import { householdNotices } from '../households/notices';
+import { parkingNotices } from '../parking/notices';
 import { paymentNotices } from '../payments/notices';
 
 export interface WordedNotice {
@@ -23,6 +24,7 @@ export type NoticeWording<Content extends NoticeContent> = {
 const wording: NoticeWording<NoticeContent> = {
   ...billNotices,
   ...householdNotices,
+  ...parkingNotices,
   ...paymentNotices,
 };
 

@@ -5,7 +5,7 @@ import { Summary } from '../../components/Summary';
 import { useLive } from '../../hooks/useLive';
 import { formatFullMoment } from '../../i18n/format';
 import { estateById } from '../../services/households';
-import { paymentRow } from './paymentRow';
+import { linesOf, paymentRow } from './paymentRow';
 
 export function Receipt({ payment }: { payment: Payment }) {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ export function Receipt({ payment }: { payment: Payment }) {
           [t('payments.fields.refunded'), refund?.doneAt && formatFullMoment(refund.doneAt)],
         ]}
       />
-      <Amounts lines={payment.lines} totalLabel={t('common.total')} />
+      <Amounts lines={linesOf(payment)} totalLabel={t('common.total')} />
     </>
   );
 }

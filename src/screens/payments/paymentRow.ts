@@ -16,11 +16,15 @@ const looks: Record<PaymentOutcome, { icon: IconName; tone: Tone }> = {
   refunded: { icon: 'undo', tone: 'sky' },
 };
 
+/** A parking line has no title of anyone's writing, so it is worded in the reader's language. */
+export const linesOf = ({ purpose, lines }: Payment) =>
+  purpose === 'parking' ? lines.map((line) => ({ ...line, title: t('parking.fee') })) : lines;
+
 /** A payment as every list shows it. */
 export function paymentRow(payment: Payment) {
   const outcome = outcomeOf(payment);
   const { icon, tone } = looks[outcome];
-  const title = payment.lines[0]?.title ?? '';
+  const title = linesOf(payment)[0]?.title ?? '';
   const others = payment.lines.length - 1;
   const stuck = payment.refund?.status === 'failed';
   return {

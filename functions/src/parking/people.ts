@@ -1,0 +1,91 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { priced, type ParkingNotice, type Vehicle } from '../../../domain/parking';
+import { formatPlate, partsOf } from '../../../domain/plate';
+import { notices } from '../notices/raise';
+import { payments } from '../payments/store';
+import type { Context, Departure } from '../shared/area';
+import { deleteEach, writeEach } from '../shared/bulk';
+import { retryOnConflict } from '../shared/conflicts';
+import { docsOf, pagesOf } from '../shared/documents';
+import { db } from '../shared/firebase';
+import { auditLog } from '../shared/operations';
+import { saveSession } from './sessions';
+import { changeCar, gates, sessions, vehicles } from './store';
+import { endVehicle } from './vehicles';
+
+const vehiclesAddedBy = (uid: string) => vehicles.where('userId', '==', uid);
+const staysOf = (uid: string) => sessions.where('userId', '==', uid);
+
+const noticeKinds: ParkingNotice['kind'][] = [
+  'vehicleApproved',
+  'vehicleDeclined',
+  'vehicleRevoked',
+];
+
+/** A car that is still inside becomes a visitor's, so the household cannot see when it leaves. */
+const endAll = (owned: Vehicle[], now: number) =>
+  Promise.all(
+    owned.map((vehicle) =>
+      changeCar(vehicle, now, async (batch) => {
+        await endVehicle(batch, vehicle, now, { householdId: null, address: null });
+      }),
+    ),
+  );
+
+export async function depart({ householdId, userIds }: Departure, { now }: Context) {
+  const held = docsOf(await vehicles.where('householdId', '==', householdId).get());
+  const leaving = held.filter(({ userId }) => userIds.includes(userId));
+  await endAll(leaving, now);
+}
+
+/**
+ * Stays and their payments remain for the books, without the plate. A car that is inside is then
+ * one whose plate was not read, for the guard to settle at the exit.
+ */
+async function eraseStays(uid: string) {
+  for await (const page of pagesOf(staysOf(uid), 100)) {
+    const batch = db.batch();
+    for (const asRead of page) {
+      const nobody = { plate: null, userId: null, householdId: null, address: null };
+      saveSession(
+        batch,
+        priced({ ...asRead.data(), ...nobody, plateParts: partsOf(null) }),
+        asRead,
+      );
+    }
+    await batch.commit();
+  }
+}
+
+export async function erase(uid: string, { now }: Context) {
+  const { vehicles: owned, parkingSessions: stays } = await exportData(uid);
+  const cars = new Map([...owned, ...stays].map((car) => [car.estateId + car.plate, car]));
+  const forParking = payments.where('purpose', '==', 'parking');
+  const paid = [forParking.where('payerId', '==', uid)];
+  for (const { estateId, plate } of cars.values()) {
+    if (plate === null) continue;
+    const reference = formatPlate(plate);
+    paid.push(forParking.where('estateId', '==', estateId).where('reference', '==', reference));
+    const holding = gates.where('estateId', '==', estateId).where('waiting.plate', '==', plate);
+    await writeEach(holding, (writer, { ref }) => writer.update(ref, { waiting: null }));
+  }
+
+  const gone = FieldValue.delete();
+  await Promise.all([
+    ...paid.map((query) =>
+      writeEach(query, (writer, { ref }) => writer.update(ref, { reference: '' })),
+    ),
+    writeEach(auditLog.where('details.userId', '==', uid), (writer, { ref }) =>
+      writer.update(ref, 'details.plate', gone, 'details.misread', gone),
+    ),
+    deleteEach(notices.where('userId', '==', uid).where('kind', 'in', noticeKinds)),
+  ]);
+  // These go last: a second run finds the plates through them.
+  await endAll(owned, now);
+  await retryOnConflict(() => eraseStays(uid));
+}
+
+export async function exportData(uid: string) {
+  const [owned, stays] = await Promise.all([vehiclesAddedBy(uid).get(), staysOf(uid).get()]);
+  return { vehicles: docsOf(owned), parkingSessions: docsOf(stays) };
+}

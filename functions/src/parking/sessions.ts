@@ -1,0 +1,89 @@
+import { FieldValue, type DocumentSnapshot, type WriteBatch } from 'firebase-admin/firestore';
+import { dayMs, minuteMs } from '../../../domain/dates';
+import {
+  carParkOf,
+  parkingLimits,
+  sessionStatuses,
+  takesSpace,
+  type ParkingSession,
+} from '../../../domain/parking';
+import { newSession, type Changes } from '../../../domain/passages';
+import { move } from '../../../domain/status';
+import { writeIfUnchanged } from '../shared/conflicts';
+import { randomId } from '../shared/ids';
+import type { BarrierAnswer } from './gateway';
+import {
+  approvedVehicleOf,
+  carParks,
+  sessions,
+  sessionsOf,
+  type Car,
+  type HandledReport,
+} from './store';
+
+const lateMs = parkingLimits.lateDays * dayMs;
+export const clockSlackMs = 5 * minuteMs;
+
+/** When a passage took place, or null when the time given for it cannot be right. */
+export const believedTime = (at: number, now: number) =>
+  at >= now - lateMs && at <= now + clockSlackMs ? Math.min(at, now) : null;
+
+export const handled = (reportedAt: number, answer: BarrierAnswer, now: number): HandledReport => ({
+  reportedAt,
+  answeredAt: now,
+  answer,
+  forgetAt: now + lateMs + dayMs,
+});
+
+export const onlyRecorded: BarrierAnswer = { lift: false, cause: 'recorded', dueFen: 0 };
+
+/** Writes a session, and with it the change in occupied spaces, so the two cannot part. */
+export function saveSession(
+  batch: WriteBatch,
+  session: ParkingSession,
+  asRead?: DocumentSnapshot<ParkingSession>,
+) {
+  const before = asRead?.data();
+  if (before && before.status !== session.status)
+    move(sessionStatuses, before.status, session.status);
+  if (asRead) writeIfUnchanged(batch, asRead, session);
+  else batch.create(sessions.doc(session.id), session);
+
+  const taken = Number(takesSpace(session)) - Number(takesSpace(before));
+  if (taken === 0) return;
+  const count = { id: session.estateId, occupied: FieldValue.increment(taken) };
+  batch.set(carParks.doc(session.estateId), count, { merge: true });
+}
+
+/** All that bears on a car at one instant. Cars without a plate are never taken for one another. */
+export async function readSituation(car: Car, at: number) {
+  const { estateId, plate } = car;
+  const [carPark, approved, before, after] = await Promise.all([
+    carParks.doc(estateId).get(),
+    plate ? approvedVehicleOf(car).get() : null,
+    plate
+      ? sessionsOf(car).where('entryAt', '<=', at).orderBy('entryAt', 'desc').limit(1).get()
+      : null,
+    plate ? sessionsOf(car).where('entryAt', '>', at).orderBy('entryAt').limit(1).get() : null,
+  ]);
+  const { tariff, free } = carParkOf(carPark.data());
+  const vehicle = approved?.docs[0]?.data();
+  const read = [...(before?.docs ?? []), ...(after?.docs ?? [])];
+
+  return {
+    vehicle,
+    full: free === 0,
+    earlier: before?.docs[0]?.data(),
+    later: after?.docs[0]?.data(),
+    fresh: newSession({ id: randomId(), estateId, plate, entryAt: at, tariff }, vehicle),
+
+    write(batch: WriteBatch, { save, drop }: Changes, alsoRead?: DocumentSnapshot<ParkingSession>) {
+      const asRead = (session: ParkingSession) =>
+        [...read, alsoRead].find((snapshot) => snapshot?.id === session.id);
+      for (const session of save) saveSession(batch, session, asRead(session));
+      if (drop) batch.delete(sessions.doc(drop.id));
+    },
+  };
+}
+
+export type Situation = Awaited<ReturnType<typeof readSituation>>;

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { waiverReason } from '../../../domain/contracts/parking';
+import { formatYuan } from '../../../domain/money';
+import { ReasonSheet } from '../../components/modals/ReasonSheet';
+import { useFeedback } from '../../context/feedback';
+import { PlateSheet } from './PlateSheet';
+
+// A stay and a car at the exit are corrected and let out in the same words, by different calls.
+
+interface Props {
+  send: (typed: string) => Promise<unknown>;
+  onClose: () => void;
+}
+
+export function CorrectPlateSheet({ plate, send, onClose }: Props & { plate: string | null }) {
+  const { t } = useTranslation();
+  const { toast } = useFeedback();
+  return (
+    <PlateSheet
+      title={t('parking.guard.correct')}
+      body={t('parking.guard.correctBody')}
+      action={t('common.save')}
+      plate={plate}
+      onSave={(typed) => send(typed).then(() => toast(t('parking.guard.corrected')))}
+      onClose={onClose}
+    />
+  );
+}
+
+interface WaiveProps extends Props {
+  how: 'letOut' | 'writeOff';
+  dueFen: number;
+}
+
+export function WaiveSheet({ how, dueFen, send, onClose }: WaiveProps) {
+  const { t } = useTranslation();
+  const { toast } = useFeedback();
+  const amount = formatYuan(dueFen);
+  return (
+    <ReasonSheet
+      title={t(`parking.guard.${how}Title`, { amount })}
+      body={t(`parking.guard.${how}Body`, { amount })}
+      action={t(`parking.guard.${how}`)}
+      rule={waiverReason}
+      onConfirm={(reason) => send(reason).then(() => toast(t(`parking.guard.${how}Done`)))}
+      onClose={onClose}
+    />
+  );
+}

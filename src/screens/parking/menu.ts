@@ -1,0 +1,34 @@
+import type { MenuEntry } from '../../navigation/consoleMenu';
+import { pendingVehicleCount } from '../../services/parking';
+
+export const parkingMenu: MenuEntry[] = [
+  {
+    route: 'Barrier',
+    group: 'gates',
+    icon: 'traffic',
+    label: 'parking.guard.title',
+    needs: 'staff',
+  },
+  {
+    route: 'OfficeVehicles',
+    group: 'gates',
+    icon: 'directions-car',
+    label: 'parking.vehicles.title',
+    needs: 'office',
+    badge: pendingVehicleCount,
+  },
+  {
+    route: 'OfficeSessions',
+    group: 'gates',
+    icon: 'local-parking',
+    label: 'parking.sessions.title',
+    needs: 'office',
+  },
+  {
+    route: 'CarPark',
+    group: 'gates',
+    icon: 'tune',
+    label: 'parking.carPark.title',
+    needs: 'office',
+  },
+];
