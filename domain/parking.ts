@@ -49,6 +49,8 @@ export interface Span {
 
 export interface Permit extends Span {
   billId: string;
+  /** Says so even to a phone whose clock is behind the server's. */
+  endedEarly?: true;
 }
 
 export type VehicleStatus = 'pending' | 'approved';

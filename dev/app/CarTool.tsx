@@ -30,7 +30,7 @@ function BarrierDisplay({ gateId }: { gateId: string }) {
   if (!answer) return null;
   return (
     <Text variant="strong" tone={answer.lift ? 'good' : 'warning'}>
-      {answer.lift ? 'Lifted' : 'Stays down'}: {answer.cause}
+      {answer.lift ? 'Lift' : 'Do not lift'}: {answer.cause}
       {answer.dueFen ? ` ${formatYuan(answer.dueFen)}` : ''}
     </Text>
   );

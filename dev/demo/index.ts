@@ -8,7 +8,6 @@ import { seedReadMarks } from './readMarks';
 const areaSeeds: ((demo: Demo) => Promise<void>)[] = [
   // These run side by side.
   seedBills,
-  seedParking,
 ];
 
 /** Two lived-in estates, made by the real operations with the clock turned back. */
@@ -19,6 +18,8 @@ export async function seedDemoOnce() {
     (['zh', 'en'] as const).map(async (language) => {
       const demo = await seedEstate(language, now);
       await Promise.all(areaSeeds.map((seed) => seed(demo)));
+      // A permit's bill would change a total that the others are paying.
+      await seedParking(demo);
       await seedReadMarks(demo);
     }),
   );

@@ -1,5 +1,5 @@
 import { addDays, dayMs, dayOf, hourMs, minuteMs } from '../../domain/dates';
-import { dueAt, type Direction } from '../../domain/parking';
+import { defaultTariff, dueAt, type Direction } from '../../domain/parking';
 import { answerReport } from '../../functions/src/parking/barrier';
 import { openSessionOf } from '../../functions/src/parking/store';
 import { randomId } from '../../functions/src/shared/ids';
@@ -10,8 +10,7 @@ import { demoPlates } from './plates';
 export async function seedParking({ as, say, now, foundedAt, estateId, householdOf }: Demo) {
   const office = as('clerk', foundedAt);
   const gateId = randomId();
-  const tariff = { freeMinutes: 30, hourlyFen: 500, dailyCapFen: 3000 };
-  await office('parking', 'configure', { estateId, spaces: 48, ...tariff });
+  await office('parking', 'configure', { estateId, spaces: 48, ...defaultTariff });
   await office('parking', 'saveGate', { estateId, gateId, name: say('东门车道', 'East drive') });
 
   async function register(role: 'resident' | 'partner' | 'neighbour') {

@@ -164,7 +164,7 @@ export const parking = defineStrings(
     carPark: {
       title: 'Car park',
       spaces: 'Spaces',
-      spacesHint: 'Visitors are turned away once all are taken. 0 counts none.',
+      spacesHint: 'Visitors are turned away once all are taken. With 0, spaces are not counted.',
       freeMinutes: 'Free minutes',
       hourly: 'Each started hour (¥)',
       cap: 'Most in 24 hours (¥)',

@@ -11,7 +11,7 @@ import { db } from '../shared/firebase';
 import { auditLog } from '../shared/operations';
 import { saveSession } from './sessions';
 import { changeCar, gates, sessions, vehicles } from './store';
-import { endVehicle } from './vehicles';
+import { deleteVehicle } from './vehicles';
 
 const vehiclesAddedBy = (uid: string) => vehicles.where('userId', '==', uid);
 const staysOf = (uid: string) => sessions.where('userId', '==', uid);
@@ -22,20 +22,19 @@ const noticeKinds: ParkingNotice['kind'][] = [
   'vehicleRevoked',
 ];
 
-/** A car that is still inside becomes a visitor's, so the household cannot see when it leaves. */
 const endAll = (owned: Vehicle[], now: number) =>
-  Promise.all(
-    owned.map((vehicle) =>
-      changeCar(vehicle, now, async (batch) => {
-        await endVehicle(batch, vehicle, now, { householdId: null, address: null });
-      }),
-    ),
-  );
+  Promise.all(owned.map((vehicle) => deleteVehicle(vehicle, now)));
 
 export async function depart({ householdId, userIds }: Departure, { now }: Context) {
-  const held = docsOf(await vehicles.where('householdId', '==', householdId).get());
-  const leaving = held.filter(({ userId }) => userIds.includes(userId));
-  await endAll(leaving, now);
+  for (const uid of userIds) {
+    const owned = await vehiclesAddedBy(uid).where('householdId', '==', householdId).get();
+    await endAll(docsOf(owned), now);
+    // A car that is still inside becomes a visitor's, so the household cannot see when it leaves.
+    await writeEach(
+      staysOf(uid).where('householdId', '==', householdId).where('status', '==', 'open'),
+      (writer, { ref }) => writer.update(ref, { householdId: null, address: null }),
+    );
+  }
 }
 
 /**
@@ -59,7 +58,9 @@ async function eraseStays(uid: string) {
 
 export async function erase(uid: string, { now }: Context) {
   const { vehicles: owned, parkingSessions: stays } = await exportData(uid);
-  const cars = new Map([...owned, ...stays].map((car) => [car.estateId + car.plate, car]));
+  // A pending vehicle may be somebody else's car.
+  const approved = owned.filter(({ status }) => status === 'approved');
+  const cars = new Map([...approved, ...stays].map((car) => [car.estateId + car.plate, car]));
   const forParking = payments.where('purpose', '==', 'parking');
   const paid = [forParking.where('payerId', '==', uid)];
   for (const { estateId, plate } of cars.values()) {

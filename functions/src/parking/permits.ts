@@ -85,6 +85,7 @@ export const endPermit: Parking['endPermit'] = (input, { now, audit }) =>
     const { permits, building, unit } = vehicle;
     const ending = permits.find(({ billId, endsAt }) => billId === input.billId && endsAt > now);
     if (!ending) return;
-    setPermits(batch, [...permits.filter((permit) => permit !== ending), ...cutShort(ending, now)]);
+    const used = cutShort<Permit>({ ...ending, endedEarly: true }, now);
+    setPermits(batch, [...permits.filter((permit) => permit !== ending), ...used]);
     audit(batch, { ...aboutCar(vehicle), building, unit });
   });

@@ -3,7 +3,7 @@ import { homeIn } from '../../../domain/access';
 import type { VehicleKey } from '../../../domain/contracts/parking';
 import { dayMs } from '../../../domain/dates';
 import { refuse } from '../../../domain/errors';
-import { cutShort, parkingLimits, type ParkingSession } from '../../../domain/parking';
+import { cutShort, parkingLimits } from '../../../domain/parking';
 import { partsOf } from '../../../domain/plate';
 import { households } from '../households/store';
 import { raiseNotice } from '../notices/raise';
@@ -74,30 +74,24 @@ export const approveVehicle: Parking['approveVehicle'] = (key, { now, audit }) =
   });
 
 /** Deletes a vehicle, if it is still there. Should it be parked, its permit stops covering it now. */
-export async function endVehicle(
-  batch: WriteBatch,
-  key: VehicleKey,
-  now: number,
-  ownStayBecomes: Partial<ParkingSession> = {},
-) {
+async function endVehicle(batch: WriteBatch, key: VehicleKey, now: number) {
   const [asRead, parked] = await Promise.all([vehicleOf(key).get(), openSessionOf(key)]);
   const vehicle = asRead.data();
   batch.delete(asRead.ref);
   // A pending vehicle may be somebody else's car.
   if (parked && vehicle?.status === 'approved') {
-    const { permits, householdId } = parked.data();
-    writeIfUnchanged(batch, parked, {
-      permits: permits.flatMap((permit) => cutShort(permit, now)),
-      ...(householdId === key.householdId && ownStayBecomes),
-    });
+    const permits = parked.data().permits.flatMap((permit) => cutShort(permit, now));
+    writeIfUnchanged(batch, parked, { permits });
   }
   return vehicle;
 }
 
+export const deleteVehicle = (key: VehicleKey, now: number) =>
+  changeCar(key, now, async (batch) => void (await endVehicle(batch, key, now)));
+
 export const removeVehicle: Parking['removeVehicle'] = (input, { access, now }) => {
   const { estateId } = homeIn(access, input.householdId) ?? refuse('notAllowed');
-  const key = { ...input, estateId };
-  return changeCar(key, now, async (batch) => void (await endVehicle(batch, key, now)));
+  return deleteVehicle({ ...input, estateId }, now);
 };
 
 const endings = { pending: 'vehicleDeclined', approved: 'vehicleRevoked' } as const;

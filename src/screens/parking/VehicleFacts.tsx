@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { secondMs } from '../../../domain/dates';
 import type { Permit, Vehicle } from '../../../domain/parking';
 import { Facts } from '../../components/Facts';
 import { Row } from '../../components/Row';
@@ -17,8 +16,7 @@ interface Props {
 /** A vehicle and its permits, as both its household and the office see them. */
 export function VehicleFacts({ vehicle, permitControl }: Props) {
   const { t } = useTranslation();
-  // A permit that is ended here should go at once.
-  const now = useNow(secondMs);
+  const now = useNow();
   const { tag, detail } = vehicleRow(vehicle, now);
   return (
     <>

@@ -49,5 +49,5 @@ export function sessionRow(session: ParkingSession, now: number) {
 /** Staff also need to know whose car it is. */
 export function staffSessionRow(session: ParkingSession, now: number) {
   const row = sessionRow(session, now);
-  return { ...row, detail: `${ownerText(session)} · ${row.detail}` };
+  return { ...row, detail: `${ownerText(session)}\n${row.detail}` };
 }

@@ -29,6 +29,7 @@ export function usePlateFilter<Status extends string>(
       <>
         <SearchBox
           label={t('parking.plate.search')}
+          placeholder={t('parking.guard.find')}
           autoCapitalize="characters"
           value={typed}
           onChangeText={setTyped}

@@ -7,7 +7,7 @@ import { firstDayText, lastDayText } from './wording';
 const { t } = i18n;
 
 export const permitsAhead = ({ permits }: Vehicle, now: number) =>
-  permits.filter(({ endsAt }) => endsAt > now);
+  permits.filter(({ endsAt, endedEarly }) => endsAt > now && !endedEarly);
 
 function termsText(vehicle: Vehicle, now: number) {
   if (vehicle.status === 'pending') return t('parking.vehicles.pendingDetail');
