@@ -193,6 +193,29 @@ service cloud.firestore {
         && request.resource.data.id == id && request.resource.data.unreadFrom is int;
     }
 
+    // Parking
+
+    function worksTheBarrier(estateId) {
+      return hasDuty(estateId, ['guard', 'clerk', 'manager']);
+    }
+
+    match /carParks/{estateId} {
+      allow get: if isResident(estateId) || worksTheBarrier(estateId);
+    }
+
+    match /parkingGates/{gateId} {
+      allow read: if worksTheBarrier(resource.data.estateId);
+    }
+
+    match /parkingSessions/{sessionId} {
+      allow read: if isMemberAt(resource.data.householdId, resource.data.entryAt)
+        || isOffice(resource.data.estateId);
+    }
+
+    match /vehicles/{vehicleId} {
+      allow read: if isMember(resource.data.householdId) || isOffice(resource.data.estateId);
+    }
+
     // Payments
 
     match /payments/{paymentId} {

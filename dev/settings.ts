@@ -10,6 +10,7 @@ export const localSettings = {
   BALLOT_SECRET: 'stand-in secret for sealing ballots',
   DOOR_URL: `${local.standInsUrl}/door`,
   DOOR_SECRET: webhookSecret('door'),
+  BARRIER_SECRET: webhookSecret('barrier'),
   PAYMENT_URL: `${local.standInsUrl}/payment`,
   PAYMENT_SECRET: webhookSecret('payment'),
   SMS_URL: `${local.standInsUrl}/sms`,

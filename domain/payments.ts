@@ -11,7 +11,7 @@ export const paymentStatuses: StatusTable<PaymentStatus> = {
   paid: [],
 };
 
-export const paymentPurposes = ['bills'] as const;
+export const paymentPurposes = ['bills', 'parking'] as const;
 export type PaymentPurpose = (typeof paymentPurposes)[number];
 
 export const paymentLifeMs = 15 * minuteMs;

@@ -1,5 +1,6 @@
 import { AlertsTool } from './AlertsTool';
 import { DoorsTool } from './DoorsTool';
+import { CarTool } from './CarTool';
 import { InvitesTool } from './InvitesTool';
 import { JobsTool } from './JobsTool';
 import { LoginsTool } from './LoginsTool';
@@ -11,6 +12,7 @@ export const tools = {
   'A flat to join': InvitesTool,
   'Sign in as': LoginsTool,
   'At a door': DoorsTool,
+  'Drive a car in or out': CarTool,
   'Run a job': JobsTool,
   'Alerts that are set': AlertsTool,
 };

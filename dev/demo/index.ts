@@ -5,6 +5,7 @@ import { seedDoors } from './doors';
 import { seedEstate, type Demo } from './households';
 import { seedNotices } from './notices';
 import { seedPostings } from './postings';
+import { seedParking } from './parking';
 import { seedReadMarks } from './readMarks';
 import { seedVotes } from './votes';
 
@@ -25,6 +26,8 @@ export async function seedDemoOnce() {
     (['zh', 'en'] as const).map(async (language) => {
       const demo = await seedEstate(language, now);
       await Promise.all(areaSeeds.map((seed) => seed(demo)));
+      // A permit's bill would change a total that the others are paying.
+      await seedParking(demo);
       await seedReadMarks(demo);
     }),
   );

@@ -7,6 +7,7 @@ import { Refusal } from '../../domain/errors';
 import { local } from '../local';
 import { listen } from '../stack/listen';
 import { door } from './door';
+import { barrier } from './barrier';
 import { logins } from './logins';
 import { payment } from './payment';
 import { scheduler } from './scheduler';
@@ -16,6 +17,7 @@ import { trades, type Trade } from './trades';
 const standIns = [
   // The estate's endpoints
   door,
+  barrier,
   payment,
   sms,
   // Google's part

@@ -5,6 +5,7 @@ import { bills, type BillRefusal } from './bills';
 import { doors, type DoorRefusal } from './doors';
 import { households, type HouseholdRefusal } from './households';
 import { notices, type NoticeRefusal } from './notices';
+import { parking, type ParkingRefusal } from './parking';
 import { payments, type PaymentRefusal } from './payments';
 import { postings, type PostingRefusal } from './postings';
 import { votes, type VoteRefusal } from './votes';
@@ -16,6 +17,7 @@ export const contracts = {
   doors,
   households,
   notices,
+  parking,
   payments,
   postings,
   votes,
@@ -31,6 +33,7 @@ export type AreaRefusal =
   | FileRefusal
   | HouseholdRefusal
   | NoticeRefusal
+  | ParkingRefusal
   | PaymentRefusal
   | PostingRefusal
   | SheetRefusal

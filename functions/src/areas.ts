@@ -4,6 +4,7 @@ import { doors } from './doors';
 import { files } from './files';
 import { households } from './households';
 import { notices } from './notices';
+import { parking } from './parking';
 import { payments } from './payments';
 import { postings } from './postings';
 import type { Area } from './shared/area';
@@ -17,6 +18,7 @@ export const areas: Area[] = [
   files,
   households,
   notices,
+  parking,
   payments,
   postings,
   votes,

@@ -14,6 +14,7 @@ import { files } from './files';
 import { home } from './home';
 import { households } from './households';
 import { notices } from './notices';
+import { parking } from './parking';
 import { payments } from './payments';
 import { postings } from './postings';
 import { privacy } from './privacy';
@@ -38,6 +39,7 @@ const areas = {
   home,
   households,
   notices,
+  parking,
   payments,
   postings,
   privacy,

@@ -8,6 +8,7 @@ import { consoleMenu } from '../screens/console/menu';
 import { doorMenu } from '../screens/doors/menu';
 import { householdMenu } from '../screens/households/menu';
 import { noticeMenu } from '../screens/notices/menu';
+import { parkingMenu } from '../screens/parking/menu';
 import { paymentMenu } from '../screens/payments/menu';
 import { postingMenu } from '../screens/postings/menu';
 import { voteMenu } from '../screens/votes/menu';
@@ -33,6 +34,7 @@ const menu: MenuEntry[] = [
   ...householdMenu,
   ...billMenu,
   ...doorMenu,
+  ...parkingMenu,
   ...paymentMenu,
   ...postingMenu,
   ...noticeMenu,

@@ -6,6 +6,7 @@ import { doorRoutes, type DoorRoutes } from '../screens/doors/routes';
 import { homeRoutes, type HomeRoutes } from '../screens/home/routes';
 import { householdRoutes, type HouseholdRoutes } from '../screens/households/routes';
 import { noticeRoutes, type NoticeRoutes } from '../screens/notices/routes';
+import { parkingRoutes, type ParkingRoutes } from '../screens/parking/routes';
 import { paymentRoutes, type PaymentRoutes } from '../screens/payments/routes';
 import { postingRoutes, type PostingRoutes } from '../screens/postings/routes';
 import { voteRoutes, type VoteRoutes } from '../screens/votes/routes';
@@ -26,6 +27,7 @@ export type RouteParams = EntryRoutes &
   HomeRoutes &
   HouseholdRoutes &
   NoticeRoutes &
+  ParkingRoutes &
   PaymentRoutes &
   PostingRoutes &
   VoteRoutes;
@@ -39,6 +41,7 @@ export const routes: Record<string, RouteEntry> = {
   ...homeRoutes,
   ...householdRoutes,
   ...noticeRoutes,
+  ...parkingRoutes,
   ...paymentRoutes,
   ...postingRoutes,
   ...voteRoutes,

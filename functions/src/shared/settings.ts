@@ -15,6 +15,7 @@ const schemas = {
   BALLOT_SECRET: serverSecret,
   DOOR_URL: address,
   DOOR_SECRET: webhookSecret,
+  BARRIER_SECRET: webhookSecret,
   PAYMENT_URL: address,
   PAYMENT_SECRET: webhookSecret,
   SMS_URL: address,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { readScan } from '../../../domain/links';
 import { passTokenIn } from '../../../domain/passes';
+import { exitLink } from '../../../domain/parking';
 import { Page } from '../../components/Page';
 import { QrScanner } from '../../components/QrScanner';
 import { Text } from '../../components/Text';
@@ -17,6 +18,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
     if (scan?.kind === 'pay') navigation.replace('PayByQr', { token: scan.token });
     else if (scan?.kind === 'invite') navigation.popTo('JoinEstate', scan.invite);
     else if (passTokenIn(text)) toast(t('doors.pass.scanAtGate'), { tone: 'accent' });
+    else if (text.startsWith(exitLink(serverUrl(), ''))) navigation.replace('Parking');
     else toast(t('common.scanner.foreign'), { tone: 'bad' });
   }
 

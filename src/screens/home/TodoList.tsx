@@ -6,6 +6,7 @@ import { Row } from '../../components/Row';
 import { useIsOffline } from '../../stores/connection';
 import { useBillTodos } from '../bills/useBillTodos';
 import { useVoteTodos } from '../votes/useVoteTodos';
+import { useParkingTodos } from '../parking/useParkingTodos';
 
 const shownTodos = 5;
 
@@ -16,6 +17,7 @@ export function TodoList({ home }: { home: Home }) {
     // The most pressing first.
     useBillTodos(home),
     useVoteTodos(home),
+    useParkingTodos(home),
   ];
   const todos = byArea.flatMap((list) => list ?? []).slice(0, shownTodos);
   const loading = byArea.includes(undefined) && !offline;

@@ -16,4 +16,5 @@ export const tiles: Tile[] = [
   { path: '/postings', icon: 'campaign', tone: 'warning', label: 'postings.title' },
   { path: '/votes', icon: 'how-to-vote', tone: 'violet', label: 'votes.title' },
   { path: '/door', icon: 'meeting-room', tone: 'good', label: 'doors.title' },
+  { path: '/parking', icon: 'local-parking', tone: 'sky', label: 'parking.title' },
 ];

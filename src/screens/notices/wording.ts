@@ -5,6 +5,7 @@ import { i18n } from '../../i18n';
 import { billNotices } from '../bills/notices';
 import { doorNotices } from '../doors/notices';
 import { householdNotices } from '../households/notices';
+import { parkingNotices } from '../parking/notices';
 import { paymentNotices } from '../payments/notices';
 import { voteNotices } from '../votes/notices';
 
@@ -27,6 +28,7 @@ const wording: NoticeWording<NoticeContent> = {
   ...billNotices,
   ...doorNotices,
   ...householdNotices,
+  ...parkingNotices,
   ...paymentNotices,
   ...voteNotices,
 };
