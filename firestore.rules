@@ -151,5 +151,47 @@ service cloud.firestore {
         || isMemberAt(resource.data.householdId, resource.data.createdAt)
         || isOffice(resource.data.estateId);
     }
+
+    // Shop
+
+    // A token names only the highest role, so a merchant who also has a duty holds 'staff'.
+    function sells(record) {
+      return isUser(record.merchantId) && request.auth.token.role in ['merchant', 'staff']
+        && standing(record.estateId).merchant;
+    }
+
+    match /merchants/{sellerId} {
+      allow get: if signedIn();
+      allow list: if isOffice(resource.data.estateId);
+    }
+
+    match /products/{productId} {
+      allow read: if (signedIn() && resource.data.listed == true)
+        || sells(resource.data)
+        || isOffice(resource.data.estateId);
+    }
+
+    // A merchant learns a buyer's address only once the order is paid.
+    match /orders/{orderId} {
+      allow read: if isUser(resource.data.userId)
+        || (sells(resource.data) && resource.data.paidAt > 0);
+    }
+
+    match /sales/{entryId} {
+      allow read: if sells(resource.data) || isOffice(resource.data.estateId);
+    }
+
+    match /users/{uid}/addresses/{slot} {
+      function isAddress(saved) {
+        return hasExactly(['address', 'phone'])
+          && saved.address is string && saved.address.matches('(?s).{1,120}')
+          && saved.phone is string && saved.phone.matches('([+][0-9]{6,15})?');
+      }
+
+      allow read, delete: if isUser(uid);
+      // A deleted account's token lives on for a while, and must not bring an address back.
+      allow create, update: if isUser(uid) && access() != null
+        && slot.matches('[0-9]') && isAddress(request.resource.data);
+    }
   }
 }

@@ -11,7 +11,7 @@ export const paymentStatuses: StatusTable<PaymentStatus> = {
   paid: [],
 };
 
-export type PaymentPurpose = 'bills';
+export type PaymentPurpose = 'bills' | 'order';
 
 export const paymentLifeMs = 15 * minuteMs;
 export const maxPaymentLines = 500;

@@ -4,6 +4,7 @@ import { files } from './files';
 import { households } from './households';
 import { payments } from './payments';
 import type { Area } from './shared/area';
+import { shop } from './shop';
 
 export const areas: Area[] = [
   // In alphabetical order.
@@ -12,4 +13,5 @@ export const areas: Area[] = [
   files,
   households,
   payments,
+  shop,
 ];

@@ -56,6 +56,14 @@ export async function newEstate() {
     return person;
   }
 
+  async function addMerchant(shopName = 'Corner Shop') {
+    const person = await newPerson('Merchant');
+    const appointment = { estateId, phone: person.phone, name: shopName, language: 'en' };
+    await manager.at()('shop', 'appointMerchant', appointment);
+    await person.refreshToken();
+    return { ...person, estateId, merchantId: person.uid };
+  }
+
   return {
     estateId,
     name,
@@ -64,6 +72,6 @@ export async function newEstate() {
     addApplicant,
     addResident,
     addStaff: (duty) => addWorker(duty, { duty }),
-    addMerchant: () => addWorker('Merchant', { merchant: true }),
+    addMerchant,
   };
 }

@@ -1,7 +1,9 @@
 import type { PaymentPurpose } from '../../../domain/payments';
 import { billsPayable } from '../bills/payable';
+import { orderPayable } from '../shop/payable';
 import type { Payable } from './payable';
 
 export const payables: Record<PaymentPurpose, Payable> = {
   bills: billsPayable,
+  order: orderPayable,
 };
