@@ -9,7 +9,8 @@ module.exports = {
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
-    colors: { ...palette.fixed, ...Object.fromEntries(themed) },
+    // Tailwind's reset paints placeholders in gray 400, whose default is too faint to read.
+    colors: { ...palette.fixed, ...Object.fromEntries(themed), gray: { 400: 'var(--muted)' } },
     extend: {
       borderRadius: { control: '16px', panel: '24px', hero: '32px' },
       maxWidth: { column: '560px', form: '760px', console: '1200px' },

@@ -54,7 +54,6 @@ export async function seedEstate(language: Language, now: number) {
     uids[role] = await signUp(demoPhone(language, role), say(...nicknames[role]), foundedAt);
   await appoint(uids.clerk, estateId, { duty: 'clerk' });
   await appoint(uids.guard, estateId, { duty: 'guard' });
-  await appoint(uids.merchant, estateId, { merchant: true });
 
   const as = (role: DemoRole, at = now) => performAs(uids[role], at);
   for (const address of addresses)

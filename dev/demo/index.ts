@@ -3,10 +3,12 @@ import { runJob } from '../perform';
 import { seedBills } from './bills';
 import { seedEstate, type Demo } from './households';
 import { seedReadMarks } from './readMarks';
+import { seedShop } from './shop';
 
 const areaSeeds: ((demo: Demo) => Promise<void>)[] = [
   // These run side by side.
   seedBills,
+  seedShop,
 ];
 
 /** Two lived-in estates, made by the real operations with the clock turned back. */

@@ -13,9 +13,19 @@ interface Props {
   filled?: boolean;
   disabled?: boolean;
   badge?: number;
+  /** For a screen reader, where the badge does not count something new. */
+  spokenLabel?: string;
 }
 
-export function IconButton({ icon, label, onPress, filled, disabled, badge = 0 }: Props) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  filled,
+  disabled,
+  badge = 0,
+  spokenLabel,
+}: Props) {
   const { t } = useTranslation();
   const { colours } = useLook();
   const { run, busy } = useAction(onPress);
@@ -24,7 +34,7 @@ export function IconButton({ icon, label, onPress, filled, disabled, badge = 0 }
   return (
     <Pressable
       role="button"
-      aria-label={badge ? t('common.badge', { label, count: badge }) : label}
+      aria-label={spokenLabel ?? (badge ? t('common.badge', { label, count: badge }) : label)}
       aria-busy={busy}
       disabled={disabled}
       onPress={run}

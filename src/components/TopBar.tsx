@@ -17,6 +17,7 @@ export interface TopAction {
   onPress: () => unknown;
   primary?: boolean;
   badge?: number;
+  spokenLabel?: string;
 }
 
 export function TopBar({ title, actions = [] }: { title: string; actions?: TopAction[] }) {

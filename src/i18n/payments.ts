@@ -8,6 +8,7 @@ export const payments = defineStrings(
     history: 'Payment history',
     references: {
       bills: 'Household',
+      order: 'Order no.',
     },
     andMore: '{{title}} and {{count}} more',
     outcomes: {
@@ -65,6 +66,7 @@ export const payments = defineStrings(
     history: '缴费记录',
     references: {
       bills: '房号',
+      order: '订单号',
     },
     andMore: '{{title}}及另外 {{count}} 项',
     outcomes: {

@@ -10,6 +10,7 @@ import { households } from './households';
 import { notices } from './notices';
 import { payments } from './payments';
 import { privacy } from './privacy';
+import { shop } from './shop';
 
 const areas = {
   accounts,
@@ -22,6 +23,7 @@ const areas = {
   notices,
   payments,
   privacy,
+  shop,
 };
 
 type English = { [Name in keyof typeof areas]: (typeof areas)[Name]['en'] };

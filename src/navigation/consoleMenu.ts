@@ -7,6 +7,7 @@ import { billMenu } from '../screens/bills/menu';
 import { consoleMenu } from '../screens/console/menu';
 import { householdMenu } from '../screens/households/menu';
 import { paymentMenu } from '../screens/payments/menu';
+import { shopMenu } from '../screens/shop/menu';
 import type { Source } from '../services/live/sources';
 import { useAccess } from '../stores/session';
 import type { RouteParams } from './routes';
@@ -29,6 +30,7 @@ const menu: MenuEntry[] = [
   ...householdMenu,
   ...billMenu,
   ...paymentMenu,
+  ...shopMenu,
 ].sort((a, b) => groups.indexOf(a.group) - groups.indexOf(b.group));
 
 /** The console screens that this person may open in an estate. */

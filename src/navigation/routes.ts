@@ -6,6 +6,7 @@ import { homeRoutes, type HomeRoutes } from '../screens/home/routes';
 import { householdRoutes, type HouseholdRoutes } from '../screens/households/routes';
 import { noticeRoutes, type NoticeRoutes } from '../screens/notices/routes';
 import { paymentRoutes, type PaymentRoutes } from '../screens/payments/routes';
+import { shopRoutes, type ShopRoutes } from '../screens/shop/routes';
 import type { RouteEntry } from './routeTable';
 import type { TabRoutes } from './tabs';
 
@@ -22,7 +23,8 @@ export type RouteParams = EntryRoutes &
   HomeRoutes &
   HouseholdRoutes &
   NoticeRoutes &
-  PaymentRoutes;
+  PaymentRoutes &
+  ShopRoutes;
 
 /** Every signed-in screen that is not a tab. */
 export const routes: Record<string, RouteEntry> = {
@@ -33,6 +35,7 @@ export const routes: Record<string, RouteEntry> = {
   ...householdRoutes,
   ...noticeRoutes,
   ...paymentRoutes,
+  ...shopRoutes,
 };
 
 declare global {

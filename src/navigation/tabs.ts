@@ -2,10 +2,12 @@ import type { ParseKeys } from 'i18next';
 import type { IconName } from '../components/Icon';
 import { MeScreen } from '../screens/accounts/MeScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { ShopScreen } from '../screens/shop/ShopScreen';
 import type { RouteEntry } from './routeTable';
 
 export type TabRoutes = {
   Home: undefined;
+  Shop: undefined;
   Me: undefined;
 };
 
@@ -17,5 +19,6 @@ export interface TabEntry extends RouteEntry {
 
 export const tabs: Record<keyof TabRoutes, TabEntry> = {
   Home: { screen: HomeScreen, path: '', icon: 'home', label: 'home.title' },
+  Shop: { screen: ShopScreen, path: 'shop', icon: 'storefront', label: 'shop.title' },
   Me: { screen: MeScreen, path: 'me', icon: 'person', label: 'accounts.me' },
 };

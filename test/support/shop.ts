@@ -45,8 +45,9 @@ export const orderInput = (product, qty = 1, fields = {}) => ({
 
 /** Places an order in process, and gives what every later operation on it takes. */
 export async function placeOrder(buyer, product, qty = 1, { at = undefined, ...fields } = {}) {
-  const { estateId, orderId, ...rest } = orderInput(product, qty, fields);
-  await buyer.at(at)('shop', 'placeOrder', { estateId, orderId, ...rest });
+  const input = orderInput(product, qty, fields);
+  await buyer.at(at)('shop', 'placeOrder', input);
+  const { estateId, orderId } = input;
   return { estateId, orderId, paymentId: randomId(), shownFen: qty * product.priceFen };
 }
 

@@ -5,7 +5,16 @@ import { docsOf } from '../shared/documents';
 import { db } from '../shared/firebase';
 import { cancelUnshipped } from './cancel';
 import { followMerchant } from './shelves';
-import { addressesOf, buyers, merchantOf, merchants, ofSeller, orders, products } from './store';
+import {
+  addressesOf,
+  buyers,
+  merchantOf,
+  merchants,
+  ofSeller,
+  orders,
+  products,
+  sales,
+} from './store';
 
 const ordersOf = (uid: string) => orders.where('userId', '==', uid);
 const shopsOf = (uid: string) => merchants.where('merchantId', '==', uid);
@@ -47,4 +56,5 @@ export const exportData = async (uid: string) => ({
   deliveryAddresses: docsOf(await addressesOf(uid).get()),
   shops: docsOf(await shopsOf(uid).get()),
   products: docsOf(await products.where('merchantId', '==', uid).get()),
+  sales: docsOf(await sales.where('merchantId', '==', uid).get()),
 });

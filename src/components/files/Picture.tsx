@@ -1,16 +1,18 @@
 import { Image, type ImageContentFit } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { Icon } from '../Icon';
+import { Icon, type IconName } from '../Icon';
 
 interface Props extends Pick<ViewProps, 'className' | 'style'> {
   /** From `fileUrl`, or a picture on this phone. */
   uri: string;
   fit?: ImageContentFit;
+  /** Drawn when the picture does not load. */
+  fallback?: IconName;
 }
 
 /** A picture in a box of the caller's size. What holds it says what it shows. */
-export function Picture({ uri, fit = 'cover', className = '', style }: Props) {
+export function Picture({ uri, fit = 'cover', fallback, className = '', style }: Props) {
   const [failedUri, setFailedUri] = useState<string>();
   return (
     <View
@@ -19,7 +21,7 @@ export function Picture({ uri, fit = 'cover', className = '', style }: Props) {
       className={`items-center justify-center overflow-hidden bg-raised ${className}`}
     >
       {failedUri === uri ? (
-        <Icon name="broken-image" tone="muted" />
+        <Icon name={fallback ?? 'broken-image'} tone="muted" />
       ) : (
         <Image
           alt=""

@@ -13,4 +13,5 @@ export interface Tile {
 
 export const tiles: Tile[] = [
   { path: '/bills', icon: 'receipt-long', tone: 'accent', label: 'bills.title' },
+  { path: '/shop', icon: 'storefront', tone: 'warning', label: 'shop.title', openToAll: true },
 ];

@@ -5,6 +5,7 @@ import { Summary } from '../../components/Summary';
 import { useLive } from '../../hooks/useLive';
 import { formatFullMoment } from '../../i18n/format';
 import { estateById } from '../../services/households';
+import { PaidToShop } from '../shop/PaidToShop';
 import { paymentRow } from './paymentRow';
 
 export function Receipt({ payment }: { payment: Payment }) {
@@ -22,6 +23,7 @@ export function Receipt({ payment }: { payment: Payment }) {
         value={value}
         detail={t(`payments.explanations.${outcomeOf(payment)}`)}
       />
+      {payment.purpose === 'order' && <PaidToShop payment={payment} />}
       <Facts
         facts={[
           [t('households.estate'), estate?.name],

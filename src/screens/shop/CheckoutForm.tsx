@@ -1,0 +1,138 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { deliveryFields } from '../../../domain/contracts/shop';
+import { formatYuan } from '../../../domain/money';
+import { shopLimits, totalFenOf, type SavedAddress, type Seller } from '../../../domain/shop';
+import { Button } from '../../components/Button';
+import { FormError } from '../../components/forms/FormError';
+import { TextField } from '../../components/forms/TextField';
+import { Toggle } from '../../components/forms/Toggle';
+import { OptionSheet } from '../../components/modals/OptionSheet';
+import { Page } from '../../components/Page';
+import { Panel, SectionTitle } from '../../components/Panel';
+import { useAction } from '../../hooks/useAction';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useLive } from '../../hooks/useLive';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { call, newId } from '../../services/call';
+import { estateById } from '../../services/households';
+import { freeSlotAmong, saveAddress, stillOnSale } from '../../services/shop';
+import { removeLine, type CartLine } from '../../stores/cart';
+import { useUid } from '../../stores/session';
+import { AddressFields } from './AddressFields';
+import { LineChange } from './LineChange';
+import { LinesPanel } from './LinesPanel';
+import { useShopName } from './shopName';
+import { useKnownAddresses } from './useKnownAddresses';
+import { usePayOrder } from './usePayOrder';
+
+interface Props {
+  seller: Seller;
+  lines: CartLine[];
+  saved: SavedAddress[];
+}
+
+export function CheckoutForm({ seller, lines, saved }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const uid = useUid();
+  const { estateId, merchantId } = seller;
+  const estate = useLive(estateById(estateId)).data;
+  const onSale = useLive(stillOnSale(lines.map(({ productId }) => productId))).data;
+  const known = useKnownAddresses(estateId, saved);
+  const [orderId] = useState(newId);
+  const [choosing, setChoosing] = useState(false);
+  const [keeping, setKeeping] = useState(false);
+
+  const { control, submit, setValue, clearErrors, formState } = useSchemaForm(deliveryFields, {
+    address: known[0]?.address ?? '',
+    phone: known[0]?.phone ?? '',
+    note: '',
+  });
+  const leave = useLeaveGuard(control);
+  const [address, phone] = useWatch({ control, name: ['address', 'phone'] });
+  const chosen = known.find((each) => each.address === address && each.phone === phone);
+  const worthSaving = !chosen && saved.length < shopLimits.addresses;
+  const totalFen = totalFenOf(lines);
+  // This screen is gone by the time paying can fail, so that failure is a toast.
+  const pay = useAction(usePayOrder(orderId, totalFen));
+
+  const place = submit(async (delivery) => {
+    if (keeping && worthSaving) await saveAddress(uid, { ...delivery, id: freeSlotAmong(saved) });
+    await call('shop', 'placeOrder', { ...delivery, estateId, merchantId, orderId, lines });
+    leave(() => navigation.dispatch(StackActions.replace('Order', { orderId })));
+    lines.forEach(removeLine);
+    await pay.run();
+  });
+
+  function fillIn(id: string | undefined) {
+    const picked = known.find((each) => each.id === id);
+    for (const field of ['address', 'phone'] as const) {
+      setValue(field, picked?.[field] ?? '', { shouldValidate: true });
+    }
+  }
+
+  return (
+    <Page
+      title={t('shop.checkout.title')}
+      footer={
+        <>
+          <FormError control={control} />
+          <Button
+            needsNetwork
+            label={t('shop.checkout.submit', { amount: formatYuan(totalFen) })}
+            onPress={place}
+          />
+        </>
+      }
+    >
+      <SectionTitle>{useShopName(seller)}</SectionTitle>
+      <LinesPanel
+        lines={lines}
+        remark={(line) =>
+          // The buyer's own order lowers the stock a moment before its reply comes.
+          !formState.isSubmitting && (
+            <LineChange line={line} onSale={onSale} onAccepted={() => clearErrors('root')} />
+          )
+        }
+      />
+      <SectionTitle>{t('shop.checkout.delivery')}</SectionTitle>
+      <Panel>
+        {known.length > 1 && (
+          <Button
+            kind="soft"
+            icon="place"
+            label={t('shop.checkout.choose')}
+            onPress={() => setChoosing(true)}
+          />
+        )}
+        <AddressFields
+          control={control}
+          addressHint={estate ? t('shop.checkout.addressHint', { estate: estate.name }) : undefined}
+        />
+        {worthSaving && (
+          <Toggle label={t('shop.checkout.keep')} on={keeping} onChange={setKeeping} />
+        )}
+        <TextField
+          control={control}
+          name="note"
+          label={t('common.optional', { label: t('shop.fields.note') })}
+        />
+      </Panel>
+      {choosing && (
+        <OptionSheet
+          title={t('shop.addresses.title')}
+          options={known.map((each) => ({
+            value: each.id,
+            label: [each.address, each.phone].filter(Boolean).join(' · '),
+          }))}
+          chosen={chosen?.id}
+          onChoose={fillIn}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,101 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatYuan } from '../../../domain/money';
+import { formatPhone } from '../../../domain/phone';
+import type { Order } from '../../../domain/shop';
+import { Button } from '../../components/Button';
+import { Facts } from '../../components/Facts';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
+import { useFeedback } from '../../context/feedback';
+import { useLive } from '../../hooks/useLive';
+import type { ScreenProps } from '../../navigation/routeTable';
+import { call } from '../../services/call';
+import { orderById } from '../../services/shop';
+import { useUid } from '../../stores/session';
+import { LinesPanel } from './LinesPanel';
+import { MerchantRow } from './MerchantRow';
+import { OrderProgress } from './OrderProgress';
+import { OrderState } from './OrderState';
+import { usePayOrder } from './usePayOrder';
+
+function PayOrCancel({ order: { id: orderId, totalFen } }: { order: Order }) {
+  const { t } = useTranslation();
+  const { confirm, toast } = useFeedback();
+  const pay = usePayOrder(orderId, totalFen);
+  const question = t('shop.order.cancel', { returnObjects: true });
+
+  async function cancel() {
+    if (!(await confirm({ ...question, danger: true }))) return;
+    await call('shop', 'cancelOrder', { orderId });
+    toast(question.done);
+  }
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button kind="soft" className="grow" needsNetwork label={question.action} onPress={cancel} />
+      <Button
+        className="grow-[2]"
+        needsNetwork
+        label={t('shop.order.pay', { amount: formatYuan(totalFen) })}
+        onPress={pay}
+      />
+    </View>
+  );
+}
+
+function ConfirmReceipt({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const { confirm, toast } = useFeedback();
+  const question = t('shop.order.receive', { returnObjects: true });
+
+  async function receive() {
+    if (!(await confirm(question))) return;
+    await call('shop', 'confirmReceipt', { orderId: order.id });
+    toast(question.done);
+  }
+
+  return <Button needsNetwork label={question.action} onPress={receive} />;
+}
+
+function nextStepOf(order: Order) {
+  if (order.status === 'created') return <PayOrCancel order={order} />;
+  return order.status === 'shipped' && <ConfirmReceipt order={order} />;
+}
+
+export function OrderScreen({ navigation, route }: ScreenProps<'Order'>) {
+  const { t } = useTranslation();
+  const live = useLive(orderById(route.params.orderId, useUid()));
+  const { paymentId, delivery } = live.data ?? {};
+
+  return (
+    <Page title={t('shop.order.title')} live={live} footer={live.data && nextStepOf(live.data)}>
+      <Loaded live={live}>
+        {(order) => (
+          <>
+            <OrderState order={order} side="buyer" />
+            <LinesPanel lines={order.lines} />
+            <OrderProgress order={order} />
+            <MerchantRow seller={order} />
+            <Facts
+              facts={[
+                [t('shop.fields.number'), order.number],
+                [t('shop.fields.address'), delivery?.address],
+                [t('shop.fields.phone'), delivery && formatPhone(delivery.phone)],
+                [t('shop.fields.note'), delivery?.note],
+              ]}
+            />
+            {paymentId ? (
+              <Button
+                kind="soft"
+                icon="receipt"
+                label={t('bills.viewReceipt')}
+                onPress={() => navigation.navigate('Payment', { paymentId })}
+              />
+            ) : null}
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,7 @@
+import { useCheckout } from '../../hooks/useCheckout';
+import { call } from '../../services/call';
+
+export function usePayOrder(orderId: string, shownFen: number) {
+  const checkout = useCheckout();
+  return () => checkout((paymentId) => call('shop', 'payOrder', { paymentId, orderId, shownFen }));
+}

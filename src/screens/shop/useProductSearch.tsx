@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Product } from '../../../domain/shop';
+import { matches } from '../../../domain/shopSearch';
+import { SearchBox } from '../../components/forms/TextBox';
+import type { MessageProps } from '../../components/Message';
+import { useLive } from '../../hooks/useLive';
+import type { Source } from '../../services/live/sources';
+
+/** A list of products with its search box. `bare` is what it says when nothing is typed or there. */
+export function useProductSearch(
+  source: (search: string) => Source<Product[]>,
+  bare: MessageProps,
+) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const search = typed.trim();
+  const found = useLive(source(search));
+  const noMatch: MessageProps = {
+    icon: 'search-off',
+    title: t('common.noMatch.title'),
+    body: t('common.noMatch.body'),
+  };
+  return {
+    searching: search !== '',
+    searchBox: <SearchBox label={t('shop.search')} value={typed} onChangeText={setTyped} />,
+    live: { ...found, data: found.data?.filter(({ name }) => matches(name, search)) },
+    empty: search ? noMatch : bare,
+  };
+}

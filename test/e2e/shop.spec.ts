@@ -1,0 +1,235 @@
+import { readFile } from 'node:fs/promises';
+import AxeBuilder from '@axe-core/playwright';
+import { minuteMs } from '../../domain/dates';
+import { db } from '../../functions/src/shared/firebase';
+import { deskSize } from '../support/browser';
+import { storedWhere } from '../support/estate';
+import { samplePicture } from '../support/files';
+import { newPerson } from '../support/people';
+import { provider } from '../support/provider';
+import { addProduct, editOf, paidOrder, stockOf } from '../support/shop';
+import { steer } from '../support/stack';
+import {
+  atCashier,
+  button,
+  choosePictures,
+  dialog,
+  expect,
+  see,
+  shown,
+  tap,
+  test,
+  type,
+} from './fixtures';
+
+const choose = (scope, name) => scope.getByRole('radio', { name }).click();
+
+async function tapAndConfirm(page, name) {
+  await tap(page, name);
+  await tap(dialog(page), name);
+}
+
+// The tour finds the cart empty, so its full states are checked here.
+async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+}
+
+test('a whole purchase, from listing to receipt', async ({ estate, open }) => {
+  const [merchant, resident] = await Promise.all([estate.addMerchant(), estate.addResident()]);
+  await addProduct(merchant, { name: 'Jasmine tea', category: 'drinks' });
+  const [counter, page] = await Promise.all([open(merchant), open(resident)]);
+
+  await tap(counter, 'Merchant console');
+  await tap(counter, 'Shop name and number');
+  await type(counter, 'Number for buyers', '13800138000');
+  await tap(dialog(counter), 'Save');
+  await tap(counter, 'Add a product');
+  await type(counter, 'Product name', 'Honey peaches');
+  await type(counter, 'Price', '１９.９０');
+  await type(counter, 'Stock', '1.5');
+  await tap(counter, 'Save');
+  await see(counter, 'Type a whole number');
+  await type(counter, 'Stock', '８');
+  await choose(counter, 'Fresh');
+  await tap(counter, 'Add a photo');
+  await choosePictures(counter, await samplePicture());
+  await expect(counter.locator('img[src*="/files/"]')).toBeVisible();
+  await tap(counter, 'Save');
+
+  await tap(page, 'Shop');
+  await see(page, 'Honey peaches');
+  await choose(page, 'Drinks');
+  await see(page, 'Jasmine tea');
+  await expect(shown(page, 'Honey peaches')).toBeHidden();
+  await page.getByRole('searchbox').fill('PEA hon');
+  await tap(page, /^Honey peaches/);
+  await see(page, '138 0013 8000');
+  await tap(page, 'Add to cart');
+  await tap(page, 'One more of Honey peaches');
+  await page.reload();
+  await tap(page, 'Cart, 2 added');
+  await tap(page, 'Check out · ¥39.80');
+  const address = `Building 1, ${resident.unit}`;
+  await expect(page.getByRole('textbox', { name: 'Address' })).toHaveValue(address);
+  await expect(page.getByRole('textbox', { name: 'Contact number' })).toHaveValue('');
+  await tap(page, 'Use my own number');
+  await atCashier(page, 'Order and pay ¥39.80');
+  await see(page, 'The payment service has confirmed it');
+  await see(page, 'Honey peaches × 2');
+  await tap(page, /Corner Shop.*Open the order/);
+  await see(page, 'is getting it ready');
+
+  await see(counter, '1 sale');
+  await tap(counter, /Orders.*1 waiting/);
+  await tap(counter, address);
+  await expect(button(counter, /^Call 139/)).toBeVisible();
+  await tapAndConfirm(counter, 'Mark shipped');
+
+  await tapAndConfirm(page, 'Confirm receipt');
+  await see(counter, 'Nothing is left to do');
+  await tap(page, 'Back');
+  await see(page, 'Your cart is empty');
+});
+
+test('acceptance 12: an order left unpaid for 15 minutes is cancelled, and its stock restored', async ({
+  estate,
+  open,
+}) => {
+  const [merchant, visitor] = await Promise.all([estate.addMerchant(), newPerson()]);
+  const product = await addProduct(merchant, { stockChange: 1 });
+  const page = await open(visitor, '/shop');
+  await tap(page, 'Estate: Choose');
+  await dialog(page).getByRole('searchbox').fill(estate.name);
+  await tap(dialog(page), estate.name);
+  await tap(page, 'Add Red apples to the cart');
+  await tap(page, /^Cart/);
+  await tap(page, 'Check out');
+  await tap(page, 'Order and pay');
+  await see(page, 'Fill this in');
+  await type(page, 'Address', '5 Canal Street');
+  await page.getByRole('switch', { name: 'Save for next time' }).click();
+  await atCashier(page, 'Order and pay', 'Cancel');
+  await tap(page, 'Done');
+  await expect(page.getByRole('timer')).toHaveText(/^1\d:\d\d$/);
+  await expectAccessible(page);
+  await atCashier(page, 'Pay ¥19.90', 'Cancel');
+  await tap(page, 'Done');
+  expect(await stockOf(product)).toBe(0);
+
+  const [order] = await storedWhere('orders', 'userId', visitor.uid);
+  await db.doc(`orders/${order.id}`).update({ dueAt: order.dueAt - 15 * minuteMs });
+  await steer('/jobs/expireOrders', {});
+  await see(page, 'It was not paid within 15 minutes');
+  await expect(button(page, 'Pay ¥19.90')).toBeHidden();
+  await page.goto('/shop');
+  await see(page, 'Only 1 left');
+
+  await tap(page, 'My orders');
+  await expect(button(page, /Red apples.*Cancelled/)).toBeVisible();
+  await tap(page, 'My addresses');
+  await tap(page, 'Edit the address: 5 Canal Street');
+  await tap(dialog(page), 'Delete');
+  await see(page, 'Delete this address?');
+  await tap(dialog(page), 'Delete');
+  await see(page, 'No saved addresses');
+});
+
+test('the cart groups by merchant, and checkout names each line that changed', async ({
+  estate,
+  open,
+}) => {
+  const [grocer, baker, resident] = await Promise.all([
+    estate.addMerchant('Grocer'),
+    estate.addMerchant('Baker'),
+    estate.addResident(),
+  ]);
+  const apples = await addProduct(grocer);
+  const pears = await addProduct(grocer, { name: 'Pears', priceFen: 500 });
+  const plums = await addProduct(grocer, { name: 'Plums' });
+  await addProduct(baker, { name: 'Rye loaf', priceFen: 1800 });
+  const page = await open(resident, '/shop');
+  for (const name of ['Rye loaf', 'Plums', 'Pears', 'Pears', 'Red apples'])
+    await tap(page, `Add ${name} to the cart`);
+  await tap(page, /^Cart/);
+  await expect(button(page, 'Check out · ¥18.00, Baker')).toBeVisible();
+  await expectAccessible(page);
+
+  const { x, y } = await shown(page, 'Rye loaf').boundingBox();
+  await page.mouse.move(x + 190, y);
+  await page.mouse.down();
+  await page.mouse.move(x + 20, y, { steps: 8 });
+  await page.mouse.up();
+  await page.getByText('Remove', { exact: true }).first().click();
+  await expect(shown(page, 'Baker')).toBeHidden();
+
+  await tap(page, 'Check out · ¥49.80, Grocer');
+  await grocer.at()('shop', 'saveProduct', editOf(apples, { priceFen: 2500 }));
+  await grocer.at()('shop', 'saveProduct', editOf(pears, { stockChange: -9 }));
+  await grocer.at()('shop', 'showProduct', { ...plums, visible: false });
+  await see(page, '“Red apples” now costs ¥25.00, not ¥19.90');
+  await see(page, '“Pears” has only 1 left');
+  await tap(page, 'Order and pay');
+  await expect(page.getByRole('alert').filter({ hasText: '“Plums” is no longer' })).toHaveCount(2);
+  await expectAccessible(page);
+  expect(await storedWhere('orders', 'userId', resident.uid)).toEqual([]);
+
+  for (const name of ['Take it out', 'Change to 1', 'Accept the new price']) await tap(page, name);
+  await atCashier(page, 'Order and pay ¥30.00', 'Cancel');
+  await tap(page, 'Done');
+  await tapAndConfirm(page, 'Cancel order');
+  await see(page, 'You cancelled it');
+  expect(await stockOf(pears)).toBe(1);
+});
+
+test('a manager appoints a merchant, reads their statement, and removes them', async ({
+  estate,
+  open,
+}) => {
+  const { estateId, manager } = estate;
+  const merchant = { ...(await newPerson()), estateId };
+  const office = await open(manager, '/office/merchants', { viewport: deskSize });
+  await tap(office, 'Appoint a merchant');
+  await type(office, 'Shop name', 'Fruit Stall');
+  await type(office, 'Mobile number', merchant.phone);
+  await tap(dialog(office), 'Appoint');
+  await tap(office, /Fruit Stall.*Trading/);
+
+  const product = await addProduct(merchant);
+  const counter = await open(merchant, `/merchant/products/${product.productId}`);
+  await type(counter, 'Stock', '15');
+  await paidOrder(manager, product, 3);
+  await see(counter, 'It has gone from 10 to 7');
+  await tap(counter, 'Save');
+  await expect.poll(() => stockOf(product)).toBe(12);
+
+  const unwanted = await paidOrder(manager, product);
+  await counter.goto('/notices');
+  await tap(counter, 'New order: ¥19.90');
+  await tap(counter, 'Open the order');
+  await tap(counter, 'Cancel and refund');
+  await choose(counter, 'Cannot deliver');
+  await tap(counter, 'Refund ¥19.90');
+  await expect.poll(() => provider.refundsOf(unwanted.paymentId)).toEqual([1990]);
+  await counter.goto('/merchant/products');
+  await tap(counter, 'Hide Red apples');
+
+  await tap(office, 'Statements');
+  await see(office, '2 sales');
+  await see(office, '1 refund');
+  const [file] = await Promise.all([office.waitForEvent('download'), tap(office, 'Export')]);
+  expect(await readFile(await file.path(), 'utf8')).toMatch(
+    /Sale,59.70.*Sale,19.90.*Refund,-19.90$/s,
+  );
+  await tap(office, /^Back$/);
+  await tap(office, /Red apples.*Hidden/);
+  await tap(dialog(office), 'Take down');
+  await type(office, 'Reason', 'No licence');
+  await tap(dialog(office), 'Take down');
+  await expect(button(counter, /^Red apples.*Taken down/)).toBeVisible();
+  await tap(office, 'Allow it again');
+  await expect(button(counter, /^Red apples.*Hidden/)).toBeVisible();
+  await tap(dialog(office), 'Close');
+  await tapAndConfirm(office, 'Remove merchant');
+  await see(counter, 'This is not part of your work');
+});
