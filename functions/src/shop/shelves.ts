@@ -14,12 +14,13 @@ export const followMerchant = (seller: Seller, context: Context) =>
   retryOnConflict(async () => {
     const snapshot = await merchantOf(seller).get();
     const merchant = found(snapshot);
-    const goods = ofSeller(products, seller);
+    const goods = ofSeller(products, seller).select('visible', 'takenDown', 'listed');
     for await (const page of pagesOf(goods, 500)) {
       const batch = db.batch();
       for (const product of page) {
-        const listed = isListed(product.data(), merchant);
-        if (listed !== product.data().listed) writeIfUnchanged(batch, product, { listed });
+        const { visible, takenDown, listed: before } = product.data();
+        const listed = isListed({ visible, takenDown }, merchant);
+        if (listed !== before) writeIfUnchanged(batch, product, { listed });
       }
       await batch.commit();
     }
