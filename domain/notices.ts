@@ -3,6 +3,7 @@ import type { Address, HouseholdNotice } from './households';
 import type { PassNotice } from './passes';
 import type { ParkingNotice } from './parking';
 import type { PaymentNotice } from './payments';
+import type { ShopNotice } from './shop';
 import type { VoteNotice } from './votes';
 
 /** A notice in the office's own words. `address` is that of the one household that it went to. */
@@ -19,6 +20,7 @@ export type NoticeContent =
   | ParkingNotice
   | PassNotice
   | PaymentNotice
+  | ShopNotice
   | VoteNotice;
 
 /** Stands in a notice's `buildings` for the whole estate. */

@@ -8,6 +8,7 @@ import { seedPostings } from './postings';
 import { seedParking } from './parking';
 import { seedReadMarks } from './readMarks';
 import { seedVotes } from './votes';
+import { seedShop } from './shop';
 
 const areaSeeds: ((demo: Demo) => Promise<void>)[] = [
   // These run side by side.
@@ -16,6 +17,7 @@ const areaSeeds: ((demo: Demo) => Promise<void>)[] = [
   seedPostings,
   seedVotes,
   seedDoors,
+  seedShop,
 ];
 
 /** Two lived-in estates, made by the real operations with the clock turned back. */

@@ -8,6 +8,7 @@ import { notices, type NoticeRefusal } from './notices';
 import { parking, type ParkingRefusal } from './parking';
 import { payments, type PaymentRefusal } from './payments';
 import { postings, type PostingRefusal } from './postings';
+import { shop, type ShopRefusal } from './shop';
 import { votes, type VoteRefusal } from './votes';
 
 /** Every callable operation. The app's client and the server's checks both derive from this. */
@@ -20,6 +21,7 @@ export const contracts = {
   parking,
   payments,
   postings,
+  shop,
   votes,
 };
 
@@ -37,4 +39,5 @@ export type AreaRefusal =
   | PaymentRefusal
   | PostingRefusal
   | SheetRefusal
+  | ShopRefusal
   | VoteRefusal;

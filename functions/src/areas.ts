@@ -9,6 +9,7 @@ import { payments } from './payments';
 import { postings } from './postings';
 import type { Area } from './shared/area';
 import { votes } from './votes';
+import { shop } from './shop';
 
 export const areas: Area[] = [
   // In alphabetical order.
@@ -22,4 +23,5 @@ export const areas: Area[] = [
   payments,
   postings,
   votes,
+  shop,
 ];

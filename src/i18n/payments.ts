@@ -9,6 +9,7 @@ export const payments = defineStrings(
     references: {
       bills: 'Household',
       parking: 'Plate',
+      order: 'Order no.',
     },
     andMore: '{{title}} and {{count}} more',
     outcomes: {
@@ -77,6 +78,7 @@ export const payments = defineStrings(
     references: {
       bills: '房号',
       parking: '车牌号',
+      order: '订单号',
     },
     andMore: '{{title}}及另外 {{count}} 项',
     outcomes: {

@@ -20,6 +20,7 @@ import { postings } from './postings';
 import { privacy } from './privacy';
 import { roster } from './roster';
 import { sheets } from './sheets';
+import { shop } from './shop';
 import { slips } from './slips';
 import { team } from './team';
 import { votes } from './votes';
@@ -45,6 +46,7 @@ const areas = {
   privacy,
   roster,
   sheets,
+  shop,
   slips,
   team,
   votes,

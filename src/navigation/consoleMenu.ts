@@ -12,6 +12,7 @@ import { parkingMenu } from '../screens/parking/menu';
 import { paymentMenu } from '../screens/payments/menu';
 import { postingMenu } from '../screens/postings/menu';
 import { voteMenu } from '../screens/votes/menu';
+import { shopMenu } from '../screens/shop/menu';
 import type { Source } from '../services/live/sources';
 import { useAccess } from '../stores/session';
 import type { RouteParams } from './routes';
@@ -39,6 +40,7 @@ const menu: MenuEntry[] = [
   ...postingMenu,
   ...noticeMenu,
   ...voteMenu,
+  ...shopMenu,
 ].sort((a, b) => groups.indexOf(a.group) - groups.indexOf(b.group));
 
 /** The console screens that this person may open in an estate. */

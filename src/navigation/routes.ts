@@ -10,6 +10,7 @@ import { parkingRoutes, type ParkingRoutes } from '../screens/parking/routes';
 import { paymentRoutes, type PaymentRoutes } from '../screens/payments/routes';
 import { postingRoutes, type PostingRoutes } from '../screens/postings/routes';
 import { voteRoutes, type VoteRoutes } from '../screens/votes/routes';
+import { shopRoutes, type ShopRoutes } from '../screens/shop/routes';
 import type { RouteEntry } from './routeTable';
 import type { TabRoutes } from './tabs';
 
@@ -30,6 +31,7 @@ export type RouteParams = EntryRoutes &
   ParkingRoutes &
   PaymentRoutes &
   PostingRoutes &
+  ShopRoutes &
   VoteRoutes;
 
 /** Every signed-in screen that is not a tab. */
@@ -45,6 +47,7 @@ export const routes: Record<string, RouteEntry> = {
   ...paymentRoutes,
   ...postingRoutes,
   ...voteRoutes,
+  ...shopRoutes,
 };
 
 declare global {

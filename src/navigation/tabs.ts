@@ -3,11 +3,13 @@ import type { IconName } from '../components/Icon';
 import { MeScreen } from '../screens/accounts/MeScreen';
 import { DoorScreen } from '../screens/doors/DoorScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { ShopScreen } from '../screens/shop/ShopScreen';
 import type { RouteEntry } from './routeTable';
 
 export type TabRoutes = {
   Home: undefined;
   Door: undefined;
+  Shop: undefined;
   Me: undefined;
 };
 
@@ -26,5 +28,6 @@ export const tabs: Record<keyof TabRoutes, TabEntry> = {
     icon: 'meeting-room',
     label: 'doors.tab',
   },
+  Shop: { screen: ShopScreen, path: 'shop', icon: 'storefront', label: 'shop.title' },
   Me: { screen: MeScreen, path: 'me', icon: 'person', label: 'accounts.me' },
 };

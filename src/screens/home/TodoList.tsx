@@ -7,6 +7,7 @@ import { useIsOffline } from '../../stores/connection';
 import { useBillTodos } from '../bills/useBillTodos';
 import { useVoteTodos } from '../votes/useVoteTodos';
 import { useParkingTodos } from '../parking/useParkingTodos';
+import { useOrderTodos } from '../shop/useOrderTodos';
 
 const shownTodos = 5;
 
@@ -18,6 +19,7 @@ export function TodoList({ home }: { home: Home }) {
     useBillTodos(home),
     useVoteTodos(home),
     useParkingTodos(home),
+    useOrderTodos(),
   ];
   const todos = byArea.flatMap((list) => list ?? []).slice(0, shownTodos);
   const loading = byArea.includes(undefined) && !offline;

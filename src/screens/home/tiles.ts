@@ -17,4 +17,5 @@ export const tiles: Tile[] = [
   { path: '/votes', icon: 'how-to-vote', tone: 'violet', label: 'votes.title' },
   { path: '/door', icon: 'meeting-room', tone: 'good', label: 'doors.title' },
   { path: '/parking', icon: 'local-parking', tone: 'sky', label: 'parking.title' },
+  { path: '/shop', icon: 'storefront', tone: 'warning', label: 'shop.title', openToAll: true },
 ];

@@ -8,6 +8,7 @@ import { householdNotices } from '../households/notices';
 import { parkingNotices } from '../parking/notices';
 import { paymentNotices } from '../payments/notices';
 import { voteNotices } from '../votes/notices';
+import { shopNotices } from '../shop/notices';
 
 export interface WordedNotice {
   icon: IconName;
@@ -31,6 +32,7 @@ const wording: NoticeWording<NoticeContent> = {
   ...parkingNotices,
   ...paymentNotices,
   ...voteNotices,
+  ...shopNotices,
 };
 
 export function wordNotice({ kind, values }: Notice): WordedNotice {

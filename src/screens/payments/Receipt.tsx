@@ -6,6 +6,7 @@ import { useLive } from '../../hooks/useLive';
 import { formatFullMoment } from '../../i18n/format';
 import { estateById } from '../../services/households';
 import { linesOf, paymentRow } from './paymentRow';
+import { PaidToShop } from '../shop/PaidToShop';
 
 export function Receipt({ payment }: { payment: Payment }) {
   const { t } = useTranslation();
@@ -22,6 +23,7 @@ export function Receipt({ payment }: { payment: Payment }) {
         value={value}
         detail={t(`payments.explanations.${outcomeOf(payment)}`)}
       />
+      {payment.purpose === 'order' && <PaidToShop payment={payment} />}
       <Facts
         facts={[
           [t('households.estate'), estate?.name],
