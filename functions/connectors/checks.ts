@@ -4,6 +4,7 @@ import { hourMs, minuteMs } from '../../domain/dates';
 import { randomId } from '../src/shared/ids';
 import type { Setting } from '../src/shared/settings';
 import { createConnectors } from '.';
+import { doorEndpoint } from './door';
 import { askerFor, post, type EndpointSettings } from './endpoint';
 import { paymentEndpoint } from './payment';
 import { sign } from './signing';
@@ -63,6 +64,13 @@ export function checksOf(setting: Setting) {
   const byEndpoint: Record<string, Checks> = {
     sms: signingChecks(setting, smsEndpoint),
     payment: { ...signingChecks(setting, paymentEndpoint), ...tradeChecks(setting) },
+    door: {
+      ...signingChecks(setting, doorEndpoint),
+      async 'does not call an unknown door online'() {
+        const onlineIds = await createConnectors(setting).door.onlineAmong([randomId()]);
+        ok(onlineIds.length === 0, 'it did');
+      },
+    },
   };
   return Object.entries(byEndpoint).flatMap(([endpoint, checks]) =>
     Object.entries(checks).map(([name, check]) => [`${endpoint}: ${name}`, check] as const),

@@ -12,6 +12,16 @@ export const households = defineStrings(
     relation: 'Relation',
     membersOnly: 'For residents',
     mine: 'My households',
+    own: {
+      open: 'Members of {{address}}',
+      you: 'You',
+      hint: 'Family join with the household’s invite code, which the office gives. If someone here should not be, tell the office.',
+      leave: 'Leave this household',
+      leaveTitle: 'Leave {{address}}?',
+      leaveBody:
+        'You lose its bills, doors, votes and chat at once, and your visitor passes and vehicles end. Coming back needs the office’s approval.',
+      left: 'You have left {{address}}',
+    },
     switch: 'Switch household',
     current: 'Current',
     joinAnother: 'Join another household',
@@ -144,6 +154,16 @@ export const households = defineStrings(
     relation: '身份',
     membersOnly: '住户专用',
     mine: '我的房屋',
+    own: {
+      open: '{{address}} 的成员',
+      you: '我',
+      hint: '家人可凭物业发放的邀请码加入。如果这里有不应出现的人，请告知物业。',
+      leave: '退出这套房屋',
+      leaveTitle: '退出{{address}}？',
+      leaveBody:
+        '你将立即无法使用它的账单、门禁、投票和群聊，你的访客通行码和车辆登记也会失效。再次加入需要物业审核。',
+      left: '已退出{{address}}',
+    },
     switch: '切换房屋',
     current: '当前',
     joinAnother: '加入另一套房屋',

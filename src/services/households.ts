@@ -14,7 +14,7 @@ import { parsePhone } from '../../domain/phone';
 import { collectionAt } from './backend';
 import { call } from './call';
 import { livePages } from './live/pages';
-import { countOf, liveDoc, liveList, refetched, type Source } from './live/sources';
+import { countOf, fetched, liveDoc, liveList, refetched, type Source } from './live/sources';
 import { householdsByPhone, type ListedHousehold } from './roster';
 
 const startsWith = (field: string, start: string) => [
@@ -110,3 +110,6 @@ export const membersOf = (estateId: string, householdId: string) =>
       limit(maxMembers),
     ),
   );
+
+export const housematesOf = (householdId: string) =>
+  fetched(`housematesOf:${householdId}`, () => call('households', 'housemates', { householdId }));

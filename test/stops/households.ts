@@ -1,4 +1,5 @@
 export default {
+  MyHousehold: { as: 'resident', path: '/me/household' },
   JoinEstate: { as: 'applicant', path: '/join' },
   Approvals: { as: 'clerk', path: '/office/approvals' },
   Households: { as: 'clerk', path: '/office/households' },

@@ -1,4 +1,5 @@
 import { hourMs, minuteMs } from '../../../domain/dates';
+import { refuseIfLastManager } from '../households/team';
 import type { Context } from '../shared/area';
 import { found, pagesOf } from '../shared/documents';
 import { db } from '../shared/firebase';
@@ -22,8 +23,9 @@ async function erase({ id: uid, requestedAt }: Erasure, context: Context) {
 }
 
 export const deleteAccount: Handlers<'accounts'>['deleteAccount'] = async ({ code }, caller) => {
-  const { uid, now } = caller;
-  await redeemCode(found(await users.doc(uid).get()).phone, code, caller);
+  const { uid, access, now } = caller;
+  const [user] = await Promise.all([users.doc(uid).get(), refuseIfLastManager(uid, access)]);
+  await redeemCode(found(user).phone, code, caller);
 
   // From this commit on every phone is signed out, and the job finishes whatever is cut off.
   const erasure = { id: uid, requestedAt: now, dueAt: now + 2 * minuteMs };

@@ -4,6 +4,7 @@ import { Page } from '../../components/Page';
 import { useWorkplace } from '../../context/place';
 import { useLive } from '../../hooks/useLive';
 import { estateDoors } from '../../services/doors';
+import { GuardParking } from '../parking/GuardParking';
 import { GuardDoors } from './GuardDoors';
 
 /** All of a guard's work, on one screen. */
@@ -15,6 +16,7 @@ export function GuardScreen() {
       <Loaded live={live} rows={2}>
         {(doors) => <GuardDoors doors={doors.filter((door) => door.inUse)} />}
       </Loaded>
+      <GuardParking />
     </Page>
   );
 }

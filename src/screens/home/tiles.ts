@@ -13,9 +13,9 @@ export interface Tile {
 
 export const tiles: Tile[] = [
   { path: '/bills', icon: 'receipt-long', tone: 'accent', label: 'bills.title' },
-  { path: '/postings', icon: 'campaign', tone: 'warning', label: 'postings.title' },
-  { path: '/votes', icon: 'how-to-vote', tone: 'violet', label: 'votes.title' },
   { path: '/door', icon: 'meeting-room', tone: 'good', label: 'doors.title' },
   { path: '/parking', icon: 'local-parking', tone: 'sky', label: 'parking.title' },
+  { path: '/postings', icon: 'campaign', tone: 'warning', label: 'postings.title' },
+  { path: '/votes', icon: 'how-to-vote', tone: 'violet', label: 'votes.title' },
   { path: '/shop', icon: 'storefront', tone: 'warning', label: 'shop.title', openToAll: true },
 ];

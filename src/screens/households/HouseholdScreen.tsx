@@ -10,6 +10,7 @@ import { formatAddress } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { householdById, inviteOf, membersOf } from '../../services/households';
 import { HouseholdBills } from '../bills/HouseholdBills';
+import { HouseholdVehicles } from '../parking/HouseholdVehicles';
 import { InvitePanel } from './InvitePanel';
 import { MemberRow } from './MemberRow';
 import { MoveOutSheet } from './MoveOutSheet';
@@ -53,6 +54,7 @@ export function HouseholdScreen({ navigation, route }: ScreenProps<'Household'>)
                 )
               }
             </Loaded>
+            <HouseholdVehicles household={household} />
             <SectionTitle>{t('roster.title')}</SectionTitle>
             <RosterPanel householdId={householdId} />
             <SectionTitle>{t('households.invite.title')}</SectionTitle>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Home } from '../../../domain/access';
 import type { Membership } from '../../../domain/households';
 import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { useFeedback } from '../../context/feedback';
 import { useLive } from '../../hooks/useLive';
@@ -15,6 +16,13 @@ function HomeRow({ home, onChosen }: { home: Home; onChosen?: () => void }) {
   const { t } = useTranslation();
   const estate = useLive(estateById(home.estateId)).data;
   const current = useCurrentHome()?.householdId === home.householdId;
+  const navigation = useNavigation();
+
+  function choose() {
+    useSession.setState({ chosenHouseholdId: home.householdId });
+    onChosen?.();
+  }
+
   return (
     <Row
       icon="home"
@@ -24,10 +32,17 @@ function HomeRow({ home, onChosen }: { home: Home; onChosen?: () => void }) {
         .filter(Boolean)
         .join(' · ')}
       tag={current ? { label: t('households.current'), tone: 'accent' } : undefined}
-      onPress={() => {
-        useSession.setState({ chosenHouseholdId: home.householdId });
-        onChosen?.();
-      }}
+      onPress={choose}
+      trailing={
+        <IconButton
+          icon="group"
+          label={t('households.own.open', { address: formatAddress(home) })}
+          onPress={() => {
+            choose();
+            navigation.navigate('MyHousehold');
+          }}
+        />
+      }
     />
   );
 }

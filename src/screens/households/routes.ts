@@ -4,6 +4,7 @@ import { ApprovalsScreen } from './ApprovalsScreen';
 import { HouseholdScreen } from './HouseholdScreen';
 import { HouseholdsScreen } from './HouseholdsScreen';
 import { JoinEstateScreen } from './JoinEstateScreen';
+import { MyHouseholdScreen } from './MyHouseholdScreen';
 import { EditRosterScreen } from './roster/EditRosterScreen';
 import { ImportRosterScreen } from './roster/ImportRosterScreen';
 import { SlipsScreen } from './slips/SlipsScreen';
@@ -13,6 +14,7 @@ import { TeamScreen } from './team/TeamScreen';
 
 export type HouseholdRoutes = {
   JoinEstate: Partial<Invitation> | undefined;
+  MyHousehold: undefined;
   Approvals: undefined;
   Households: undefined;
   Household: { householdId: string };
@@ -26,6 +28,7 @@ export type HouseholdRoutes = {
 
 export const householdRoutes: RouteTable<HouseholdRoutes> = {
   JoinEstate: { screen: JoinEstateScreen, path: 'join' },
+  MyHousehold: { screen: MyHouseholdScreen, path: 'me/household', needs: 'home' },
   Approvals: { screen: ApprovalsScreen, path: 'office/approvals', needs: 'office' },
   Households: { screen: HouseholdsScreen, path: 'office/households', needs: 'office' },
   Household: { screen: HouseholdScreen, path: 'office/households/:householdId', needs: 'office' },
