@@ -95,6 +95,153 @@ service cloud.firestore {
         || isOffice(resource.data.estateId);
     }
 
+    // Chat
+
+    // A room's id is estate_{estateId}, building_{estateId}_{building} or direct_{estateId}_{uid}_{uid}.
+    function belongsIn(room) {
+      let buildings = standing(room[1]).buildings;
+      return signedIn() && buildings.size() > 0 && (
+        (room[0] == 'estate' && room.size() == 2)
+        || (room[0] == 'building' && room.size() == 3 && room[2] in buildings)
+        || (room[0] == 'direct' && room.size() == 4 && request.auth.uid in room[2:4]));
+    }
+
+    function peerIn(room) {
+      return room[2] == request.auth.uid ? room[3] : room[2];
+    }
+
+    match /rooms/{roomId} {
+      allow get: if belongsIn(roomId.split('_'));
+    }
+
+    match /rooms/{roomId}/messages/{messageId} {
+      function isFresh(message) {
+        return messageId.matches('[A-Za-z0-9]{16,32}')
+          && hasExactly(['senderId', 'nickname', 'avatarId', 'building', 'text', 'picture', 'sentAt', 'hidden', 'takenBack'])
+          && message.sentAt == request.time && message.hidden == false && message.takenBack == false;
+      }
+
+      function showsSender(message, estateId) {
+        let user = get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+        return message.senderId == request.auth.uid
+          && message.nickname == user.nickname && message.avatarId == user.avatarId
+          && message.building in standing(estateId).buildings;
+      }
+
+      // size() counts an emoji twice. A pattern counts it once, but repeats at most 1,000 times.
+      function isText(text) {
+        return text is string && text.size() > 0
+          && (text.size() <= 2000 || text.matches('(?s).{1000}.{0,1000}'));
+      }
+
+      function isOwnPicture(picture) {
+        let file = get(/databases/$(database)/documents/files/$(picture.id)).data;
+        return file.ownerId == request.auth.uid && file.purpose == 'chat' && file.state == 'ready'
+          && picture == {'id': file.id, 'width': file.width, 'height': file.height};
+      }
+
+      function hasContent(message) {
+        return message.picture == null
+          ? isText(message.text)
+          : message.text == '' && isOwnPicture(message.picture);
+      }
+
+      function takesSlot() {
+        let rate = getAfter(/databases/$(database)/documents/sendRates/$(request.auth.uid)).data;
+        return rate.message == roomId + '/' + messageId && rate.usedAt[rate.slot] == request.time;
+      }
+
+      function isMuted(estateId) {
+        let mute = /databases/$(database)/documents/mutes/$(estateId + '_' + request.auth.uid);
+        return exists(mute) && get(mute).data.until > request.time.toMillis();
+      }
+
+      function reaches(peerId, estateId) {
+        let blocks = /databases/$(database)/documents/blocks/$(peerId);
+        return exists(/databases/$(database)/documents/rooms/$(roomId))
+          && get(/databases/$(database)/documents/access/$(peerId)).data.estates[estateId].buildings.size() > 0
+          && !(exists(blocks) && request.auth.uid in get(blocks).data.blockedIds);
+      }
+
+      function maySend(message, room) {
+        return belongsIn(room) && isFresh(message) && showsSender(message, room[1])
+          && hasContent(message) && takesSlot() && !isMuted(room[1])
+          && (room[0] != 'direct' || reaches(peerIn(room), room[1]));
+      }
+
+      allow read: if belongsIn(roomId.split('_'));
+      allow create: if maySend(request.resource.data, roomId.split('_'));
+    }
+
+    // Each message takes one of its sender's 60 slots, and a slot rests for a minute.
+    match /sendRates/{uid} {
+      function takesRestedSlot(rate, before) {
+        return hasExactly(['message', 'slot', 'usedAt'])
+          && rate.message is string && rate.message.size() <= 160
+          && rate.slot.matches('[1-5]?[0-9]')
+          && rate.usedAt.diff(before).affectedKeys().hasOnly([rate.slot])
+          && rate.usedAt[rate.slot] == request.time
+          && (!(rate.slot in before) || before[rate.slot] + duration.value(1, 'm') <= request.time);
+      }
+
+      allow get: if isUser(uid);
+      allow create: if isUser(uid) && takesRestedSlot(request.resource.data, {});
+      allow update: if isUser(uid) && takesRestedSlot(request.resource.data, resource.data.usedAt);
+    }
+
+    match /knocks/{knockId} {
+      function comesWithMessage(knock) {
+        let room = knock.roomId.split('_');
+        let message = getAfter(/databases/$(database)/documents/rooms/$(knock.roomId)/messages/$(knock.messageId)).data;
+        return hasExactly(['estateId', 'roomId', 'messageId', 'senderId', 'recipientId', 'sentAt'])
+          && knockId == knock.roomId + '_' + knock.senderId
+          && room[0] == 'direct' && knock.estateId == room[1] && knock.recipientId == peerIn(room)
+          && knock.sentAt == request.time
+          && message.senderId == knock.senderId && message.sentAt == request.time;
+      }
+
+      allow read: if isUser(resource.data.recipientId) && isResident(resource.data.estateId);
+      allow create, update: if isUser(request.resource.data.senderId)
+        && comesWithMessage(request.resource.data);
+    }
+
+    match /chatMarks/{uid} {
+      function marksOneRoom(marks, before) {
+        let mark = marks.rooms[marks.roomId];
+        return hasExactly(['roomId', 'rooms'])
+          && marks.roomId.size() <= 120 && belongsIn(marks.roomId.split('_'))
+          && marks.rooms.size() <= 3000
+          && marks.rooms.diff(before).affectedKeys().hasOnly([marks.roomId])
+          && mark.keys().hasOnly(['readAt', 'wroteAt'])
+          && mark.get('readAt', 0) is int && mark.get('wroteAt', 0) is int;
+      }
+
+      allow get: if isUser(uid);
+      allow create: if isUser(uid) && marksOneRoom(request.resource.data, {});
+      allow update: if isUser(uid) && marksOneRoom(request.resource.data, resource.data.rooms);
+    }
+
+    match /blocks/{uid} {
+      function listsPeople(ids) {
+        return ids is list && ids.size() <= 100
+          && ids.concat(['']).join(' ').matches('([A-Za-z0-9]{1,40} )*')
+          && ids.join('').matches('[A-Za-z0-9]*');
+      }
+
+      allow get: if isUser(uid);
+      allow create, update: if isUser(uid)
+        && hasExactly(['blockedIds']) && listsPeople(request.resource.data.blockedIds);
+    }
+
+    match /reports/{reportId} {
+      allow read: if isOffice(resource.data.estateId);
+    }
+
+    // Its id is {estateId}_{uid}, so that its absence can be read too.
+    match /mutes/{muteId} {
+      allow get: if isUser(muteId.split('_')[1]) || isOffice(muteId.split('_')[0]);
+    }
+
     // Households
 
     match /estates/{estateId} {
@@ -150,6 +297,20 @@ service cloud.firestore {
       allow read: if isUser(resource.data.payerId)
         || isMemberAt(resource.data.householdId, resource.data.createdAt)
         || isOffice(resource.data.estateId);
+    }
+
+    // Tickets
+
+    function followsTicket(ticket) {
+      return isMemberAt(ticket.householdId, ticket.createdAt) || isOffice(ticket.estateId);
+    }
+
+    match /tickets/{ticketId} {
+      allow read: if followsTicket(resource.data);
+    }
+
+    match /ticketMessages/{messageId} {
+      allow read: if followsTicket(get(/databases/$(database)/documents/tickets/$(resource.data.ticketId)).data);
     }
   }
 }

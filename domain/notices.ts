@@ -1,9 +1,10 @@
 import type { BillNotice } from './bills';
 import type { HouseholdNotice } from './households';
 import type { PaymentNotice } from './payments';
+import type { TicketNotice } from './tickets';
 
 /** A kind and values rather than text, so that each reader sees it in their own language. */
-export type NoticeContent = BillNotice | HouseholdNotice | PaymentNotice;
+export type NoticeContent = BillNotice | HouseholdNotice | PaymentNotice | TicketNotice;
 
 /** Stands in a notice's `buildings` for the whole estate. */
 export const everyBuilding = '*';

@@ -1,0 +1,216 @@
+import { Timestamp as StoredTime } from 'firebase-admin/firestore';
+import { doc, serverTimestamp, setDoc, Timestamp, where } from 'firebase/firestore';
+import { expect, test } from 'vitest';
+import { muteIdOf, parseRoomId, roomIdOf } from '../../domain/chat';
+import { db } from '../../functions/src/shared/firebase';
+import { randomId } from '../../functions/src/shared/ids';
+import { markOf, messageBatch } from '../../src/services/outbox/messageWrites';
+import { everyone, office, residents } from '../support/cast';
+import {
+  asPicture,
+  buildingRoom,
+  directRoom,
+  estateRoom,
+  messageFrom,
+  pathOf,
+  reportMessage,
+  send,
+} from '../support/chat';
+import { stored } from '../support/estate';
+import { storedPicture } from '../support/files';
+import { describeRules, isAllowed, readableBy } from './table';
+
+const rooms = {
+  estate: ({ member }) => estateRoom(member),
+  building: ({ member }) => buildingRoom(member),
+  direct: ({ member, neighbour }) => directRoom(member, neighbour),
+};
+
+const messageIn = (roomOf) => async (people) => ({
+  path: pathOf(await send(people.member, await roomOf(people))),
+  // On its own, without a slot.
+  create: messageFrom(people.member, { sentAt: serverTimestamp() }),
+  update: { hidden: true },
+});
+
+const ownDocument = (collection, contentOf) => ({
+  allow: { get: ['member'], create: ['member'], update: ['member'] },
+  async sample(people) {
+    const path = `${collection}/${people.member.uid}`;
+    await setDoc(doc(people.member.db, path), contentOf(people), { merge: true });
+    return { path, create: contentOf(people) };
+  },
+});
+
+const takingSlot = (slot) => ({ message: 'any', slot, usedAt: { [slot]: serverTimestamp() } });
+const sendRates = ownDocument('sendRates', () => takingSlot('58'));
+
+const cast = describeRules({
+  'messages of the estate': { allow: readableBy(residents), sample: messageIn(rooms.estate) },
+  'messages of a building': { allow: readableBy(['member']), sample: messageIn(rooms.building) },
+  'direct messages': {
+    allow: readableBy(['member']),
+    sample: messageIn(async ({ estate, member }) => directRoom(member, await estate.addResident())),
+  },
+  rooms: {
+    allow: { get: residents },
+    sample: async (people) => ({ path: `rooms/${await rooms.direct(people)}` }),
+  },
+  knocks: {
+    allow: readableBy(['neighbour']),
+    async sample({ estateId, member, neighbour }) {
+      const { roomId } = await send(member, await directRoom(member, neighbour));
+      const path = `knocks/${roomId}_${member.uid}`;
+      return {
+        path,
+        create: { ...(await stored(path)), sentAt: serverTimestamp() },
+        filters: [where('estateId', '==', estateId), where('recipientId', '==', neighbour.uid)],
+        update: { sentAt: serverTimestamp() },
+      };
+    },
+  },
+  sendRates: {
+    ...sendRates,
+    sample: async (people) => ({
+      ...(await sendRates.sample(people)),
+      update: { slot: '59', 'usedAt.59': serverTimestamp() },
+    }),
+  },
+  chatMarks: ownDocument('chatMarks', ({ member }) => markOf(estateRoom(member), { readAt: 1 })),
+  blocks: ownDocument('blocks', () => ({ blockedIds: ['someone'] })),
+  reports: {
+    allow: readableBy(office),
+    async sample({ estateId, member, neighbour }) {
+      const { reportId } = await reportMessage(member, await send(neighbour, estateRoom(member)));
+      return { path: `reports/${reportId}`, filters: [where('estateId', '==', estateId)] };
+    },
+  },
+  mutes: {
+    allow: { get: ['member', ...office] },
+    async sample({ estateId, member }) {
+      const path = `mutes/${muteIdOf(estateId, member.uid)}`;
+      await db.doc(path).set({ estateId, userId: member.uid, until: 1 });
+      return { path };
+    },
+  },
+});
+
+const sends = (...message) => isAllowed(send(...message));
+
+test.each([
+  ['estate', residents],
+  ['building', ['member']],
+  ['direct', residents],
+])('who may send in a room of kind %s', async (kind, allowed) => {
+  const roomId = await rooms[kind](cast());
+  const answers = await Promise.all(everyone.map((name) => sends(cast()[name], roomId)));
+  expect(everyone.filter((_, index) => answers[index])).toEqual(allowed);
+});
+
+test.each([
+  ['2,000 Chinese characters', true, { text: '邻'.repeat(2000) }],
+  ['2,000 emoji', true, { text: '😀'.repeat(2000) }],
+  ['2,001 characters', false, { text: 'a'.repeat(2001) }],
+  ['2,001 emoji', false, { text: '😀'.repeat(2001) }],
+  ['no content', false, { text: '' }],
+  ['text that is a list', false, { text: ['a'] }],
+  ['a forged nickname', false, { nickname: 'The office' }],
+  ['a forged avatar', false, { avatarId: randomId() }],
+  ['a forged building', false, { building: '2' }],
+  ['a forged time', false, { sentAt: Timestamp.fromMillis(1) }],
+  ['hidden set', false, { hidden: true }],
+  ['takenBack set', false, { takenBack: true }],
+  ['a field of its own', false, { imageUrl: 'elsewhere' }],
+  ['an id that could not be reported', false, { id: 'no such id as this' }],
+  ['a slot beyond the sixtieth', false, { slot: '60' }],
+])('a message with %s: allowed is %s', async (_, allowed, fields) => {
+  const { member } = cast();
+  expect(await sends(member, estateRoom(member), fields)).toBe(allowed);
+});
+
+test("a message needs a slot to itself, and its sender's own name", async () => {
+  const { member, neighbour } = cast();
+  const roomId = estateRoom(member);
+  const id = randomId();
+  const at = (messageId) => doc(member.db, pathOf({ roomId, messageId }));
+  const message = messageFrom(member, { sentAt: serverTimestamp() });
+  const batch = () => messageBatch(member.db, parseRoomId(roomId), { ...message, id }, '57');
+
+  expect(await isAllowed(setDoc(at(id), message))).toBe(false);
+  expect(await isAllowed(batch().set(at(randomId()), message).commit())).toBe(false);
+  expect(
+    await isAllowed(
+      batch()
+        .set(at(id), { ...message, senderId: neighbour.uid })
+        .commit(),
+    ),
+  ).toBe(false);
+  expect(await isAllowed(batch().commit())).toBe(true);
+  expect(await sends(member, roomId, { id, text: 'Rewritten' })).toBe(false);
+});
+
+test("a picture must be the sender's own upload for chat", async () => {
+  const { member, neighbour } = cast();
+  const sendsFile = (file) => sends(member, estateRoom(member), asPicture(file));
+  const own = await storedPicture(member, 'chat');
+  expect(await sendsFile(await storedPicture(neighbour, 'chat'))).toBe(false);
+  expect(await sendsFile(await storedPicture(member, 'ticket'))).toBe(false);
+  expect(await sendsFile({ ...own, id: randomId() })).toBe(false);
+  expect(await sendsFile({ ...own, height: 1e9 })).toBe(false);
+  expect(await sends(member, await directRoom(member, neighbour), asPicture(own))).toBe(true);
+});
+
+test('the 61st message of a minute is refused, until a slot has rested', async () => {
+  const sender = await cast().estate.addResident();
+  const roomId = estateRoom(sender);
+  await Promise.all(Array.from({ length: 60 }, () => send(sender, roomId)));
+  expect(await sends(sender, roomId)).toBe(false);
+  const path = `sendRates/${sender.uid}`;
+
+  await db.doc(path).update({ 'usedAt.0': StoredTime.fromMillis(Date.now() - 61_000) });
+  expect(
+    await isAllowed(setDoc(doc(sender.db, path), takingSlot('0'))),
+    'clearing the others',
+  ).toBe(false);
+  expect(await sends(sender, roomId, { slot: '0' })).toBe(true);
+});
+
+test('a direct message needs an opened room, and a neighbour who has not blocked or left', async () => {
+  const { estate, estateId, neighbour } = cast();
+  const peer = await estate.addResident();
+  const roomId = roomIdOf({ kind: 'direct', estateId, memberIds: [neighbour.uid, peer.uid] });
+  const block = (blockedIds) => setDoc(doc(peer.db, `blocks/${peer.uid}`), { blockedIds });
+  expect(await sends(neighbour, roomId)).toBe(false);
+
+  await directRoom(neighbour, peer);
+  await block([neighbour.uid]);
+  expect(await sends(neighbour, roomId)).toBe(false);
+  expect(await sends(neighbour, estateRoom(peer))).toBe(true);
+  await block([]);
+  expect(await sends(neighbour, roomId)).toBe(true);
+
+  await peer.at()('households', 'leave', { householdId: peer.householdId });
+  expect([await sends(neighbour, roomId), await sends(peer, roomId)]).toEqual([false, false]);
+});
+
+test.each([
+  ['blocks', 'of 101 people', () => ({ blockedIds: Array.from({ length: 101 }, randomId) })],
+  ['blocks', 'of a path', () => ({ blockedIds: ['a/b'] })],
+  ['blocks', 'of an empty id', () => ({ blockedIds: [''] })],
+  ['blocks', 'with a nickname', () => ({ blockedIds: [], nickname: 'Chen' })],
+  [
+    'chatMarks',
+    'of another building',
+    ({ neighbour }) => markOf(buildingRoom(neighbour), { readAt: 1 }),
+  ],
+  ['chatMarks', 'with text', ({ member }) => markOf(estateRoom(member), { readAt: 'now' })],
+  [
+    'chatMarks',
+    'with a field of their own',
+    ({ member }) => markOf(estateRoom(member), { note: 1 }),
+  ],
+])('%s %s are refused', async (collection, _, contentOf) => {
+  const { member } = cast();
+  const write = setDoc(doc(member.db, collection, member.uid), contentOf(cast()), { merge: true });
+  expect(await isAllowed(write)).toBe(false);
+});
