@@ -1,12 +1,16 @@
 import { estates } from '../../functions/src/households/store';
 import { runJob } from '../perform';
 import { seedBills } from './bills';
+import { seedChat } from './chat';
 import { seedEstate, type Demo } from './households';
 import { seedReadMarks } from './readMarks';
+import { seedTickets } from './tickets';
 
 const areaSeeds: ((demo: Demo) => Promise<void>)[] = [
   // These run side by side.
   seedBills,
+  seedChat,
+  seedTickets,
 ];
 
 /** Two lived-in estates, made by the real operations with the clock turned back. */

@@ -2,6 +2,7 @@ import type { RefusalCode } from '../../domain/errors';
 import type { Language } from '../../domain/fields';
 import { accounts } from './accounts';
 import { bills } from './bills';
+import { chat } from './chat';
 import { common } from './common';
 import { consoleStrings } from './console';
 import { files } from './files';
@@ -10,10 +11,12 @@ import { households } from './households';
 import { notices } from './notices';
 import { payments } from './payments';
 import { privacy } from './privacy';
+import { tickets } from './tickets';
 
 const areas = {
   accounts,
   bills,
+  chat,
   common,
   console: consoleStrings,
   files,
@@ -22,6 +25,7 @@ const areas = {
   notices,
   payments,
   privacy,
+  tickets,
 };
 
 type English = { [Name in keyof typeof areas]: (typeof areas)[Name]['en'] };

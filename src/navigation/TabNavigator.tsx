@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useOutboxRunner } from '../screens/chat/useOutboxRunner';
 import { usePushedNotices } from '../screens/notices/usePushedNotices';
 import { screenPropsOf } from './Gate';
 import { TabPill } from './TabPill';
@@ -8,6 +9,7 @@ const Tabs = createBottomTabNavigator();
 
 /** It lies under every signed-in screen, so it also runs what must go on everywhere. */
 export function TabNavigator() {
+  useOutboxRunner();
   usePushedNotices();
 
   return (

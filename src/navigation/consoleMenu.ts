@@ -4,9 +4,11 @@ import type { IconName } from '../components/Icon';
 import { useWorkplace } from '../context/place';
 import { useLive } from '../hooks/useLive';
 import { billMenu } from '../screens/bills/menu';
+import { chatMenu } from '../screens/chat/menu';
 import { consoleMenu } from '../screens/console/menu';
 import { householdMenu } from '../screens/households/menu';
 import { paymentMenu } from '../screens/payments/menu';
+import { ticketMenu } from '../screens/tickets/menu';
 import type { Source } from '../services/live/sources';
 import { useAccess } from '../stores/session';
 import type { RouteParams } from './routes';
@@ -29,6 +31,8 @@ const menu: MenuEntry[] = [
   ...householdMenu,
   ...billMenu,
   ...paymentMenu,
+  ...ticketMenu,
+  ...chatMenu,
 ].sort((a, b) => groups.indexOf(a.group) - groups.indexOf(b.group));
 
 /** The console screens that this person may open in an estate. */

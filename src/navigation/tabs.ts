@@ -1,11 +1,14 @@
 import type { ParseKeys } from 'i18next';
 import type { IconName } from '../components/Icon';
 import { MeScreen } from '../screens/accounts/MeScreen';
+import { ChatsScreen } from '../screens/chat/ChatsScreen';
+import { useChatBadge } from '../screens/chat/useUnread';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import type { RouteEntry } from './routeTable';
 
 export type TabRoutes = {
   Home: undefined;
+  Chat: undefined;
   Me: undefined;
 };
 
@@ -17,5 +20,13 @@ export interface TabEntry extends RouteEntry {
 
 export const tabs: Record<keyof TabRoutes, TabEntry> = {
   Home: { screen: HomeScreen, path: '', icon: 'home', label: 'home.title' },
+  Chat: {
+    screen: ChatsScreen,
+    path: 'chat',
+    needs: 'home',
+    icon: 'forum',
+    label: 'chat.title',
+    useBadge: useChatBadge,
+  },
   Me: { screen: MeScreen, path: 'me', icon: 'person', label: 'accounts.me' },
 };

@@ -5,6 +5,7 @@ import { SectionTitle } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { useIsOffline } from '../../stores/connection';
 import { useBillTodos } from '../bills/useBillTodos';
+import { useTicketTodos } from '../tickets/useTicketTodos';
 
 const shownTodos = 5;
 
@@ -14,6 +15,7 @@ export function TodoList({ home }: { home: Home }) {
   const byArea = [
     // The most pressing first.
     useBillTodos(home),
+    useTicketTodos(home),
   ];
   const todos = byArea.flatMap((list) => list ?? []).slice(0, shownTodos);
   const loading = byArea.includes(undefined) && !offline;

@@ -13,4 +13,6 @@ export interface Tile {
 
 export const tiles: Tile[] = [
   { path: '/bills', icon: 'receipt-long', tone: 'accent', label: 'bills.title' },
+  { path: '/chat', icon: 'forum', tone: 'bad', label: 'chat.title' },
+  { path: '/service', icon: 'build', tone: 'good', label: 'tickets.title' },
 ];

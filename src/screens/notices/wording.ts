@@ -5,6 +5,7 @@ import { i18n } from '../../i18n';
 import { billNotices } from '../bills/notices';
 import { householdNotices } from '../households/notices';
 import { paymentNotices } from '../payments/notices';
+import { ticketNotices } from '../tickets/notices';
 
 export interface WordedNotice {
   icon: IconName;
@@ -24,6 +25,7 @@ const wording: NoticeWording<NoticeContent> = {
   ...billNotices,
   ...householdNotices,
   ...paymentNotices,
+  ...ticketNotices,
 };
 
 export function wordNotice({ kind, values }: Notice): WordedNotice {

@@ -1,0 +1,98 @@
+import { deskSize } from '../support/browser';
+import { samplePicture } from '../support/files';
+import { local } from '../support/stack';
+import { openTicket } from '../support/tickets';
+import { button, choosePictures, dialog, expect, see, tap, test, type } from './fixtures';
+
+const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+const failOnce = (page, url) => page.route(url, (route) => route.abort(), { times: 1 });
+
+test('a ticket with photos survives failures, and is answered, closed, rated and reopened', async ({
+  estate,
+  open,
+}) => {
+  const [resident, neighbour] = await Promise.all([estate.addResident(), estate.addResident()]);
+  await openTicket(neighbour, { text: 'Waiting since morning' }, Date.now() - 60_000);
+  const [page, office] = await Promise.all([
+    open(resident, '/service/new?category=complaint'),
+    open(estate.manager, '/office/tickets', { viewport: deskSize }),
+  ]);
+  await expect(page.getByRole('radio', { name: 'Complaint' })).toBeChecked();
+  await type(page, 'What is the matter?', 'Rubbish on the stairs');
+
+  const photo = await samplePicture();
+  await failOnce(page, /\/files\?/);
+  await tap(page, 'Add a photo');
+  await choosePictures(page, photo);
+  await see(page, 'The server cannot be reached');
+  await tap(page, 'Submit');
+  await see(page, 'An attachment has not been uploaded yet');
+  await tap(page, 'Try again');
+  await tap(page, 'Add a photo');
+  await choosePictures(page, photo, photo, photo);
+  await expect(page.locator('img[src$="/thumbnail"]')).toHaveCount(3);
+  await expect(button(page, 'Add a photo')).toHaveCount(0);
+
+  await failOnce(page, local.functionUrl('tickets'));
+  await tap(page, 'Submit');
+  await see(page, 'The server cannot be reached');
+  await tap(page, 'Submit');
+  await see(page, 'You will get a notice when the office answers');
+  await tap(page, 'Photo 2 of 3');
+  await tap(page, 'Next photo');
+  await see(dialog(page), 'Photo 3 of 3');
+  await tap(dialog(page), 'Close');
+
+  const queue = button(office, /^Building 1/);
+  await expect(queue).toHaveText([/Waiting since morning/, /Rubbish/]);
+  await expect(office.getByLabel('Tickets, 2 new')).toBeVisible();
+  await tap(office, 'Category');
+  await choose(office, 'Complaint');
+  await expect(queue).toHaveText([/Rubbish/]);
+  await queue.click();
+  await tap(office, /^Assign$/);
+  await tap(dialog(office), 'Manager');
+  await see(page, 'Handled by Manager');
+  await type(office, 'Message', 'Cleared today');
+  await tap(office, /^Send$/);
+  await see(page, 'Cleared today');
+  await see(page, 'The office answered your complaint');
+
+  await failOnce(page, local.functionUrl('tickets'));
+  await type(page, 'Message', 'Thank you');
+  await tap(page, /^Send$/);
+  await see(page, 'The server cannot be reached');
+  await tap(page, /^Send$/);
+  await see(office, 'Thank you');
+
+  await tap(office, 'Close the ticket');
+  await tap(dialog(office), 'Close the ticket');
+  await choose(page, '4 stars');
+  await see(office, '4 stars');
+  await tap(office, /^Back$/);
+  await choose(office, 'Closed');
+  await expect(queue).toHaveText([/Rubbish/]);
+  await tap(page, 'Reopen');
+  await choose(office, 'Mine');
+  await expect(queue).toHaveText([/Rubbish.*New/]);
+  await tap(page, 'Close the ticket');
+  await tap(dialog(page), 'Close the ticket');
+  await see(page, 'Closed by the household');
+});
+
+test('a resident phones the office, which opens a ticket for them', async ({ estate, open }) => {
+  const resident = await estate.addResident();
+  const [page, office] = await Promise.all([
+    open(resident, '/service'),
+    open(estate.manager, '/office/new-ticket'),
+  ]);
+  await see(page, '9:00–17:00');
+  await expect(button(page, 'Call the office')).toBeEnabled();
+
+  await tap(office, 'Household');
+  await tap(dialog(office), `Building 1, ${resident.unit}`);
+  await type(office, 'What is the matter?', 'Phoned about the heating');
+  await tap(office, 'Submit');
+  await tap(page, 'Phoned about the heating');
+  await see(page, 'Noted by the office');
+});
