@@ -4,6 +4,7 @@ import type { PassNotice } from './passes';
 import type { ParkingNotice } from './parking';
 import type { PaymentNotice } from './payments';
 import type { ShopNotice } from './shop';
+import type { TicketNotice } from './tickets';
 import type { VoteNotice } from './votes';
 
 /** A notice in the office's own words. `address` is that of the one household that it went to. */
@@ -21,6 +22,7 @@ export type NoticeContent =
   | PassNotice
   | PaymentNotice
   | ShopNotice
+  | TicketNotice
   | VoteNotice;
 
 /** Stands in a notice's `buildings` for the whole estate. */

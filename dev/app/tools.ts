@@ -1,6 +1,6 @@
 import { AlertsTool } from './AlertsTool';
-import { DoorsTool } from './DoorsTool';
 import { CarTool } from './CarTool';
+import { DoorsTool } from './DoorsTool';
 import { InvitesTool } from './InvitesTool';
 import { JobsTool } from './JobsTool';
 import { LoginsTool } from './LoginsTool';

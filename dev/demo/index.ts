@@ -1,14 +1,16 @@
 import { estates } from '../../functions/src/households/store';
 import { runJob } from '../perform';
 import { seedBills } from './bills';
+import { seedChat } from './chat';
 import { seedDoors } from './doors';
 import { seedEstate, type Demo } from './households';
 import { seedNotices } from './notices';
-import { seedPostings } from './postings';
 import { seedParking } from './parking';
+import { seedPostings } from './postings';
 import { seedReadMarks } from './readMarks';
-import { seedVotes } from './votes';
 import { seedShop } from './shop';
+import { seedTickets } from './tickets';
+import { seedVotes } from './votes';
 
 const areaSeeds: ((demo: Demo) => Promise<void>)[] = [
   // These run side by side.
@@ -18,6 +20,8 @@ const areaSeeds: ((demo: Demo) => Promise<void>)[] = [
   seedVotes,
   seedDoors,
   seedShop,
+  seedChat,
+  seedTickets,
 ];
 
 /** Two lived-in estates, made by the real operations with the clock turned back. */

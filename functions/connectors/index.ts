@@ -1,7 +1,7 @@
 import type { Gateways } from '../src/gateways';
 import type { Setting } from '../src/shared/settings';
-import { doorConnector } from './door';
 import { barrierConnector } from './barrier';
+import { doorConnector } from './door';
 import { paymentConnector } from './payment';
 import { smsConnector } from './sms';
 

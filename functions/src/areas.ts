@@ -1,5 +1,6 @@
 import { accounts } from './accounts';
 import { bills } from './bills';
+import { chat } from './chat';
 import { doors } from './doors';
 import { files } from './files';
 import { households } from './households';
@@ -8,13 +9,14 @@ import { parking } from './parking';
 import { payments } from './payments';
 import { postings } from './postings';
 import type { Area } from './shared/area';
-import { votes } from './votes';
 import { shop } from './shop';
+import { tickets } from './tickets';
+import { votes } from './votes';
 
 export const areas: Area[] = [
-  // In alphabetical order.
   accounts,
   bills,
+  chat,
   doors,
   files,
   households,
@@ -22,6 +24,7 @@ export const areas: Area[] = [
   parking,
   payments,
   postings,
-  votes,
   shop,
+  tickets,
+  votes,
 ];

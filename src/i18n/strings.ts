@@ -6,6 +6,7 @@ import { auditLog } from './auditLog';
 import { billRuns } from './billRuns';
 import { bills } from './bills';
 import { books } from './books';
+import { chat } from './chat';
 import { common } from './common';
 import { consoleStrings } from './console';
 import { desk } from './desk';
@@ -23,6 +24,7 @@ import { sheets } from './sheets';
 import { shop } from './shop';
 import { slips } from './slips';
 import { team } from './team';
+import { tickets } from './tickets';
 import { votes } from './votes';
 
 const areas = {
@@ -32,6 +34,7 @@ const areas = {
   billRuns,
   bills,
   books,
+  chat,
   common,
   console: consoleStrings,
   desk,
@@ -49,6 +52,7 @@ const areas = {
   shop,
   slips,
   team,
+  tickets,
   votes,
 };
 

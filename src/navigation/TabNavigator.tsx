@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useOpenedAlerts } from '../screens/notices/useOpenedAlerts';
+import { useOutboxRunner } from '../screens/chat/useOutboxRunner';
 import { useAutoOpen } from '../screens/doors/useAutoOpen';
+import { useOpenedAlerts } from '../screens/notices/useOpenedAlerts';
 import { usePushedNotices } from '../screens/notices/usePushedNotices';
 import { screenPropsOf } from './Gate';
 import { TabPill } from './TabPill';
@@ -12,6 +13,7 @@ const Tabs = createBottomTabNavigator();
 export function TabNavigator() {
   useOpenedAlerts();
   useAutoOpen();
+  useOutboxRunner();
   usePushedNotices();
 
   return (

@@ -4,6 +4,7 @@ import type { IconName } from '../components/Icon';
 import { useWorkplace } from '../context/place';
 import { useLive } from '../hooks/useLive';
 import { billMenu } from '../screens/bills/menu';
+import { chatMenu } from '../screens/chat/menu';
 import { consoleMenu } from '../screens/console/menu';
 import { doorMenu } from '../screens/doors/menu';
 import { householdMenu } from '../screens/households/menu';
@@ -11,8 +12,9 @@ import { noticeMenu } from '../screens/notices/menu';
 import { parkingMenu } from '../screens/parking/menu';
 import { paymentMenu } from '../screens/payments/menu';
 import { postingMenu } from '../screens/postings/menu';
-import { voteMenu } from '../screens/votes/menu';
 import { shopMenu } from '../screens/shop/menu';
+import { ticketMenu } from '../screens/tickets/menu';
+import { voteMenu } from '../screens/votes/menu';
 import type { Source } from '../services/live/sources';
 import { useAccess } from '../stores/session';
 import type { RouteParams } from './routes';
@@ -41,6 +43,8 @@ const menu: MenuEntry[] = [
   ...noticeMenu,
   ...voteMenu,
   ...shopMenu,
+  ...ticketMenu,
+  ...chatMenu,
 ].sort((a, b) => groups.indexOf(a.group) - groups.indexOf(b.group));
 
 /** The console screens that this person may open in an estate. */

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { accountRoutes, type AccountRoutes } from '../screens/accounts/routes';
 import { billRoutes, type BillRoutes } from '../screens/bills/routes';
+import { chatRoutes, type ChatRoutes } from '../screens/chat/routes';
 import { consoleRoutes, type ConsoleRoutes } from '../screens/console/routes';
 import { doorRoutes, type DoorRoutes } from '../screens/doors/routes';
 import { homeRoutes, type HomeRoutes } from '../screens/home/routes';
@@ -9,8 +10,9 @@ import { noticeRoutes, type NoticeRoutes } from '../screens/notices/routes';
 import { parkingRoutes, type ParkingRoutes } from '../screens/parking/routes';
 import { paymentRoutes, type PaymentRoutes } from '../screens/payments/routes';
 import { postingRoutes, type PostingRoutes } from '../screens/postings/routes';
-import { voteRoutes, type VoteRoutes } from '../screens/votes/routes';
 import { shopRoutes, type ShopRoutes } from '../screens/shop/routes';
+import { ticketRoutes, type TicketRoutes } from '../screens/tickets/routes';
+import { voteRoutes, type VoteRoutes } from '../screens/votes/routes';
 import type { RouteEntry } from './routeTable';
 import type { TabRoutes } from './tabs';
 
@@ -23,6 +25,7 @@ type EntryRoutes = {
 export type RouteParams = EntryRoutes &
   AccountRoutes &
   BillRoutes &
+  ChatRoutes &
   ConsoleRoutes &
   DoorRoutes &
   HomeRoutes &
@@ -32,12 +35,14 @@ export type RouteParams = EntryRoutes &
   PaymentRoutes &
   PostingRoutes &
   ShopRoutes &
+  TicketRoutes &
   VoteRoutes;
 
 /** Every signed-in screen that is not a tab. */
 export const routes: Record<string, RouteEntry> = {
   ...accountRoutes,
   ...billRoutes,
+  ...chatRoutes,
   ...consoleRoutes,
   ...doorRoutes,
   ...homeRoutes,
@@ -48,6 +53,7 @@ export const routes: Record<string, RouteEntry> = {
   ...postingRoutes,
   ...voteRoutes,
   ...shopRoutes,
+  ...ticketRoutes,
 };
 
 declare global {

@@ -13,6 +13,7 @@ import { formatMonth } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { overviewOf } from '../../services/books';
 import { applicationCount } from '../../services/households';
+import { openTicketCount } from '../../services/tickets';
 import { CollectionChart } from '../bills/books/CollectionChart';
 import { LargestArrears } from '../bills/books/LargestArrears';
 import { useExport } from '../bills/books/useExport';
@@ -35,6 +36,7 @@ export function ConsoleScreen({ navigation }: ScreenProps<'Console'>) {
     ),
   );
   const waiting = useLive(applicationCount(estateId)).data;
+  const openTickets = useLive(openTicketCount(estateId)).data;
   const [exporting, issuing] = [useExport('arrears'), useIssueMenu()];
   const shown = overview.data?.totals.find((totals) => totals.month === month);
 
@@ -71,6 +73,7 @@ export function ConsoleScreen({ navigation }: ScreenProps<'Console'>) {
                 label={t('households.approvals.waiting')}
                 onPress={() => navigation.navigate('Approvals')}
               />
+<Figure icon="build" tone="warning" value={String(openTickets ?? '–')} label={t('console.openTickets')} onPress={() => navigation.navigate('OfficeTickets')} />
             </View>
             <View className="flex-row flex-wrap gap-3">
               <CollectionChart totals={totals} chosen={month} onChoose={pick} />

@@ -5,9 +5,10 @@ import { SectionTitle } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { useIsOffline } from '../../stores/connection';
 import { useBillTodos } from '../bills/useBillTodos';
-import { useVoteTodos } from '../votes/useVoteTodos';
 import { useParkingTodos } from '../parking/useParkingTodos';
 import { useOrderTodos } from '../shop/useOrderTodos';
+import { useTicketTodos } from '../tickets/useTicketTodos';
+import { useVoteTodos } from '../votes/useVoteTodos';
 
 const shownTodos = 5;
 
@@ -20,6 +21,7 @@ export function TodoList({ home }: { home: Home }) {
     useVoteTodos(home),
     useParkingTodos(home),
     useOrderTodos(),
+    useTicketTodos(home),
   ];
   const todos = byArea.flatMap((list) => list ?? []).slice(0, shownTodos);
   const loading = byArea.includes(undefined) && !offline;

@@ -17,5 +17,7 @@ export const tiles: Tile[] = [
   { path: '/parking', icon: 'local-parking', tone: 'sky', label: 'parking.title' },
   { path: '/postings', icon: 'campaign', tone: 'warning', label: 'postings.title' },
   { path: '/votes', icon: 'how-to-vote', tone: 'violet', label: 'votes.title' },
+  { path: '/chat', icon: 'forum', tone: 'bad', label: 'chat.title' },
+  { path: '/service', icon: 'build', tone: 'good', label: 'tickets.title' },
   { path: '/shop', icon: 'storefront', tone: 'warning', label: 'shop.title', openToAll: true },
 ];

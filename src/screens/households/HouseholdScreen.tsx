@@ -11,6 +11,7 @@ import type { ScreenProps } from '../../navigation/routeTable';
 import { householdById, inviteOf, membersOf } from '../../services/households';
 import { HouseholdBills } from '../bills/HouseholdBills';
 import { HouseholdVehicles } from '../parking/HouseholdVehicles';
+import { HouseholdTickets } from '../tickets/HouseholdTickets';
 import { InvitePanel } from './InvitePanel';
 import { MemberRow } from './MemberRow';
 import { MoveOutSheet } from './MoveOutSheet';
@@ -55,6 +56,7 @@ export function HouseholdScreen({ navigation, route }: ScreenProps<'Household'>)
               }
             </Loaded>
             <HouseholdVehicles household={household} />
+            <HouseholdTickets household={household} />
             <SectionTitle>{t('roster.title')}</SectionTitle>
             <RosterPanel householdId={householdId} />
             <SectionTitle>{t('households.invite.title')}</SectionTitle>

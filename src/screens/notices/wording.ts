@@ -7,8 +7,9 @@ import { doorNotices } from '../doors/notices';
 import { householdNotices } from '../households/notices';
 import { parkingNotices } from '../parking/notices';
 import { paymentNotices } from '../payments/notices';
-import { voteNotices } from '../votes/notices';
 import { shopNotices } from '../shop/notices';
+import { ticketNotices } from '../tickets/notices';
+import { voteNotices } from '../votes/notices';
 
 export interface WordedNotice {
   icon: IconName;
@@ -33,6 +34,7 @@ const wording: NoticeWording<NoticeContent> = {
   ...paymentNotices,
   ...voteNotices,
   ...shopNotices,
+  ...ticketNotices,
 };
 
 export function wordNotice({ kind, values }: Notice): WordedNotice {
