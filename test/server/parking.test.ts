@@ -256,3 +256,16 @@ test('old stays are forgotten, unless they are still owed for', async () => {
   expect(await carPark.staysOf(settled)).toEqual([]);
   expect(await carPark.staysOf(owed)).toMatchObject([{ status: 'unpaid' }]);
 });
+
+test('a forgotten stay takes its plate off its payment', async () => {
+  const resident = await estate.addResident();
+  const vehicle = await carPark.register(resident);
+  const stay = await carPark.park(100, vehicle.plate);
+  const paymentId = randomId();
+  await resident.at()('parking', 'pay', { ...vehicle, ...stay, paymentId, shownFen: 1000 });
+  await provider.pay(paymentId);
+  await carPark.driveOut(vehicle.plate);
+  await db.doc(`parkingSessions/${stay.sessionId}`).update({ forgetAt: 1 });
+  await runJob('forgetParking');
+  expect(await stored(`payments/${paymentId}`)).toMatchObject({ reference: '', amountFen: 1000 });
+});

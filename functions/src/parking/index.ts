@@ -1,16 +1,15 @@
 import { Hono } from 'hono';
-import type { Area, Context, WebEnv } from '../shared/area';
-import { deleteEach } from '../shared/bulk';
+import type { Area, WebEnv } from '../shared/area';
 import { serve } from '../shared/operations';
 import { signedRequestOf } from '../shared/web';
 import { answerReport } from './barrier';
 import { configure, removeGate, saveGate } from './carPark';
 import { exitPage } from './exitPage';
+import { forgetParking } from './forget';
 import * as guard from './guard';
 import { pay } from './pay';
 import { depart, erase, exportData } from './people';
 import { endPermit, grantPermit } from './permits';
-import { plateTurns, reports, sessions } from './store';
 import {
   addVehicle,
   approveVehicle,
@@ -26,11 +25,6 @@ const routes = new Hono<WebEnv>().route('/', exitPage).post('/hooks/barrier', as
   const { body, headers } = gateways.barrier.reply(request, answer);
   return c.body(body, 200, headers);
 });
-
-async function forgetParking({ now }: Context) {
-  for (const collection of [sessions, reports, plateTurns])
-    await deleteEach(collection.where('forgetAt', '<=', now).select('forgetAt'));
-}
 
 export const parking: Area = {
   name: 'parking',

@@ -10,7 +10,7 @@ import { docsOf, pagesOf } from '../shared/documents';
 import { db } from '../shared/firebase';
 import { auditLog } from '../shared/operations';
 import { saveSession } from './sessions';
-import { changeCar, gates, sessions, vehicles } from './store';
+import { gates, sessions, vehicles, type Car } from './store';
 import { deleteVehicle } from './vehicles';
 
 const vehiclesAddedBy = (uid: string) => vehicles.where('userId', '==', uid);
@@ -56,26 +56,25 @@ async function eraseStays(uid: string) {
   }
 }
 
+async function erasePlate({ estateId, plate }: Car) {
+  if (plate === null) return;
+  const paid = payments
+    .where('estateId', '==', estateId)
+    .where('reference', '==', formatPlate(plate));
+  const holding = gates.where('estateId', '==', estateId).where('waiting.plate', '==', plate);
+  await writeEach(paid, (writer, { ref }) => writer.update(ref, { reference: '' }));
+  await writeEach(holding, (writer, { ref }) => writer.update(ref, { waiting: null }));
+}
+
 export async function erase(uid: string, { now }: Context) {
   const { vehicles: owned, parkingSessions: stays } = await exportData(uid);
   // A pending vehicle may be somebody else's car.
   const approved = owned.filter(({ status }) => status === 'approved');
   const cars = new Map([...approved, ...stays].map((car) => [car.estateId + car.plate, car]));
-  const forParking = payments.where('purpose', '==', 'parking');
-  const paid = [forParking.where('payerId', '==', uid)];
-  for (const { estateId, plate } of cars.values()) {
-    if (plate === null) continue;
-    const reference = formatPlate(plate);
-    paid.push(forParking.where('estateId', '==', estateId).where('reference', '==', reference));
-    const holding = gates.where('estateId', '==', estateId).where('waiting.plate', '==', plate);
-    await writeEach(holding, (writer, { ref }) => writer.update(ref, { waiting: null }));
-  }
 
   const gone = FieldValue.delete();
   await Promise.all([
-    ...paid.map((query) =>
-      writeEach(query, (writer, { ref }) => writer.update(ref, { reference: '' })),
-    ),
+    ...[...cars.values()].map(erasePlate),
     writeEach(auditLog.where('details.userId', '==', uid), (writer, { ref }) =>
       writer.update(ref, 'details.plate', gone, 'details.misread', gone),
     ),
