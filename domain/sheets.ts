@@ -7,8 +7,8 @@ export const sheetLimits = {
   rows: 50_000,
   /** Columns further right are not looked at. */
   columns: 200,
-  /** An xlsx file is a zip archive. A full list of 50,000 households unpacks to about 25 MB. */
-  unpackedBytes: 40 * megabyte,
+  /** An xlsx file is a zip archive. Reading one takes about nine times its unpacked size. */
+  unpackedBytes: 30 * megabyte,
   /** Rows times columns, the empty ones between filled cells included. */
   cells: 3_000_000,
   /** How many problems are named. The rest are counted. */

@@ -43,14 +43,14 @@ function refusalText({ code, values: { heading, row } }: Refusal) {
     sheetTooLarge: 'the file is over 5 MB; split it',
     sheetTooLong: 'the file has more than 50,000 rows; split it',
     sheetUnpacksTooLarge:
-      'the file unpacks to more than 40 MB or 3 million cells; save the list alone, or as CSV',
+      'the file unpacks to more than 30 MB or 3 million cells; save the list alone, or as CSV',
     sheetUnreadable:
       'the file cannot be read as a spreadsheet; save it as xlsx, or as CSV in UTF-8',
     sheetOldFormat: 'this is an old xls file, or it has a password; save it as xlsx or CSV',
     sheetEmpty: 'the file has no rows of households',
     sheetLacksColumn: `no column is headed "${heading}"`,
     sheetColumnTwice: `two columns are headed "${heading}"`,
-    sheetOpenQuote: `a quotation mark in row ${row} is never closed`,
+    sheetOpenQuote: `a quotation mark in row ${row} is unclosed or out of place`,
     sheetHasProblems: 'some rows have problems',
   } satisfies Record<SheetRefusal, string>;
   return texts[code] ?? code;

@@ -41,7 +41,7 @@ export const sheets = defineStrings(
       sheetEmpty: 'This file has no rows to read. Fill it in below the headings.',
       sheetLacksColumn: 'No column is headed “{{heading}}”. Add that heading, or use the template.',
       sheetColumnTwice: 'Two columns are headed “{{heading}}”. Rename or remove one.',
-      sheetOpenQuote: 'A quotation mark in row {{row}} is never closed. Remove it or close it.',
+      sheetOpenQuote: 'A quotation mark in row {{row}} is unclosed or out of place. Remove it.',
       sheetHasProblems:
         'Some rows have problems, so nothing was saved. Choose the file again to see them.',
     },
@@ -81,7 +81,7 @@ export const sheets = defineStrings(
       sheetEmpty: '文件里没有可读取的行，请在表头下方填写。',
       sheetLacksColumn: '找不到“{{heading}}”这一列，请补上表头或使用模板。',
       sheetColumnTwice: '有两列的表头都是“{{heading}}”，请改名或删除其中一列。',
-      sheetOpenQuote: '第 {{row}} 行的引号没有闭合，请删除或补全。',
+      sheetOpenQuote: '第 {{row}} 行的引号没有闭合或位置不对，请将其删除。',
       sheetHasProblems: '部分行有问题，未保存任何内容。请重新选择文件查看。',
     },
   },

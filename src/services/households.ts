@@ -49,7 +49,7 @@ export interface HouseholdFilter {
 export function householdsIn(estateId: string, filter: HouseholdFilter): Source<ListedHousehold[]> {
   const phone = parsePhone(filter.unit);
   if (phone) return householdsByPhone(estateId, phone);
-  const { building, unit } = splitAddress(filter.unit) ?? filter;
+  const { building, unit } = (!filter.building && splitAddress(filter.unit)) || filter;
   const unitStart = parseUnit(unit) ?? unit.trim();
   return livePages<Household>(`householdsIn:${estateId}:${building}:${unitStart}`, () =>
     query(

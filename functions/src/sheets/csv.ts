@@ -1,25 +1,28 @@
 import { refuse } from '../../../domain/errors';
 import { sheetLimits } from '../../../domain/sheets';
-import { headingRows, tidy, type Grid, type Line } from './grid';
+import { headingRows, maxLines, tidy, type Grid, type Line } from './grid';
 
-const detectEncodings = ['UTF-8', 'UTF-8-SIG', 'UTF-16', 'UTF-16LE', 'UTF-16BE', 'GB18030', 'Big5'];
+const encodings = 'utf-8 utf-8-sig utf-16 utf-16-le utf-16-be gb18030 big5'.split(' ');
 const separators = [',', '\t', ';', '|', '，', '；', ' '];
-// Blank lines do not count as rows, but there is an end to them too.
-const maxLines = 4 * sheetLimits.rows;
+
+async function decode(bytes: Uint8Array) {
+  const { chardet } = await import('jschardet');
+  // A few Chinese names can pass for Western text, which never has three accents in a row.
+  const western = /[\x80-\xff]{3}/.test(Buffer.from(bytes).toString('latin1')) ? [] : ['cp1252'];
+  const includeEncodings = [...encodings, ...western];
+  const { encoding } = chardet.detect(bytes, { includeEncodings, maxBytes: sheetLimits.bytes });
+  // TextDecoder spells these otherwise, and takes plain UTF-16 for little-endian.
+  const label = bytes[0] === 0xfe ? 'utf-16be' : encoding?.replace(/-sig$|-(?=[lb]e$)/i, '');
+  return new TextDecoder(label ?? refuse('sheetUnreadable'), { fatal: true }).decode(bytes);
+}
 
 /** The separator is the one that shows most headings, since a title above them misleads a count. */
 export async function readCsv(
   bytes: Uint8Array,
   countHeadings: (rows: Line[]) => number,
 ): Promise<Grid> {
-  const [{ detect }, { default: Papa }] = await Promise.all([
-    import('jschardet'),
-    import('papaparse'),
-  ]);
-  const encoding = detect(bytes, { detectEncodings }).encoding ?? refuse('sheetUnreadable');
-  const text = new TextDecoder(encoding.replace(/-SIG$/i, ''), { fatal: true })
-    .decode(bytes)
-    .replace(/\r\n?/g, '\n');
+  const { default: Papa } = await import('papaparse');
+  const text = (await decode(bytes)).replace(/\r\n?/g, '\n');
 
   function parse(delimiter: string, preview: number) {
     const { data, errors, meta } = Papa.parse<string[]>(text, {

@@ -1,3 +1,5 @@
+import { sheetLimits } from '../../../domain/sheets';
+
 /** A filled cell. A date is the day that the spreadsheet shows, at UTC. */
 export type Cell = string | number | Date;
 export type Line = (Cell | null)[];
@@ -14,6 +16,8 @@ export interface Grid {
 
 /** How far down the headings may stand. */
 export const headingRows = 50;
+/** Blank lines do not count as rows, but there is an end to them too. */
+export const maxLines = 2 * sheetLimits.rows + headingRows;
 
 export function textOf(cell: Cell) {
   if (cell instanceof Date) return (cell.toJSON() ?? '').slice(0, 10);

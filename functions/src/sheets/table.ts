@@ -22,13 +22,14 @@ const cellAt = (line: Line, at: number) => (says(nothing, line[at]) ? null : (li
 
 /** Blank rows, totals, remarks, units of measure, and the headings again on each printed page. */
 function isDecoration(line: Line, index: number, { places, index: headingIndex }: Headings) {
-  const first = line.find((_, at) => cellAt(line, at) !== null);
-  if (says(remark, first)) return true;
   if (places.every(({ at }) => cellAt(line, at) === null)) return true;
 
   const required = places.filter(({ column }) => column.required);
   const cells = required.map(({ at }) => cellAt(line, at));
-  if ((cells.includes(null) ? line : cells).some((cell) => says(total, cell))) return true;
+  // A complete row stays, whatever its notes say.
+  const complete = required.every(({ column, at }) => column.grouped || cellAt(line, at) !== null);
+  if ((complete ? cells : line).some((cell) => says(total, cell) || says(remark, cell)))
+    return true;
   if (required.every(({ at, heading }) => textOf(line[at] ?? '').replace(/\s+/g, ' ') === heading))
     return true;
   const hasFigure = line.some((cell) => /^\d/.test(textOf(cell ?? '')));

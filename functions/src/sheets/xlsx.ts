@@ -1,9 +1,8 @@
 import { refuse } from '../../../domain/errors';
 import { sheetLimits } from '../../../domain/sheets';
-import { tidy, type Grid } from './grid';
+import { maxLines, tidy, type Grid } from './grid';
 import { unpack } from './unpack';
 
-const excelRows = 2 ** 20;
 const emptyTab = Buffer.from('<worksheet><sheetData/></worksheet>');
 
 const columnAt = (letters = '') =>
@@ -17,33 +16,24 @@ const attributeOf = (tag: string | undefined, name: string) =>
 
 /** The library fills every gap, so one cell in a far corner would take gigabytes. */
 function checkExtent(tabs: (Buffer | undefined)[]) {
-  const total = { bytes: 0, cells: 0, rows: 0 };
+  const total = { cells: 0, rows: 0 };
   for (const tab of tabs) {
-    const xml = tab?.toString('latin1') ?? '';
-    let [rows, filledRows, filledColumns, tagEnd] = [0, 0, 0, 0];
-    for (const { 1: place, index } of xml.matchAll(/[<:]row\b|\sr\s*=\s*["']([^"']{0,12})/g)) {
+    let [rows, columns] = [0, 0];
+    for (const [, place] of tab
+      ?.toString('latin1')
+      .matchAll(/[<:]row\b|\sr\s*=\s*["']([^"']{0,12})/g) ?? []) {
       if (place === undefined) {
         rows++;
         continue;
       }
       const [, letters, row] = /^([A-Z]{0,3})(\d{1,7})$/.exec(place) ?? refuse('sheetUnreadable');
       rows = Math.max(rows, Number(row));
-      if (tagEnd < index) tagEnd = xml.indexOf('>', index);
-      if (tagEnd < 0) refuse('sheetUnreadable');
-      if (!letters || xml[tagEnd - 1] === '/') continue;
-      filledRows = rows;
-      filledColumns = Math.max(filledColumns, columnAt(letters) + 1);
+      columns = Math.max(columns, columnAt(letters) + 1);
     }
-    total.bytes += xml.length;
-    total.cells += filledRows * filledColumns;
     total.rows += rows;
-    if (filledRows > 2 * sheetLimits.rows) refuse('sheetTooLong');
-    if (
-      total.bytes > sheetLimits.unpackedBytes ||
-      total.cells > sheetLimits.cells ||
-      total.rows > 2 * excelRows
-    )
-      refuse('sheetUnpacksTooLarge');
+    total.cells += rows * columns;
+    if (total.rows > maxLines) refuse('sheetTooLong');
+    if (total.cells > sheetLimits.cells) refuse('sheetUnpacksTooLarge');
   }
 }
 
@@ -68,21 +58,30 @@ function mergesIn(tab: Buffer | undefined) {
   return new Map(ranges);
 }
 
-/** The library takes `#REF!` for an empty cell. As text, it is named as a problem. */
-const withErrorsAsText = (part: Buffer) =>
-  part.includes(' t="e"')
-    ? Buffer.from(part.toString('latin1').replaceAll(' t="e"', ' t="str"'), 'latin1')
-    : part;
+/**
+ * Formatting alone can fill a million rows, so empty cells and rows go. The library takes `#REF!`
+ * for an empty cell; as text, it is named as a problem.
+ */
+const essentialsOf = (tab: Buffer) =>
+  Buffer.from(
+    tab
+      .toString('latin1')
+      .replace(/<c\b[^<>]*\/>/g, '')
+      .replace(/<row\b[^<>]*(\/>|><\/row>)/g, '')
+      .replaceAll(' t="e"', ' t="str"'),
+    'latin1',
+  );
 
 /** Packs the checked parts again, so that the library meets nothing else. */
 async function vet(bytes: Uint8Array) {
   const [{ zipSync }, parts] = await Promise.all([import('fflate'), unpack(bytes)]);
   const tabs = tabsOf(parts);
-  for (const { path, hidden } of tabs) if (hidden) parts.set(path, emptyTab);
+  if (new Set(tabs.map(({ path }) => path)).size < tabs.length) refuse('sheetUnreadable');
+  for (const { path, hidden } of tabs)
+    parts.set(path, hidden ? emptyTab : essentialsOf(parts.get(path) ?? emptyTab));
   checkExtent(tabs.map(({ path }) => parts.get(path)));
-  const files = [...parts].map(([path, part]) => [path, withErrorsAsText(part)] as const);
   return {
-    workbook: Buffer.from(zipSync(Object.fromEntries(files), { level: 0 }).buffer),
+    workbook: Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 }).buffer),
     merges: tabs.map(({ path }) => mergesIn(parts.get(path))),
   };
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RosterFacts } from '../../../domain/households';
+import { Button } from '../../components/Button';
 import { everyHousehold, HouseholdSearch } from '../../components/forms/HouseholdSearch';
 import { TablePage } from '../../components/TablePage';
 import { Text } from '../../components/Text';
@@ -29,7 +30,7 @@ function FactCell({ householdId, name }: { householdId: string; name: keyof Rost
 
 export function HouseholdsScreen({ navigation }: ScreenProps<'Households'>) {
   const { t } = useTranslation();
-  const { estateId } = useWorkplace();
+  const { estateId, wide } = useWorkplace();
   const [filter, setFilter] = useState(everyHousehold);
   const [adding, setAdding] = useState(false);
   const households = useLive(householdsIn(estateId, filter));
@@ -44,7 +45,7 @@ export function HouseholdsScreen({ navigation }: ScreenProps<'Households'>) {
       <TablePage
         title={t('households.title')}
         actions={[
-          importing,
+          ...(wide ? [importing] : []),
           {
             icon: 'add',
             primary: true,
@@ -52,7 +53,12 @@ export function HouseholdsScreen({ navigation }: ScreenProps<'Households'>) {
             onPress: () => setAdding(true),
           },
         ]}
-        header={<HouseholdSearch estateId={estateId} filter={filter} onChange={setFilter} />}
+        header={
+          <>
+            {!wide && <Button kind="soft" {...importing} />}
+            <HouseholdSearch estateId={estateId} filter={filter} onChange={setFilter} />
+          </>
+        }
         live={households}
         empty={
           filter.unit
@@ -65,7 +71,7 @@ export function HouseholdsScreen({ navigation }: ScreenProps<'Households'>) {
                 icon: 'groups',
                 title: t('households.list.emptyTitle'),
                 body: t('households.list.emptyBody'),
-                action: importing,
+                action: wide ? importing : undefined,
               }
         }
         columns={[

@@ -1,0 +1,175 @@
+import { readFileSync } from 'node:fs';
+import { db } from '../../functions/src/shared/firebase';
+import { issueBill } from '../support/bills';
+import { deskSize } from '../support/browser';
+import { stored } from '../support/estate';
+import { newPerson, newPhone } from '../support/people';
+import { csvOf, largeRoster } from '../support/rosters';
+import { showToCamera } from './camera';
+import { button, dialog, expect, see, tap, test, type } from './fixtures';
+
+async function upload(page, buffer) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tap(page, /^Choose (a|another) file$/),
+  ]);
+  await chooser.setFiles({ name: 'households.csv', mimeType: 'text/csv', buffer });
+}
+
+/** Opens what was sent to the printer as a page of its own. */
+async function printed(page, opener) {
+  await page.evaluate(() => {
+    globalThis.printed = undefined;
+    const keep = ({ addedNodes: [node] }) => (globalThis.printed ??= node?.srcdoc);
+    new MutationObserver((changes) => changes.forEach(keep)).observe(document.body, {
+      childList: true,
+    });
+  });
+  await tap(page, opener);
+  const source = await (await page.waitForFunction(() => globalThis.printed)).jsonValue();
+  const paper = await page.context().newPage();
+  await paper.setViewportSize(deskSize);
+  await paper.setContent(source);
+  await paper.addStyleTag({ content: 'svg { zoom: 3 }' });
+  return paper;
+}
+
+test('an empty estate imports 3,000 households, and the office finds one', async ({
+  estate,
+  open,
+}) => {
+  test.slow();
+  const page = await open(estate.manager, '/office/households', { viewport: deskSize });
+  const households = db.collection('households').where('estateId', '==', estate.estateId).count();
+  await tap(page, 'Import households');
+  const [template] = await Promise.all([
+    page.waitForEvent('download'),
+    tap(page, 'Get the template'),
+  ]);
+  expect(template.suggestedFilename()).toBe('Households template.xlsx');
+
+  await upload(page, Buffer.alloc(5 * 2 ** 20 + 1));
+  await see(page, 'over 5 MB');
+  await upload(page, readFileSync('test/domain/rosters/refuse-bad-rows.csv'));
+  await expect(page.getByRole('listitem')).toHaveText([
+    /Row 3.*Row 2/,
+    /Row 4.*is empty/,
+    /Row 5.*not a number/,
+  ]);
+
+  await upload(page, largeRoster(3000));
+  await tap(page, 'Import 3,000 households');
+  expect((await households.get()).data().count).toBe(0);
+  let calls = 0;
+  await page.route('**/tongyuan-households', (route) =>
+    ++calls === 2 ? route.abort() : route.continue(),
+  );
+  await tap(dialog(page), 'Import');
+  await see(page, '0 of 3,000 rows done');
+  await button(page, 'Go on importing').click({ timeout: 60_000 });
+  await see(page, '3,000 households imported', { timeout: 60_000 });
+  expect((await households.get()).data().count).toBe(3000);
+
+  await tap(page, 'See the households');
+  await page.getByRole('searchbox').fill('137 0000 2999');
+  await expect(button(page, /Building 25, 3004.*业主2999/)).toBeVisible();
+  await page.getByRole('searchbox').fill('７栋1202');
+  await tap(page, 'Building 7, 1202');
+  await tap(page, 'Edit the entry');
+  await type(page, 'Floor area', '九十');
+  await tap(page, 'Save');
+  await see(page, 'Type an area');
+  await type(page, 'Floor area', '９１.５㎡');
+  await tap(page, 'Save');
+  await see(page, '91.50 m²');
+});
+
+test('owners are approved together, slips scan, and a tenant moves out', async ({
+  estate,
+  open,
+}) => {
+  const home = await estate.addHousehold('3', '1202');
+  const owners = [
+    await estate.addApplicant(home, { nickname: 'Lin' }),
+    await estate.addApplicant(await estate.addHousehold('3', '801')),
+  ];
+  const tenant = await estate.addResident(home, { nickname: 'Zhao', relation: 'tenant' });
+  await issueBill(estate, home, 12_000, { title: '<b>Water</b>' });
+
+  const page = await open(estate.manager, '/office/import-households');
+  await upload(
+    page,
+    csvOf(
+      'Building,Unit,Phone,Notes',
+      owners.map(({ unit, phone }) => `3,${unit},${phone}`),
+    ),
+  );
+  await see(page, 'These columns are not read: Notes');
+  await tap(page, 'Import 2 households');
+  await tap(dialog(page), 'Import');
+  await tap(page, 'Print slips');
+
+  const invites = await printed(page, 'Print 2 slips');
+  const newcomer = await open(await newPerson(), '/join');
+  await showToCamera(newcomer, await invites.locator('svg').last().screenshot());
+  await tap(newcomer, 'Scan the invite QR');
+  await expect(button(newcomer, 'Unit: 1202')).toBeVisible();
+
+  await page.getByRole('radio', { name: 'What is owed' }).click();
+  await page.getByRole('switch', { name: 'Only households that owe' }).click();
+  await expect((await printed(page, 'Print 1 slip')).getByRole('article')).toHaveText(
+    /Building 3, 1202.*¥120.00.*<b>Water<\/b>/s,
+  );
+
+  await page.goto('/office/approvals');
+  await tap(page, '2 applications match the roster');
+  await tap(dialog(page), 'Approve all 2 as owners');
+  await see(page, 'Nobody is waiting');
+
+  await page.goto(`/office/households/${home.householdId}`);
+  await tap(page, 'Move-out');
+  await see(page, '¥120.00 is still owed');
+  await tap(dialog(page), 'Record the move-out');
+  await see(page, 'Leaving: 1. Staying: 1.');
+  await tap(dialog(page), 'Record the move-out');
+  await see(page, 'Move-out recorded');
+  expect((await stored(`access/${tenant.uid}`)).homes).toEqual({});
+  await see(page, 'Applicant Lin');
+});
+
+test('a manager runs the team and the settings, and the audit log tells of it', async ({
+  estate,
+  open,
+}) => {
+  const [page, phone] = [
+    await open(estate.manager, '/office/team', { viewport: deskSize }),
+    newPhone(),
+  ];
+  await tap(page, 'Manager (you)');
+  await tap(page, 'Remove from the team');
+  await tap(dialog(page), /^Remove$/);
+  await see(page, 'An estate needs a manager');
+  await tap(dialog(page), 'Close');
+
+  await tap(page, 'Add a colleague');
+  await type(page, 'Mobile number', phone);
+  await page.getByRole('radio', { name: 'Guard' }).click();
+  await tap(dialog(page), 'Appoint');
+  await tap(page.getByRole('dialog', { name: 'as Guard?' }), 'Appoint');
+  await tap(page, /Not signed in yet.*Guard/);
+  await tap(page, 'Remove from the team');
+  await tap(dialog(page), /^Remove$/);
+  await expect(button(page, /Not signed in yet/)).toHaveCount(0);
+
+  await tap(page, 'Estate settings');
+  await type(page, 'Opening hours', 'Weekdays only');
+  await tap(page, 'Save');
+  await see(page, /^Saved$/);
+
+  await tap(page, 'Audit log');
+  await expect(
+    button(page, /Changed the estate’s settings.*Opening hours: Weekdays only.*Manager/),
+  ).toBeVisible();
+  await tap(page, /Removed a colleague.*Neighbour \d+ · Guard/);
+  await expect(dialog(page)).toContainText('Done byManager');
+});
