@@ -43,7 +43,7 @@ export const overviewOf = (estateId: string, months: Month[]) =>
     () => [
       latest(estateId, 'bills', 'issuedAt'),
       latest(estateId, 'bills', 'closedAt'),
-      latest(estateId, 'billRuns', 'startedAt'),
+      query(latest(estateId, 'billRuns', 'startedAt'), where('resumeAt', '==', null)),
       latest(estateId, 'arrears', 'owedFen'),
     ],
     async () => {

@@ -1,7 +1,15 @@
 import { readFile } from 'node:fs/promises';
 import { formatYuan } from '../../domain/money';
 import { db } from '../../functions/src/shared/firebase';
-import { fenIn, manyFlats, rowsOfWorkbook, storeRoster, sum, totalOf } from '../support/billing';
+import {
+  discardBooks,
+  fenIn,
+  manyFlats,
+  rowsOfWorkbook,
+  storeRoster,
+  sum,
+  totalOf,
+} from '../support/billing';
 import { inDays, issueBill, payAll } from '../support/bills';
 import { deskSize } from '../support/browser';
 import { storedWhere } from '../support/estate';
@@ -63,6 +71,9 @@ test('3,000 households are billed by a plan, one pays, and the overview and the 
   expect([arrears.length, fenIn(arrears, 'Total owed')]).toEqual([2999, expectedFen - 11_100]);
   expect(arrears[0].For).toMatch(/^=Service fee /);
   expect(fenIn(await exported(office, 'Payments'), 'Kept')).toBe(11_100);
+
+  await Promise.all([office, page].map((each) => each.goto('about:blank')));
+  await discardBooks(estate);
 });
 
 test('opening arrears come from a sheet once, lead the overview, and get a reminder', async ({

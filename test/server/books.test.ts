@@ -77,6 +77,19 @@ describe('the desk', () => {
     expect((await quick.bill()).status).toBe('paid');
   });
 
+  test('it stays open while the provider is down, and money that comes after all goes back', async () => {
+    const { resident, cash, bill } = await owing();
+    const { paymentId } = await payAll(resident, 12_000);
+    await provider.misbehave(paymentId, { down: true });
+    await perform('bills', 'settle', cash);
+    await provider.misbehave(paymentId, {});
+    await payAtProvider({ paymentId }, Date.now());
+    expect([(await bill()).settledBy, await provider.refundsOf(paymentId)]).toEqual([
+      'cash',
+      [12_000],
+    ]);
+  });
+
   test('reversing a receipt reopens its bills, once', async () => {
     const { bill, arrears, cash, payOnline } = await owing();
     const reverse = () => perform('bills', 'reverseSettlement', { ...cash, reason: 'Wrong flat' });

@@ -42,6 +42,24 @@ export async function storeRoster({ estateId }, flats) {
   return homes;
 }
 
+/** The emulator scans a whole collection for every query, so a large estate slows all later ones. */
+export async function discardBooks({ estateId }) {
+  const writer = db.bulkWriter({ throttling: false });
+  for (const name of [
+    'arrears',
+    'bills',
+    'feePlans',
+    'households',
+    'invites',
+    'notices',
+    'roster',
+  ]) {
+    const { docs } = await db.collection(name).where('estateId', '==', estateId).select().get();
+    for (const { ref } of docs) void writer.delete(ref);
+  }
+  await writer.close();
+}
+
 export const planInput = ({ estateId }, terms = {}) => ({
   estateId,
   planId: randomId(),

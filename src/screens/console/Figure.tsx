@@ -17,10 +17,10 @@ export function Figure({ icon, tone, value, label, onPress }: Props) {
     <Pressable
       role="button"
       onPress={onPress}
-      className="grow basis-56 flex-row items-center gap-3 rounded-panel border border-line bg-surface p-4 active:opacity-70"
+      className="min-w-56 max-w-full grow flex-row items-center gap-3 rounded-panel border border-line bg-surface p-4 active:opacity-70"
     >
       <TintedIcon name={icon} tone={tone} />
-      <View className="flex-1">
+      <View className="shrink">
         <Text variant="headline">{value}</Text>
         <Text variant="caption">{label}</Text>
       </View>

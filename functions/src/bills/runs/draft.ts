@@ -1,3 +1,4 @@
+import pMap from 'p-map';
 import type { BillRun, SkipReason } from '../../../../domain/billRuns';
 import type { Bill } from '../../../../domain/bills';
 import type { Address, Household } from '../../../../domain/households';
@@ -48,14 +49,14 @@ const valuesInOneQuery = 30;
 async function historyOf(charges: Charge[]) {
   const history = new Map<string, { bills: number; standingFen?: number }>();
   const chargeIds = [...new Set(charges.map(({ chargeId }) => chargeId))];
-  for (const some of inBatches(chargeIds, valuesInOneQuery)) {
-    const fields = ['chargeId', 'householdId', 'status', 'settlementId', 'totalFen'] as const;
-    for (const bill of await fieldsOfAll(bills.where('chargeId', 'in', some), ...fields)) {
-      const key = `${bill.chargeId}/${bill.householdId}`;
-      const { bills: count = 0, standingFen } = history.get(key) ?? {};
-      const stands = bill.status !== 'void' || bill.settlementId !== null;
-      history.set(key, { bills: count + 1, standingFen: stands ? bill.totalFen : standingFen });
-    }
+  const fields = ['chargeId', 'householdId', 'status', 'settlementId', 'totalFen'] as const;
+  const billsFor = (some: string[]) => fieldsOfAll(bills.where('chargeId', 'in', some), ...fields);
+  const earlier = await pMap(inBatches(chargeIds, valuesInOneQuery), billsFor, { concurrency: 8 });
+  for (const bill of earlier.flat()) {
+    const key = `${bill.chargeId}/${bill.householdId}`;
+    const { bills: count = 0, standingFen } = history.get(key) ?? {};
+    const stands = bill.status !== 'void' || bill.settlementId !== null;
+    history.set(key, { bills: count + 1, standingFen: stands ? bill.totalFen : standingFen });
   }
   return history;
 }

@@ -37,7 +37,7 @@ export const billColumns = {
     required: true,
   },
   title: {
-    headings: ['费用名称', 'Title', '收费项目', '费用项目', '账单名称', 'Item', 'Description'],
+    headings: ['费用名称', 'Title', '收费项目', '费用项目', '账单名称', 'Item'],
     read: textReader(billLimits.title),
   },
   period: {

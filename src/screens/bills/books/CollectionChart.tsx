@@ -56,10 +56,11 @@ export function CollectionChart({ totals, chosen, onChoose }: Props) {
   const shown = totals.find(({ month }) => month === chosen);
   return (
     <Panel className="max-w-full grow basis-96">
-      <View className="min-h-12 justify-center px-2">
+      <View className="min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-2">
         <Text role="heading" aria-level={2} variant="heading">
           {t('books.collectionRate')}
         </Text>
+        <Text variant="caption">{formatMonth(chosen)}</Text>
       </View>
       <View role="radiogroup" aria-label={t('books.collectionRate')} className="grow flex-row">
         {totals.map((each) => (

@@ -25,7 +25,7 @@ function NarrowRow({
     <Pressable
       role="button"
       onPress={onPress}
-      className="min-h-14 flex-row flex-wrap items-center gap-x-3 gap-y-1 border-t border-line p-2 active:opacity-70"
+      className="min-h-14 flex-row flex-wrap content-center items-center gap-x-3 gap-y-1 border-t border-line p-2 active:opacity-70"
     >
       <Text variant="strong" className="max-w-full grow">
         {title}
@@ -44,7 +44,7 @@ export function LargestArrears() {
 
   return (
     <Panel className="max-w-full grow basis-96">
-      <View className="min-h-12 flex-row flex-wrap items-center justify-between pl-2">
+      <View className="min-h-12 flex-row flex-wrap content-center items-center justify-between pl-2">
         <Text role="heading" aria-level={2} variant="heading">
           {t('books.largestArrears')}
         </Text>

@@ -136,7 +136,7 @@ function PlanForm({ plan }: { plan?: FeePlan }) {
           on={followsRoster}
           onChange={(on) => setValue('followsRoster', on, { shouldDirty: true })}
         />
-        <Text variant="caption">{t(`billRuns.plan.rosterHints.${basis}`)}</Text>
+        {followsRoster && <Text variant="caption">{t(`billRuns.plan.rosterHints.${basis}`)}</Text>}
       </Panel>
       <Panel>
         <SelectField
