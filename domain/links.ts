@@ -8,6 +8,12 @@ export const cashierReturnLink = `${appScheme}cashier-return`;
 /** What a household's payment QR holds: a page that also works without the app. */
 export const payLink = (serverUrl: string, token: string) => `${serverUrl}/pay/${token}`;
 
+/** Dials the first number in what the office typed, without a label or an extension beside it. */
+export function dialLink(typed: string) {
+  const number = /\+?\d{3,}/.exec(typed.normalize('NFKC').replace(/[\s().‐-―-]/g, ''));
+  return number && `tel:${number[0]}`;
+}
+
 export type Invitation = Address & { estateId: string; code: string };
 
 const invitePrefix = `${appScheme}join?`;

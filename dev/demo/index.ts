@@ -1,3 +1,4 @@
+import { language as languages, type Language } from '../../domain/fields';
 import { estates } from '../../functions/src/households/store';
 import { runJob } from '../perform';
 import { seedBills } from './bills';
@@ -24,18 +25,18 @@ const areaSeeds: ((demo: Demo) => Promise<void>)[] = [
   seedTickets,
 ];
 
-/** Two lived-in estates, made by the real operations with the clock turned back. */
+/** A lived-in estate, made by the real operations with the clock turned back. */
+export async function seedDemoEstate(language: Language, now: number) {
+  const demo = await seedEstate(language, now);
+  await Promise.all(areaSeeds.map((seed) => seed(demo)));
+  // A permit's bill would change a total that the others are paying.
+  await seedParking(demo);
+  await seedReadMarks(demo);
+  return demo;
+}
+
 export async function seedDemoOnce() {
   if (!(await estates.limit(1).get()).empty) return;
-  const now = Date.now();
-  await Promise.all(
-    (['zh', 'en'] as const).map(async (language) => {
-      const demo = await seedEstate(language, now);
-      await Promise.all(areaSeeds.map((seed) => seed(demo)));
-      // A permit's bill would change a total that the others are paying.
-      await seedParking(demo);
-      await seedReadMarks(demo);
-    }),
-  );
+  await Promise.all(languages.options.map((language) => seedDemoEstate(language, Date.now())));
   await runJob('markOverdue');
 }

@@ -116,7 +116,6 @@ export const parking = defineStrings(
       receiptOf: 'Receipt {{number}}',
     },
     guard: {
-      title: 'Barrier',
       exits: 'At the exits',
       noGates: 'No gate yet',
       noGatesBody: 'The office adds gates under Car park.',
@@ -336,7 +335,6 @@ export const parking = defineStrings(
       receiptOf: '收据 {{number}}',
     },
     guard: {
-      title: '道闸',
       exits: '出口车道',
       noGates: '还没有出入口',
       noGatesBody: '请物业在“车场设置”中添加。',

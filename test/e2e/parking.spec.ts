@@ -110,7 +110,7 @@ test('the guard mends a misread plate, the visitor pays at the exit, and another
 }) => {
   const carPark = await newCarPark(estate);
   await carPark.park(100, '苏E8B762');
-  const guard = await open(await estate.addStaff('guard'), '/office/barrier');
+  const guard = await open(await estate.addStaff('guard'), '/office/gate');
   await drive(carPark, 'exit', '苏E88762');
   await see(guard, 'No entry on record');
   await type(guard, 'Plate, or any 3', '762');

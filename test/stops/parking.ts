@@ -5,7 +5,6 @@ export default {
     path: async ({ first, householdId }) =>
       `/parking/${(await first('parkingSessions', { householdId, status: 'open' })).id}`,
   },
-  Barrier: { as: 'guard', path: '/office/barrier' },
   OfficeVehicles: { as: 'clerk', path: '/office/vehicles' },
   OfficeSessions: { as: 'clerk', path: '/office/parking' },
   CarPark: { as: 'clerk', path: '/office/car-park' },

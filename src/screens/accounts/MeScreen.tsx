@@ -55,7 +55,12 @@ export function MeScreen() {
         title={t('accounts.profile')}
         onPress={() => navigation.navigate('Account')}
       />
-      <Row icon="block" tone="bad" title={t('chat.blocked.title')} onPress={() => navigation.navigate('BlockedPeople')} />
+      <Row
+        icon="block"
+        tone="bad"
+        title={t('chat.blocks.title')}
+        onPress={() => navigation.navigate('BlockedPeople')}
+      />
       <Row
         icon="shield"
         tone="good"

@@ -1,12 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/Page';
+import { useCurrentHome } from '../../stores/session';
+import { OfficeContact } from '../households/OfficeContact';
 import { PrivacyStatement } from './PrivacyStatement';
 
 export function PrivacyScreen() {
   const { t } = useTranslation();
+  const home = useCurrentHome();
   return (
     <Page title={t('privacy.title')}>
       <PrivacyStatement />
+      {home && <OfficeContact estateId={home.estateId} />}
     </Page>
   );
 }

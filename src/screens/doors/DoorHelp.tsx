@@ -1,6 +1,7 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
+import { dialLink } from '../../../domain/links';
 import { Button } from '../../components/Button';
 import { useHome } from '../../context/place';
 import { useLive } from '../../hooks/useLive';
@@ -10,17 +11,18 @@ import { estateById } from '../../services/households';
 export function DoorHelp() {
   const { t } = useTranslation();
   const linkTo = useLinkTo();
-  const phone = useLive(estateById(useHome().estateId)).data?.officePhone;
+  const phone = useLive(estateById(useHome().estateId)).data?.officePhone ?? '';
+  const link = dialLink(phone);
   return (
     <View className="flex-row flex-wrap gap-2">
-      {phone ? (
+      {link ? (
         <Button
           kind="soft"
           icon="call"
           className="max-w-full grow"
           label={phone}
           spokenLabel={t('doors.callOffice', { phone })}
-          onPress={() => Linking.openURL(`tel:${phone.normalize('NFKC').replace(/[^\d+]/g, '')}`)}
+          onPress={() => Linking.openURL(link)}
         />
       ) : null}
       <Button

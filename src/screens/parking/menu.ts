@@ -3,13 +3,6 @@ import { pendingVehicleCount } from '../../services/parking';
 
 export const parkingMenu: MenuEntry[] = [
   {
-    route: 'Barrier',
-    group: 'gates',
-    icon: 'traffic',
-    label: 'parking.guard.title',
-    needs: 'staff',
-  },
-  {
     route: 'OfficeVehicles',
     group: 'gates',
     icon: 'directions-car',

@@ -1,5 +1,4 @@
 import type { RouteTable } from '../../navigation/routeTable';
-import { BarrierScreen } from './BarrierScreen';
 import { CarParkScreen } from './CarParkScreen';
 import { OfficeSessionsScreen } from './OfficeSessionsScreen';
 import { OfficeVehiclesScreen } from './OfficeVehiclesScreen';
@@ -9,7 +8,6 @@ import { ParkingSessionScreen } from './ParkingSessionScreen';
 export type ParkingRoutes = {
   Parking: undefined;
   ParkingSession: { sessionId: string };
-  Barrier: undefined;
   OfficeVehicles: undefined;
   OfficeSessions: undefined;
   CarPark: undefined;
@@ -18,7 +16,6 @@ export type ParkingRoutes = {
 export const parkingRoutes: RouteTable<ParkingRoutes> = {
   Parking: { screen: ParkingScreen, path: 'parking', needs: 'home' },
   ParkingSession: { screen: ParkingSessionScreen, path: 'parking/:sessionId', needs: 'home' },
-  Barrier: { screen: BarrierScreen, path: 'office/barrier', needs: 'staff' },
   OfficeVehicles: { screen: OfficeVehiclesScreen, path: 'office/vehicles', needs: 'office' },
   OfficeSessions: { screen: OfficeSessionsScreen, path: 'office/parking', needs: 'office' },
   CarPark: { screen: CarParkScreen, path: 'office/car-park', needs: 'office' },
