@@ -131,7 +131,7 @@ test('owners are approved together, slips scan, and a tenant moves out', async (
   await see(page, '¥120.00 is still owed');
   await tap(dialog(page), 'Record the move-out');
   await see(page, 'Leaving: 1. Staying: 1.');
-  await tap(dialog(page), 'Record the move-out');
+  await tap(page.getByRole('dialog', { name: 'Record a move-out from' }), 'Record the move-out');
   await see(page, 'Move-out recorded');
   expect((await stored(`access/${tenant.uid}`)).homes).toEqual({});
   await see(page, 'Applicant Lin');
