@@ -4,6 +4,8 @@ import { addDays, addMonths, dayMs, dayOf, hourMs, monthOf, startOf } from '../.
 import { payQr } from '../../functions/src/bills/qr';
 import { outstandingOf } from '../../functions/src/bills/store';
 import { households } from '../../functions/src/households/store';
+import { sendRefund } from '../../functions/src/payments/refunds';
+import { payments } from '../../functions/src/payments/store';
 import { docsOf, found } from '../../functions/src/shared/documents';
 import { randomId } from '../../functions/src/shared/ids';
 import { runtime } from '../runtime';
@@ -109,9 +111,11 @@ export async function seedBills(demo: Demo) {
     householdIds: null,
     replaces: null,
   });
+  const paymentId = await payOnline(householdOf('neighbour'), now - 2 * hourMs);
   await as('manager', now - hourMs)('payments', 'refund', {
     estateId,
-    paymentId: await payOnline(householdOf('neighbour'), now - 2 * hourMs),
+    paymentId,
     reason: say('付款人扫错了别家的缴费码', 'The payer scanned another household’s code'),
   });
+  await sendRefund(found(await payments.doc(paymentId).get()), { ...runtime, now: now - hourMs });
 }

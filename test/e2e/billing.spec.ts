@@ -1,4 +1,6 @@
+import '../support/stack';
 import { readFile } from 'node:fs/promises';
+import { runJob } from '../../dev/perform';
 import { formatYuan } from '../../domain/money';
 import { db } from '../../functions/src/shared/firebase';
 import {
@@ -191,6 +193,8 @@ test('a refund reopens its bill, and reconciliation lists whatever does not add 
   await tap(office, 'Refund this payment');
   await type(office, 'Reason', 'Paid for the wrong flat');
   await tap(dialog(office), /^Refund$/);
+  await see(office, 'Refund under way');
+  await runJob('sweepPayments');
   await see(office, 'The money has gone back');
   await tap(office, 'Reconciliation');
   await see(office, 'Everything adds up');
@@ -202,6 +206,7 @@ test('a refund reopens its bill, and reconciliation lists whatever does not add 
     ...stuck,
     reason: 'Twice',
   });
+  await runJob('sweepPayments');
   await db.doc(`bills/${kept.billId}`).update({ totalFen: 9999 });
   await office.reload();
   await expect(office.getByRole('main')).toContainText(

@@ -113,6 +113,7 @@ describe("a manager's refund", () => {
     const { bill, arrears, payOnline } = await owing();
     const refund = await payOnline();
     await perform('payments', 'refund', refund);
+    await runJob('sweepPayments');
     expect(await stored(`payments/${refund.paymentId}`)).toMatchObject({
       applied: false,
       refund: { status: 'done', reason: refund.reason },
@@ -125,10 +126,11 @@ describe("a manager's refund", () => {
     expect(await provider.refundsOf(refund.paymentId)).toEqual([12_000]);
   });
 
-  test('is finished by the sweep when the provider is down', async () => {
+  test('is tried again when the provider is down', async () => {
     const refund = await (await owing()).payOnline();
     await provider.misbehave(refund.paymentId, { down: true });
     await perform('payments', 'refund', refund);
+    await runJob('sweepPayments');
     expect(await provider.refundsOf(refund.paymentId)).toEqual([]);
     await provider.misbehave(refund.paymentId, {});
     await runJob('sweepPayments', Date.now() + hourMs);

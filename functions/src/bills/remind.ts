@@ -1,18 +1,34 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import type { Arrears } from '../../../domain/arrears';
 import { dayOf } from '../../../domain/dates';
-import { raiseNotice } from '../notices/raise';
-import { isConflict } from '../shared/conflicts';
-import { docsOf } from '../shared/documents';
+import { notices, raiseNotice } from '../notices/raise';
+import { retryOnConflict } from '../shared/conflicts';
+import { docsOf, snapshotsOf } from '../shared/documents';
 import { db } from '../shared/firebase';
 import { idFrom } from '../shared/ids';
 import type { Handlers } from '../shared/operations';
+import { createPace, inBatches } from './batches';
 import { arrears } from './store';
 
 // Ten seconds of writing, well within a call's time.
 const householdsPerCall = 5000;
 
-/** Tells each household in arrears what it owes. A notice's id holds the day, so none hears twice. */
+/** Tells households what they owe. A notice's id holds the day, so none hears it twice. */
+async function tellOnce(owing: Arrears[], now: number) {
+  const noticeIdOf = ({ id }: Arrears) => idFrom('reminder', id, dayOf(now));
+  const sent = await snapshotsOf(notices, owing.map(noticeIdOf));
+  const untold = owing.filter((_, index) => !sent[index]?.exists);
+
+  const batch = db.batch();
+  for (const each of untold) {
+    const to = { estateId: each.estateId, householdId: each.id };
+    const values = { owedFen: each.owedFen, billCount: each.bills.length };
+    raiseNotice(batch, to, { kind: 'arrearsReminder', values }, now, noticeIdOf(each));
+  }
+  await batch.commit();
+  return untold.length;
+}
+
 export const remind: Handlers<'bills'>['remind'] = async ({ estateId, after }, { now, audit }) => {
   const all = arrears.where('estateId', '==', estateId).orderBy(FieldPath.documentId());
   const owing = docsOf(await (after ? all.startAfter(after) : all).limit(householdsPerCall).get());
@@ -22,21 +38,11 @@ export const remind: Handlers<'bills'>['remind'] = async ({ estateId, after }, {
     await batch.commit();
   }
 
-  const writer = db.bulkWriter();
-  async function tell({ id: householdId, owedFen, bills }: Arrears) {
-    const content = {
-      kind: 'arrearsReminder',
-      values: { owedFen, billCount: bills.length },
-    } as const;
-    const noticeId = idFrom('reminder', householdId, dayOf(now));
-    try {
-      await raiseNotice(writer, { estateId, householdId }, content, now, noticeId);
-      return true;
-    } catch (error) {
-      if (isConflict(error)) return false;
-      throw error;
-    }
+  const pace = createPace();
+  let reminded = 0;
+  for (const some of inBatches(owing)) {
+    await pace();
+    reminded += await retryOnConflict(() => tellOnce(some, now));
   }
-  const [told] = await Promise.all([Promise.all(owing.map(tell)), writer.close()]);
-  return { reminded: told.filter(Boolean).length, after: owing[householdsPerCall - 1]?.id ?? null };
+  return { reminded, after: owing[householdsPerCall - 1]?.id ?? null };
 };
