@@ -205,6 +205,7 @@ describe('exports', () => {
     const { payOnline, cash } = await owing(own, { title: formula });
     await office('payments', 'refund', { ...(await payOnline()), reason: '@all' });
     await office('bills', 'settle', cash);
+    await runJob('sweepPayments');
 
     expect(await exported(own, 'payments')).toMatchObject([
       { Method: 'Online', For: formula, Amount: 120, Kept: 0, Status: 'Refunded' },
