@@ -1,11 +1,10 @@
-import { doc, serverTimestamp, setDoc, where } from 'firebase/firestore';
+import { doc, setDoc, where } from 'firebase/firestore';
 import { expect, test } from 'vitest';
 import { raiseNotice } from '../../functions/src/notices/raise';
 import { db } from '../../functions/src/shared/firebase';
 import { randomId } from '../../functions/src/shared/ids';
 import { office, residents } from '../support/cast';
-import { stored } from '../support/estate';
-import { sendNotice } from '../support/notices';
+import { markFor, sendNotice } from '../support/notices';
 import { describeRules, isAllowed, readableBy } from './table';
 
 async function noticeTo(recipients, sentAt = Date.now()) {
@@ -19,19 +18,6 @@ async function noticeTo(recipients, sentAt = Date.now()) {
   );
   await batch.commit();
   return `notices/${id}`;
-}
-
-async function markFor(path) {
-  const { id, estateId, buildings, householdId, userId, sentAt } = await stored(path);
-  return {
-    noticeId: id,
-    estateId,
-    buildings,
-    householdId,
-    userId,
-    sentAt,
-    readAt: serverTimestamp(),
-  };
 }
 
 const toBuildings =

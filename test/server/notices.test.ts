@@ -1,4 +1,4 @@
-import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
+import { doc, setDoc } from 'firebase/firestore';
 import { beforeAll, expect, test } from 'vitest';
 import { runtime } from '../../dev/runtime';
 import { notices } from '../../functions/src/notices';
@@ -6,7 +6,7 @@ import { allowances } from '../../functions/src/shared/allowances';
 import { issueBill } from '../support/bills';
 import { office } from '../support/cast';
 import { newEstate, stored } from '../support/estate';
-import { noticeInput, sendNotice } from '../support/notices';
+import { markFor, noticeInput, sendNotice } from '../support/notices';
 import { describePermissions, outcome } from './permissions';
 
 describePermissions('notices', {
@@ -28,19 +28,8 @@ beforeAll(async () => {
 
 const readership = (notice) => estate.manager.at()('notices', 'readership', notice);
 
-async function read({ db, uid }, { noticeId }) {
-  const { estateId, buildings, householdId, userId, sentAt } = await stored(`notices/${noticeId}`);
-  const mark = {
-    noticeId,
-    estateId,
-    buildings,
-    householdId,
-    userId,
-    sentAt,
-    readAt: serverTimestamp(),
-  };
-  await setDoc(doc(db, `users/${uid}/noticeReads/${noticeId}`), mark);
-}
+const read = async ({ db, uid }, { noticeId }) =>
+  setDoc(doc(db, `users/${uid}/noticeReads/${noticeId}`), await markFor(`notices/${noticeId}`));
 
 test.each([
   ['estate', { buildings: ['*'], householdId: null }, 3],

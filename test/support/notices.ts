@@ -1,4 +1,6 @@
+import { serverTimestamp } from 'firebase/firestore';
 import { randomId } from '../../functions/src/shared/ids';
+import { stored } from './estate';
 
 export const noticeInput = ({ estateId }, fields = {}) => ({
   estateId,
@@ -15,4 +17,18 @@ export async function sendNotice(estate, fields?, at?) {
   const input = noticeInput(estate, fields);
   await estate.manager.at(at)('notices', 'send', input);
   return input;
+}
+
+/** The read mark that a phone would write for a stored notice. */
+export async function markFor(path) {
+  const { id, estateId, buildings, householdId, userId, sentAt } = await stored(path);
+  return {
+    noticeId: id,
+    estateId,
+    buildings,
+    householdId,
+    userId,
+    sentAt,
+    readAt: serverTimestamp(),
+  };
 }
