@@ -73,7 +73,13 @@ export function ConsoleScreen({ navigation }: ScreenProps<'Console'>) {
                 label={t('households.approvals.waiting')}
                 onPress={() => navigation.navigate('Approvals')}
               />
-<Figure icon="build" tone="warning" value={String(openTickets ?? '–')} label={t('console.openTickets')} onPress={() => navigation.navigate('OfficeTickets')} />
+              <Figure
+                icon="build"
+                tone="warning"
+                value={String(openTickets ?? '–')}
+                label={t('console.openTickets')}
+                onPress={() => navigation.navigate('OfficeTickets')}
+              />
             </View>
             <View className="flex-row flex-wrap gap-3">
               <CollectionChart totals={totals} chosen={month} onChoose={pick} />
