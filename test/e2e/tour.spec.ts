@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import axe from 'axe-core';
 import { deskSize, settled } from '../support/browser';
 import { resolveStops, stopsByArea } from '../support/tour';
 import { expect, test } from './fixtures';
@@ -31,22 +31,37 @@ function clippedText() {
     .map((text) => text.textContent);
 }
 
+/** Opens a link in the running app, as the browser's Forward button would. */
+async function follow(page, path) {
+  const title = page.getByRole('heading', { level: 1 });
+  await title.evaluate((leaving, link) => {
+    leaving.dataset.left = '';
+    history.pushState(null, '', link);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+  await title.and(page.locator(':not([data-left])')).waitFor();
+}
+
+async function accessFaults(page) {
+  if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(axe.source);
+  return page.evaluate(async () => {
+    const { violations } = await globalThis.axe.run({ resultTypes: ['violations'] });
+    return violations.map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`);
+  });
+}
+
 for (const [area, stops] of stopsByArea) {
   for (const [name, look] of Object.entries(looks)) {
     test(`${area} screens open by link, pass axe and do not clip: ${name}`, async ({ open }) => {
       const pages = {};
       for (const { route, phone, path } of await resolveStops(stops, name.slice(0, 2))) {
-        const page = (pages[phone] ??= await open({ phone }, '/', look));
-        await page.goto(path);
+        if (!pages[phone]) pages[phone] = await open({ phone }, path, look);
+        // One look starts the app afresh on every screen. The others save that time.
+        else await (name === 'en-large' ? pages[phone].goto(path) : follow(pages[phone], path));
+        const page = pages[phone];
         await settled(page);
 
-        const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-        expect
-          .soft(
-            violations.map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`),
-            route,
-          )
-          .toEqual([]);
+        expect.soft(await accessFaults(page), route).toEqual([]);
         expect.soft(await page.evaluate(clippedText), route).toEqual([]);
         expect
           .soft(

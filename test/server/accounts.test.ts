@@ -36,9 +36,10 @@ describePermissions('accounts', {
   deleteAccount: {
     allow: signedIn,
     usesUpCast: true,
-    input: async (_, { uid }) => ({
-      code: await codeFor((await stored(`users/${uid}`)).phone, (lastSentAt += hourMs)),
-    }),
+    async input({ estate, otherEstate }, { uid }) {
+      await [estate, otherEstate].find(({ manager }) => manager.uid === uid)?.addStaff('manager');
+      return { code: await codeFor((await stored(`users/${uid}`)).phone, (lastSentAt += hourMs)) };
+    },
   },
 });
 

@@ -67,7 +67,6 @@ beforeAll(async () => {
 
 test('the download holds records from every area that the person used', () => {
   const filled = Object.keys(downloads[0]).filter((name) => downloads[0][name]?.length > 0);
-  console.warn(filled, Object.keys(downloads[0]));
   expect(filled).toEqual(
     expect.arrayContaining([
       'files',

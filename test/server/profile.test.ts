@@ -57,6 +57,14 @@ test('deleting an account needs a fresh code for its own number', async () => {
   expect(await stored(`access/${person.uid}`)).toBeDefined();
 });
 
+test("an estate's last manager cannot delete their account, and keeps their code", async () => {
+  const { manager, addStaff } = await newEstate();
+  const input = { code: await codeFor(manager.phone) };
+  expect(await outcome(manager.call('accounts', 'deleteAccount', input))).toBe('lastManager');
+  await addStaff('manager');
+  expect(await outcome(manager.call('accounts', 'deleteAccount', input))).toBe('ok');
+});
+
 test('a deletion that is cut off ends its sessions at once, frees the number, and is finished later', async () => {
   const resident = await (await newEstate()).addResident();
   const { uid, phone } = resident;

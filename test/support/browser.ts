@@ -1,4 +1,5 @@
 import { local } from './stack';
+import { storageOf } from './signedIn';
 
 export const phoneSize = { width: 390, height: 844 };
 export const deskSize = { width: 1280, height: 800 };
@@ -14,6 +15,7 @@ export async function openApp(
     baseURL: local.appUrl,
     viewport: phoneSize,
     locale: 'en-GB',
+    storageState: phone ? await storageOf(phone) : undefined,
     ...options,
   });
   await context.addInitScript((large) => {
@@ -26,14 +28,7 @@ export async function openApp(
   }, largeText);
   const page = await context.newPage();
   await prepare?.(page);
-
-  if (phone) {
-    await page.goto('/');
-    await page.waitForFunction(() => globalThis.signInAs);
-    await page.evaluate((number) => globalThis.signInAs(number), phone);
-    await page.waitForFunction(() => JSON.parse(localStorage['user:session']).state.access);
-  }
-  if (!phone || path !== '/') await page.goto(path);
+  await page.goto(path);
   return page;
 }
 
