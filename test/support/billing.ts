@@ -1,6 +1,7 @@
 import './stack';
 import { readSheet } from 'read-excel-file/node';
 import { monthOf } from '../../domain/dates';
+import { inBatches } from '../../functions/src/bills/batches';
 import { newHousehold } from '../../functions/src/households/register';
 import { db } from '../../functions/src/shared/firebase';
 import { randomId } from '../../functions/src/shared/ids';
@@ -18,9 +19,17 @@ export const manyFlats = (count) =>
     areaCentiM2: 6000 + ((index * 37) % 8000),
   }));
 
+/** In batches, since thousands of single writes stall the emulator once browsers have listened. */
+async function writeAll(items, write) {
+  for (const some of inBatches(items, 500)) {
+    const batch = db.batch();
+    for (const item of some) write(batch, item);
+    await batch.commit();
+  }
+}
+
 /** Stores households and their roster entries, as an import leaves them. */
 export async function storeRoster({ estateId }, flats) {
-  const writer = db.bulkWriter({ throttling: false });
   const blank = {
     areaCentiM2: null,
     ownerName: null,
@@ -28,14 +37,14 @@ export async function storeRoster({ estateId }, flats) {
     rateFen: null,
     paidThrough: null,
   };
-  const homes = flats.map((flat) => {
+  const homes = [];
+  await writeAll(flats, (batch, flat) => {
     const household = newHousehold(estateId, flat);
     const { id, building, unit } = household;
-    void writer.set(db.doc(`households/${id}`), household);
-    void writer.set(db.doc(`roster/${id}`), { id, estateId, ...blank, ...flat });
-    return { estateId, householdId: id, building, unit };
+    batch.set(db.doc(`households/${id}`), household);
+    batch.set(db.doc(`roster/${id}`), { id, estateId, ...blank, ...flat });
+    homes.push({ estateId, householdId: id, building, unit });
   });
-  await writer.close();
   await db
     .doc(`estates/${estateId}`)
     .update({ buildings: [...new Set(flats.map(({ building }) => building))] });
@@ -44,7 +53,6 @@ export async function storeRoster({ estateId }, flats) {
 
 /** The emulator scans a whole collection for every query, so a large estate slows all later ones. */
 export async function discardBooks({ estateId }) {
-  const writer = db.bulkWriter({ throttling: false });
   for (const name of [
     'arrears',
     'bills',
@@ -55,9 +63,8 @@ export async function discardBooks({ estateId }) {
     'roster',
   ]) {
     const { docs } = await db.collection(name).where('estateId', '==', estateId).select().get();
-    for (const { ref } of docs) void writer.delete(ref);
+    await writeAll(docs, (batch, { ref }) => batch.delete(ref));
   }
-  await writer.close();
 }
 
 export const planInput = ({ estateId }, terms = {}) => ({
