@@ -1,6 +1,5 @@
-import { addNetworkStateListener } from 'expo-network';
 import { getAuth, onAuthStateChanged, signOut, type User } from 'firebase/auth';
-import { disableNetwork, enableNetwork, getFirestore, onSnapshot } from 'firebase/firestore';
+import { onSnapshot } from 'firebase/firestore';
 import { claimsMatch, claimsOf, hasLostAccess, type Access } from '../../domain/access';
 import { secondMs } from '../../domain/dates';
 import { setOnline } from '../stores/connection';
@@ -9,7 +8,8 @@ import { useSession } from '../stores/session';
 import { wipeLocalFiles } from '../utils/localFiles';
 import { docAt } from './backend';
 import { call } from './call';
-import { wipeMirror } from './live/mirror';
+import { pruneMirror, wipeMirror } from './live/mirror';
+import { followNetwork } from './network';
 
 const retryMs = 5 * secondMs;
 
@@ -67,17 +67,11 @@ function followAccess(user: User) {
   return halt;
 }
 
-/** On a phone Firestore cannot see the network change, and would wait out its back-off. */
-function followNetwork() {
-  addNetworkStateListener(({ isConnected }) => {
-    void (isConnected ? enableNetwork : disableNetwork)(getFirestore());
-  });
-}
-
 /** Ties the session store to Firebase Auth for the life of the app. */
 export async function followSession() {
   await storesRestored();
   followNetwork();
+  pruneMirror().catch(console.warn);
   let stop = () => {};
   onAuthStateChanged(getAuth(), (user) => {
     stop();

@@ -30,10 +30,11 @@ export function createUserStore<State extends object>(name: string, initial: Sta
   return store;
 }
 
-export async function removeKeysFrom(prefix: string) {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefix)));
-}
+export const keysFrom = async (prefix: string) =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+
+export const removeKeysFrom = async (prefix: string) =>
+  AsyncStorage.multiRemove(await keysFrom(prefix));
 
 export function forgetUser() {
   userStoreResets.forEach((reset) => reset());

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { removeKeysFrom, userKeyPrefix } from '../../stores/persisted';
+import { keysFrom, removeKeysFrom, userKeyPrefix } from '../../stores/persisted';
 import { useSession } from '../../stores/session';
 
 export interface Mirrored<Value> {
@@ -9,6 +9,8 @@ export interface Mirrored<Value> {
 
 const prefix = `${userKeyPrefix}mirror:`;
 const formatVersion = 1;
+// Android gives AsyncStorage 6 MB in all, and a Chinese character takes three bytes of it.
+const maxCharacters = 1_200_000;
 
 /** One source's copy on the phone, for the user who is signed in now. */
 export function mirrorOf<Value>(sourceKey: string) {
@@ -38,3 +40,20 @@ export async function findInMirrors<Doc extends { id: string }>(listKeys: string
 }
 
 export const wipeMirror = () => removeKeysFrom(prefix);
+
+/** Drops the copies that were refreshed longest ago, so unsent messages always find room. */
+export async function pruneMirror() {
+  const stored = await AsyncStorage.multiGet(await keysFrom(prefix));
+  const copies = stored.flatMap(([key, text]) => (text ? [{ key, text }] : []));
+  let excess = copies.reduce((sum, { text }) => sum + text.length, -maxCharacters);
+  if (excess <= 0) return;
+
+  const oldestFirst = copies
+    .map((copy) => ({ ...copy, savedAt: (JSON.parse(copy.text) as Mirrored<unknown>).savedAt }))
+    .sort((a, b) => a.savedAt - b.savedAt);
+  for (const { key, text } of oldestFirst) {
+    await AsyncStorage.removeItem(key);
+    excess -= text.length;
+    if (excess <= 0) return;
+  }
+}
