@@ -51,6 +51,7 @@ export interface Payment {
   /** True while the money stands against its lines. A paid payment is applied or has a refund. */
   applied: boolean;
   refund: Refund | null;
+  /** Kept only while the payment is open, since a provider may spell out a plate in it. */
   cashierUrl: string | null;
   providerTradeNo: string | null;
   /** What the provider says it took, when that is not `amountFen`. Nothing is applied then. */

@@ -35,7 +35,6 @@ export const payments = defineStrings(
     checkNow: 'I have paid or given up',
     fields: {
       for: 'For',
-      payee: 'Paid to',
       started: 'Started',
       paid: 'Paid at',
       receiptNo: 'Receipt no.',
@@ -103,7 +102,6 @@ export const payments = defineStrings(
     checkNow: '我已支付或不付了',
     fields: {
       for: '缴费对象',
-      payee: '收款方',
       started: '发起时间',
       paid: '支付时间',
       receiptNo: '收据号',

@@ -69,7 +69,7 @@ export const returnPages = new Hono<WebEnv>()
     const [title = '', explanation] = say.outcomes[outcomeOf(payment)];
     const content = html`<p>${payment.reference}</p>
       <p class="amount">${formatYuan(payment.amountFen)}</p>
-      <p>${explanation}</p>
+      <p>${payment.reportedFen === null ? explanation : say.refusals.wrongAmount}</p>
       ${payment.status === 'paid' && html`<p>${say.receiptNo} ${payment.providerTradeNo}</p>`}
       ${payment.status === 'created' && html`<a class="button" href="">${say.checkAgain}</a>`}`;
     return page(c, title, content);

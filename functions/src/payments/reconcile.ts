@@ -1,5 +1,5 @@
 import { hourMs } from '../../../domain/dates';
-import { refuse } from '../../../domain/errors';
+import { Refusal, refuse } from '../../../domain/errors';
 import { paymentStatuses, type Payment } from '../../../domain/payments';
 import { canMove } from '../../../domain/status';
 import type { Context } from '../shared/area';
@@ -22,7 +22,7 @@ export const giveUp = (paymentId: string, ending: Ending, checkAt: number | null
     const { status: current } = found(snapshot);
     if (current === 'paid') return;
     const status = canMove(paymentStatuses, current, ending) ? ending : current;
-    await writeIfUnchanged(db.batch(), snapshot, { status, checkAt }).commit();
+    await writeIfUnchanged(db.batch(), snapshot, { status, checkAt, cashierUrl: null }).commit();
   });
 
 /** Asks the provider about a trade, and settles it if it was paid. */
@@ -38,7 +38,12 @@ export async function queryTrade(paymentId: string, context: Context) {
 /** Settles a trade that was paid and closes one that was not. A payer in mid-payment is left be. */
 export async function concludeTrade(payment: Payment, ending: Ending, context: Context) {
   const { now, gateways } = context;
-  const state = await queryTrade(payment.id, context);
+  const state = await queryTrade(payment.id, context).catch(async (error: unknown) => {
+    // The office must look into this one. Left open, it would bar its items from ever being paid.
+    if (error instanceof Refusal && error.code === 'wrongAmount')
+      await giveUp(payment.id, 'closed', nextCheckAt(payment.createdAt, now));
+    throw error;
+  });
   if (state === 'paid' || state === 'paying') return state;
 
   const outcome = state === 'closed' ? state : await gateways.payment.close(payment.id);

@@ -31,6 +31,7 @@ export async function settle(trade: PaidTrade, context: Context) {
     transaction.update(ref, {
       status: 'paid',
       applied,
+      cashierUrl: null,
       providerTradeNo,
       reportedFen: null,
       paidAt: now,

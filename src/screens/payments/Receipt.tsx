@@ -21,7 +21,11 @@ export function Receipt({ payment }: { payment: Payment }) {
         tone={tone}
         title={tag.label}
         value={value}
-        detail={t(`payments.explanations.${outcomeOf(payment)}`)}
+        detail={t(
+          payment.reportedFen === null
+            ? `payments.explanations.${outcomeOf(payment)}`
+            : 'refusals.wrongAmount',
+        )}
       />
       {payment.purpose === 'order' && <PaidToShop payment={payment} />}
       <Facts
