@@ -9,6 +9,8 @@ import {
 import { listenToQuery, plainDoc, type Observer, type Source, type SourceOptions } from './sources';
 
 interface Page<Doc> {
+  /** The most rows that it reads. */
+  size: number;
   after?: QueryDocumentSnapshot;
   /** Set once a later page starts here. Fixed edges keep rows from slipping between pages. */
   until?: QueryDocumentSnapshot;
@@ -28,10 +30,9 @@ export function livePages<Doc extends { id: string }>(
   ordered: () => Query,
   { pageSize = 20, ...options }: SourceOptions & { pageSize?: number } = {},
 ): Source<Doc[]> {
-  let pages: Page<Doc>[] = [{}];
+  let pages: Page<Doc>[] = [{ size: pageSize }];
   let observer: Observer<Doc[]> | undefined;
-  const sizeOf = (page: Page<Doc>) => (page.until ? pageSize * pageGrowth : pageSize);
-  const isFull = (page: Page<Doc>) => page.docs?.length === sizeOf(page);
+  const isFull = (page: Page<Doc>) => page.docs?.length === page.size;
 
   function publish() {
     const last = pages.at(-1);
@@ -46,7 +47,7 @@ export function livePages<Doc extends { id: string }>(
       ...(page.after ? [startAfter(page.after)] : []),
       ...(page.until ? [endAt(page.until)] : []),
     ];
-    page.stop = listenToQuery(query(ordered(), ...edges, limit(sizeOf(page))), {
+    page.stop = listenToQuery(query(ordered(), ...edges, limit(page.size)), {
       next(snapshots) {
         page.docs = snapshots.map(plainDoc<Doc>);
         page.last = snapshots.at(-1);
@@ -62,6 +63,8 @@ export function livePages<Doc extends { id: string }>(
     const kept = pages.indexOf(page) + 1;
     pages.slice(kept).forEach((later) => later.stop?.());
     pages = pages.slice(0, kept);
+    page.until = undefined;
+    attach(page);
   }
 
   const isLive = (_: Page<Doc>, index: number) =>
@@ -82,8 +85,9 @@ export function livePages<Doc extends { id: string }>(
     loadMore() {
       const last = pages.at(-1);
       if (!observer || !last || !isFull(last)) return;
-      const next = { after: last.last };
+      const next = { size: pageSize, after: last.last };
       last.until = last.last;
+      last.size += pageSize * (pageGrowth - 1);
       pages.push(next);
       [last, next].forEach(attach);
       pages.forEach((page, index) => isLive(page, index) || page.stop?.());
