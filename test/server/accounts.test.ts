@@ -1,12 +1,16 @@
+import { randomInt } from 'node:crypto';
 import { signInWithCustomToken } from 'firebase/auth';
 import { describe, expect, test } from 'vitest';
 import { performAs, runJob } from '../../dev/perform';
+import { runtime } from '../../dev/runtime';
 import { dayMs, hourMs, minuteMs } from '../../domain/dates';
+import { sendCode } from '../../functions/src/accounts/codes';
 import { db } from '../../functions/src/shared/firebase';
+import { originOf } from '../../functions/src/shared/origin';
 import { everyone, signedIn } from '../support/cast';
 import { codeFor } from '../support/codes';
 import { newEstate, stored } from '../support/estate';
-import { newClient, newPerson, newPhone } from '../support/people';
+import { callOver, newClient, newPerson, newPhone } from '../support/people';
 import { steer } from '../support/stack';
 import { describePermissions, outcome } from './permissions';
 
@@ -150,11 +154,15 @@ describe('sending codes', () => {
     expect(outcomes.filter((code) => code === 'ok')).toHaveLength(1);
   });
 
-  test('a caller gets a hundred an hour, whatever the numbers', async () => {
-    const { call } = newClient();
-    for (let sent = 0; sent < 100; sent++) await send(call, newPhone());
-    expect(await outcome(send(call, newPhone()))).toBe('tooOften');
-    expect(await outcome(send(newClient().call, newPhone()))).toBe('ok');
+  test('a caller gets a hundred an hour, whatever the numbers and its own addresses', async () => {
+    const network = `2001:db8:${randomInt(1000, 10_000)}`;
+    const from = (address) => callOver.bind(null, { 'x-forwarded-for': `made up, ${address}` });
+    const context = { ...runtime, now: Date.now(), origin: originOf(`${network}::1`) };
+    for (let sent = 0; sent < 99; sent++)
+      await sendCode({ phone: newPhone(), language: 'en' }, context);
+    expect(await outcome(send(from(`${network}::2`), newPhone()))).toBe('ok');
+    expect(await outcome(send(from(`${network}:0:a:b:c:d`), newPhone()))).toBe('tooOften');
+    expect(await outcome(send(from(`${network}:1::2`), newPhone()))).toBe('ok');
   });
 
   test("the provider's own throttle is passed on", async () => {
