@@ -1,4 +1,5 @@
 import { signInWithCustomToken } from 'firebase/auth';
+import { doc, serverTimestamp, updateDoc } from 'firebase/firestore';
 import { expect, test, vi } from 'vitest';
 import { runJob } from '../../dev/perform';
 import { hourMs, minuteMs } from '../../domain/dates';
@@ -48,6 +49,25 @@ test("a number cannot be taken without its code, or from another person's accoun
   expect(await change(newPhone(), await codeFor(person.phone))).toBe('codeExpired');
   expect(await change(other.phone, await codeFor(other.phone))).toBe('phoneTaken');
   expect((await stored(`users/${person.uid}`)).phone).toBe(person.phone);
+});
+
+test('a download has plain times, and the audit entries without the other person', async () => {
+  const { estateId, manager } = await newEstate();
+  const clerk = await newPerson();
+  const appointment = { estateId, phone: clerk.phone, duty: 'clerk', language: 'en' };
+  await manager.at()('households', 'appoint', appointment);
+  const acceptance = { privacyVersion: 2, privacyAcceptedAt: serverTimestamp() };
+  await updateDoc(doc(clerk.db, `users/${clerk.uid}`), acceptance);
+
+  const [managers, clerks] = await Promise.all(
+    [manager, clerk].map((person) => person.at()('accounts', 'exportData', {})),
+  );
+  const entry = { estateId, action: 'households.appoint', at: expect.any(Number) };
+  expect(managers.actionsAsStaff).toContainEqual(entry);
+  expect(clerks.actionsOfStaff).toEqual([
+    { ...entry, details: { userId: clerk.uid, duty: 'clerk' } },
+  ]);
+  expect(clerks.profile.privacyAcceptedAt).toEqual(expect.any(Number));
 });
 
 test('deleting an account needs a fresh code for its own number', async () => {

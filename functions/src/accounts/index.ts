@@ -2,7 +2,8 @@ import type { Area } from '../shared/area';
 import { serve } from '../shared/operations';
 import { forgetOldAttempts, sendCode } from './codes';
 import { deleteAccount, finishErasures } from './erasure';
-import { changePhone, exportData, setAvatar } from './profile';
+import { exportData } from './export';
+import { changePhone, setAvatar } from './profile';
 import { refreshClaims, signIn } from './signIn';
 
 export const accounts: Area = {

@@ -1,7 +1,5 @@
-import { dayMs } from '../../../domain/dates';
 import { claimFiles, prepareWithdrawal } from '../files/attach';
 import { memberships } from '../households/store';
-import { spendAllowance } from '../shared/allowances';
 import { found } from '../shared/documents';
 import { db } from '../shared/firebase';
 import type { Handlers } from '../shared/operations';
@@ -34,16 +32,4 @@ export const changePhone: Accounts['changePhone'] = async ({ phone, code }, call
   const batch = db.batch().update(users.doc(uid), { phone });
   for (const { ref } of held.docs) batch.update(ref, { phone });
   await batch.commit();
-};
-
-const downloads = [{ max: 10, perMs: dayMs }];
-
-export const exportData: Accounts['exportData'] = async (_, caller) => {
-  const { uid, access, areas, now } = caller;
-  await spendAllowance(`export-${uid}`, downloads, now);
-  const [profile, ...byArea] = await Promise.all([
-    users.doc(uid).get().then(found),
-    ...areas.map((area) => area.exportData?.(uid, caller)),
-  ]);
-  return Object.assign({ exportedAt: now, profile, access }, ...byArea);
 };
