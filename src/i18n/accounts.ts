@@ -26,7 +26,8 @@ export const accounts = defineStrings(
     account: 'Account',
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
-    signOutBody: 'What is saved on this phone will be erased. Your account stays as it is.',
+    signOutBody:
+      'What is saved on this phone will be erased, including unsent messages and the secrets that check your ballots. Your account stays as it is.',
     profile: 'Profile and data',
     avatar: {
       hint: 'Neighbours see this picture and your nickname in chat.',
@@ -50,7 +51,7 @@ export const accounts = defineStrings(
       sections: {
         goes: {
           title: 'What goes',
-          body: 'Your profile, phone number, messages, pictures and addresses. You leave your households, your visitor passes stop working, and every phone is signed out.',
+          body: 'Your profile, phone number, messages, pictures, addresses and vehicles. You leave your households, your visitor passes stop working, orders not yet shipped are cancelled and refunded, and every phone is signed out.',
         },
         stays: {
           title: 'What stays',
@@ -97,7 +98,7 @@ export const accounts = defineStrings(
     account: '账号',
     signOut: '退出登录',
     signOutTitle: '退出登录？',
-    signOutBody: '本机保存的内容将被清除，你的账号不受影响。',
+    signOutBody: '本机保存的内容将被清除，包括未发出的消息和用于核验选票的密钥。你的账号不受影响。',
     profile: '个人资料与数据',
     avatar: {
       hint: '邻居在聊天中会看到这张头像和你的昵称。',
@@ -121,7 +122,7 @@ export const accounts = defineStrings(
       sections: {
         goes: {
           title: '会删除什么',
-          body: '你的个人资料、手机号、消息、图片和收货地址。你将退出所有房屋，访客通行码随即失效，所有手机都会退出登录。',
+          body: '你的个人资料、手机号、消息、图片、收货地址和车辆。你将退出所有房屋，访客通行码随即失效，未发货的订单会取消并退款，所有手机都会退出登录。',
         },
         stays: {
           title: '会保留什么',
