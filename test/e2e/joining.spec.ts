@@ -146,8 +146,8 @@ test("the first screen follows the device's language, and switches language and 
 }) => {
   const page = await open(null, '/', { locale: 'zh-CN' });
   await see(page, '隐私声明');
-  await page.getByRole('radio', { name: 'English' }).click();
-  await page.getByRole('switch', { name: 'Large text' }).click();
+  await page.getByRole('radio', { name: 'English' }).press('Space');
+  await page.getByRole('switch', { name: 'Large text' }).press('Space');
   await page.reload();
   await expect(page.getByText('Accept and continue')).toHaveCSS('font-size', '19px');
   expect((await button(page, 'Accept and continue').boundingBox()).height).toBeGreaterThanOrEqual(

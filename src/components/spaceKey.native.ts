@@ -1,0 +1,2 @@
+/** A phone's system already presses the focused control for an attached keyboard. */
+export function pressChoicesWithSpace() {}
