@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { secondMs } from '../../domain/dates';
 import { Message } from './Message';
 import { prepareQrDecoder } from './qrDecoder';
@@ -24,6 +24,12 @@ export function QrScanner({ onScan }: { onScan: (text: string) => void }) {
     if (!repeat) onScan(data);
   }
 
+  async function allow() {
+    const { granted, canAskAgain } = await askPermission();
+    // After a refusal a phone shows no second prompt.
+    if (!granted && !canAskAgain && permission?.status === 'denied') await Linking.openSettings();
+  }
+
   if (broken) {
     return (
       <Message
@@ -41,7 +47,7 @@ export function QrScanner({ onScan }: { onScan: (text: string) => void }) {
         icon="photo-camera"
         title={t('common.scanner.needsCamera')}
         body={t(permission?.status === 'denied' ? 'common.scanner.denied' : 'common.scanner.why')}
-        action={{ label: t('common.scanner.allow'), onPress: askPermission }}
+        action={{ label: t('common.scanner.allow'), onPress: allow }}
       />
     );
   }
