@@ -41,7 +41,7 @@ export function AppNavigator() {
         {accepted && !uid && <Stack.Screen name="SignIn" component={SignInScreen} />}
         {accepted && uid !== null && (
           <Stack.Group navigationKey={uid}>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen {...screenPropsOf('Tabs', { screen: TabNavigator })} />
             {Object.entries(routes).map(([name, entry]) => (
               <Stack.Screen key={name} {...screenPropsOf(name, entry)} />
             ))}

@@ -24,7 +24,7 @@ function Gate({ needs, children }: PropsWithChildren<Pick<RouteEntry, 'needs'>>)
   return <ConsoleFrame needs={needs}>{children}</ConsoleFrame>;
 }
 
-export const screenPropsOf = (name: string, { screen, needs }: RouteEntry) => ({
+export const screenPropsOf = (name: string, { screen, needs }: Omit<RouteEntry, 'path'>) => ({
   name,
   component: screen as ComponentType,
   layout: ({ children }: PropsWithChildren) => (
