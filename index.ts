@@ -2,9 +2,9 @@ import { phoneAlerts } from './src/gateways/phoneAlerts';
 import { beaconScanner } from './src/gateways/beacons/scanner';
 import { start } from './src/start';
 
-function required(name: string, value: string | undefined) {
-  if (!value) throw new Error(`${name} was not set when this app was built. See .env.example.`);
-  return value;
+function required(name: string, value = '', shape = /^\S+$/) {
+  if (shape.test(value)) return value;
+  throw new Error(`${name} was missing or malformed when this app was built. See .env.example.`);
 }
 
 start({
@@ -16,6 +16,10 @@ start({
       process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
     ),
   },
-  serverUrl: required('EXPO_PUBLIC_SERVER_URL', process.env.EXPO_PUBLIC_SERVER_URL),
+  serverUrl: required(
+    'EXPO_PUBLIC_SERVER_URL',
+    process.env.EXPO_PUBLIC_SERVER_URL,
+    /^https?:\/\/\S+$/,
+  ),
   gateways: { alerts: phoneAlerts, beacons: beaconScanner },
 });

@@ -59,9 +59,13 @@ function tradeChecks(setting: Setting): Checks {
   };
 }
 
+// No trial uses these, so a fault would first show at a sign-in, a vote or the barrier.
+const untried = ['SIGN_IN_SECRET', 'BALLOT_SECRET', 'BARRIER_SECRET'] as const;
+
 /** Harmless trials of the protocol, by name, to be run in order. */
 export function checksOf(setting: Setting) {
   const byEndpoint: Record<string, Checks> = {
+    settings: Object.fromEntries(untried.map((name) => [name, async () => setting(name)])),
     sms: signingChecks(setting, smsEndpoint),
     payment: { ...signingChecks(setting, paymentEndpoint), ...tradeChecks(setting) },
     door: {

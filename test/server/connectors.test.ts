@@ -4,6 +4,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { z } from 'zod';
 import { localSettings } from '../../dev/settings';
 import { createConnectors } from '../../functions/connectors';
+import { checksOf } from '../../functions/connectors/checks';
 import { askerFor } from '../../functions/connectors/endpoint';
 import { sign } from '../../functions/connectors/signing';
 import { settingsFrom } from '../../functions/src/shared/settings';
@@ -62,4 +63,10 @@ test.each([
 ])('a connector that is not configured names the setting: %j', async (values, setting) => {
   const query = createConnectors(settingsFrom(values)).payment.query('trade');
   await expect(query).rejects.toMatchObject({ code: 'notConfigured', values: { setting } });
+});
+
+test('the check names a malformed secret that no endpoint uses', async () => {
+  const checks = new Map(checksOf(settingsFrom({ ...localSettings, BALLOT_SECRET: 'short' })));
+  expect(await outcome(checks.get('settings: SIGN_IN_SECRET')())).toBe('ok');
+  expect(await outcome(checks.get('settings: BALLOT_SECRET')())).toBe('notConfigured');
 });
