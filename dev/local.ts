@@ -1,7 +1,13 @@
 import { addressesFrom, projectId } from './addresses';
 
+const firstPort = Number(process.env.TONGYUAN_PORT ?? 8400);
+if (!Number.isInteger(firstPort) || firstPort < 1 || firstPort > 65_500) {
+  console.error('TONGYUAN_PORT must be a port number, such as 8400.');
+  process.exit(1);
+}
+
 /** This machine's stack. `TONGYUAN_PORT` moves all ten of its ports. */
-export const local = addressesFrom('127.0.0.1', Number(process.env.TONGYUAN_PORT ?? 8400));
+export const local = addressesFrom('127.0.0.1', firstPort);
 
 const { host, ports } = local;
 

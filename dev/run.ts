@@ -1,5 +1,5 @@
 import { local } from './local';
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { seedDemoOnce } from './demo';
 import { startBackend } from './stack';
@@ -7,8 +7,10 @@ import { SetupProblem } from './stack/preflight';
 import { rootDir, startProgram } from './stack/program';
 import { startSchedules } from './standins/scheduler';
 
+const dataDir = path.join(rootDir, 'dev/.data');
 const running: { stop(): Promise<void> }[] = [];
 let stopping = false;
+let demoUnfinished = false;
 
 async function shutDown(problem?: unknown) {
   if (stopping) return;
@@ -16,14 +18,18 @@ async function shutDown(problem?: unknown) {
   if (problem) console.error(problem instanceof SetupProblem ? problem.message : problem);
   else console.log('\nSaving the data and stopping…');
   await Promise.all(running.map((part) => part.stop()));
+  // Half a demo would pass for a whole one in the next run.
+  if (demoUnfinished) rmSync(dataDir, { recursive: true });
   process.exit(problem ? 1 : 0);
 }
 
 async function run() {
-  const dataDir = path.join(rootDir, 'dev/.data');
   mkdirSync(dataDir, { recursive: true });
   const backend = await startBackend(dataDir);
-  console.log('Starting the emulators, the stand-ins and Expo…');
+  demoUnfinished = !backend.restored;
+  console.log(
+    'Starting the emulators, the stand-ins and Expo. The first start takes a minute or two…',
+  );
   const expo = startProgram({
     name: 'expo',
     command: [
@@ -45,7 +51,7 @@ async function run() {
   // Asking for the bundle now has it built by the time that the address is opened.
   const bundle = `${local.appUrl}/dev/index.ts.bundle?platform=web&dev=true&hot=false&lazy=true&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable`;
   await Promise.all([
-    backend.ready.then(seedDemoOnce),
+    backend.ready.then(seedDemoOnce).then(() => (demoUnfinished = false)),
     expo.ready.then(() => fetch(bundle, { method: 'HEAD' })),
   ]);
   startSchedules();

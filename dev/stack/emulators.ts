@@ -40,10 +40,11 @@ export function startEmulators({
   const config = writeConfig(configFile);
   const scratch = makeScratch();
   const saved = dataDir && path.join(dataDir, 'emulators');
+  const restored = existsSync(saved);
   const flags = [
     ...['--config', config, '--project', projectId, '--only', 'auth,firestore,functions'],
     ...(saved ? ['--export-on-exit', saved] : []),
-    ...(saved && existsSync(saved) ? ['--import', saved] : []),
+    ...(restored ? ['--import', saved] : []),
   ];
 
   const program = startProgram({
@@ -64,5 +65,5 @@ export function startEmulators({
   void program.exited.then(() =>
     [config, scratch].forEach((made) => rmSync(made, { recursive: true, force: true })),
   );
-  return program;
+  return { ...program, restored };
 }
