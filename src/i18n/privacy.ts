@@ -24,7 +24,7 @@ export const privacy = defineStrings(
       },
       gates: {
         title: 'Doors and parking',
-        body: 'Door openings and visitor passes are kept for 90 days. The office sees openings without names; if it looks yours up, you are shown why. Your household keeps a notice of each use of a pass. Bluetooth readings never leave your phone. Your household and the estate’s staff see your plates. A stay in the car park is kept for 180 days, and longer while it is unpaid. The barrier’s photographs are not stored here.',
+        body: 'Door openings and visitor passes are kept for 90 days. The office sees openings without names; if it looks yours up, you are shown why. Your household is told of each use of a pass. Bluetooth readings never leave your phone. Your household and the estate’s staff see your plates. A stay in the car park is kept for 180 days, and longer while it is unpaid. The barrier’s photographs are not stored here.',
       },
       votes: {
         title: 'Votes',
@@ -70,7 +70,7 @@ export const privacy = defineStrings(
       },
       gates: {
         title: '门禁与停车',
-        body: '开门记录和访客通行码保存 90 天。物业看到的开门记录不含姓名；如果查询了你的记录，你会看到查询原因。通行码每使用一次，本户会留下一条通知。蓝牙信号数据不会离开你的手机。本户成员和物业人员可以看到你的车牌。停车记录保存 180 天，未缴清的会继续保留。同院不保存道闸拍摄的照片。',
+        body: '开门记录和访客通行码保存 90 天。物业看到的开门记录不含姓名；如果查询了你的记录，你会看到查询原因。通行码每使用一次，本户会收到一条通知。蓝牙信号数据不会离开你的手机。本户成员和物业人员可以看到你的车牌。停车记录保存 180 天，未缴清的会继续保留。同院不保存道闸拍摄的照片。',
       },
       votes: {
         title: '投票',
