@@ -1,6 +1,5 @@
 import { Hono } from 'hono';
 import { html } from 'hono/html';
-import { renderSVG } from 'uqr';
 import { wallClock } from '../../../domain/dates';
 import { opensFor } from '../../../domain/doors';
 import { refuse, type RefusalCode } from '../../../domain/errors';
@@ -48,8 +47,11 @@ const zh: typeof en = {
 
 const words = { en, zh };
 
-const qrPicture = (link: string) =>
-  `data:image/svg+xml;base64,${btoa(renderSVG(link, { ecc: 'M', border: 4 }))}`;
+async function qrPicture(link: string) {
+  // Loaded here, so that it adds nothing to a cold start at the door.
+  const { default: QRCode } = await import('qrcode');
+  return `data:image/svg+xml;base64,${btoa(await QRCode.toString(link, { type: 'svg' }))}`;
+}
 
 /** What a visitor opens, without the app. A link gets forwarded, so it names no person or unit. */
 export const passPage = new Hono<WebEnv>()
@@ -62,15 +64,16 @@ export const passPage = new Hono<WebEnv>()
     const ending = endingOf(pass, now);
     if (ending) refuse(ending);
 
-    const [estate, doors] = await Promise.all([
+    const [estate, doors, picture] = await Promise.all([
       estates.doc(pass.estateId).get().then(found),
       doorsAmong(pass.estateId, pass.doorIds),
+      qrPicture(link),
     ]);
     const names = doors.filter((door) => opensFor(door, [home.building])).map(({ name }) => name);
     const until = wallClock(pass.validUntil).format(say.untilFormat);
     const content = html`<p>${say.pass}</p>
       <p>
-        <img src="${qrPicture(link)}" alt="${say.pass}" style="width:100%;border-radius:16px" />
+        <img src="${picture}" alt="${say.pass}" style="width:100%;border-radius:16px" />
       </p>
       <p><strong>${until}</strong></p>
       <p><strong>${say.usesLeft(pass.usesLeft)}</strong></p>
