@@ -14,9 +14,10 @@ const maxSayDb = 10;
 const maxSayMs = 500;
 
 // In decibel-seconds. Arriving takes more than any one reading can give. Leaving takes far more,
-// since mistaking it opens the door again for someone who is sitting at home.
-const proofOfArriving = 7;
-const proofOfLeaving = 30;
+// since a body can shade the phone for seconds, and mistaking that for leaving opens the door
+// again for someone who is sitting at home.
+const proofOfArriving = 8;
+const proofOfLeaving = 60;
 
 const outOfRangeMs = 20 * secondMs;
 

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { secondMs } from '../../domain/dates';
 import type { BeaconGateway, BeaconListener, Obstacle } from '../../src/gateways/beacons';
 import { beaconScanner } from '../../src/gateways/beacons/scanner';
 
@@ -34,14 +35,17 @@ export const simulatedBeacons: BeaconGateway = {
 };
 
 const readingGapMs = 100;
-// Up to the door, a moment at it, and well away again.
-const walk = [-84, -78, -72, -66, -60, ...Array<number>(10).fill(-52), -64, -76].concat(
-  Array<number>(32).fill(-88),
-);
+const farOffMs = 10 * secondMs;
+// Up to the door, a moment at it, and through.
+const walk = [-84, -78, -72, -66, -60, ...Array<number>(10).fill(-52), -64, -76, -84];
 
 export async function walkUpTo(beaconId: string) {
+  const hear = (rssi: number, agoMs = 0) =>
+    listeners.forEach((listener) => listener.onReading({ beaconId, rssi, at: Date.now() - agoMs }));
+  // Each walk comes from far off. That part is dated back, so that nobody has to wait for it.
+  for (let agoMs = farOffMs; agoMs > 0; agoMs -= readingGapMs) hear(-88, agoMs);
   for (const rssi of walk) {
-    listeners.forEach((listener) => listener.onReading({ beaconId, rssi, at: Date.now() }));
+    hear(rssi);
     await new Promise((resolve) => setTimeout(resolve, readingGapMs));
   }
 }

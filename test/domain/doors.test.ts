@@ -54,6 +54,11 @@ describe.each([
     ).toHaveLength(1);
   });
 
+  test('does not take a few seconds in the shade of a body for leaving', () => {
+    const atTheDoor = [40, at(1)];
+    expect(openings([atTheDoor, [5, -90], atTheDoor], radio)).toHaveLength(1);
+  });
+
   test.each([at(20), null])('opens again for someone who left and came back: %s', (away) => {
     expect(
       openings(
