@@ -25,7 +25,7 @@ const platePattern = new RegExp(`^(?:${Object.values(formats).join('|')})$`);
 const compact = (text: string) =>
   text
     .normalize('NFKC')
-    .replace(/[\s\p{Cf}·•‧∙⋅・.。‐-―−-]/gu, '')
+    .replace(/[\s\p{Cf}·•●⸱‧∙⋅・.。‐-―−-]/gu, '')
     .replace(/[a-z]/g, (letter) => letter.toUpperCase());
 
 /** A plate in upper case with no separators, or null when no such plate is issued. */

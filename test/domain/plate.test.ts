@@ -52,7 +52,7 @@ test('a plate reads the same in full width, in lower case and with separators', 
   const spelling = fc.tuple(
     fc.boolean(),
     fc.boolean(),
-    fc.constantFrom('', ' ', '　', '·', '•', '・', '.', '-', '\u200b'),
+    fc.constantFrom('', ' ', '　', '·', '•', '●', '・', '.', '-', '\u200b'),
   );
   const spellings = fc.array(spelling, { minLength: 8, maxLength: 8 });
   fc.assert(
