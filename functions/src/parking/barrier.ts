@@ -82,14 +82,21 @@ export const answerReport = (report: BarrierReport, now: number) =>
     ]);
     const atExit = waitingAt(foundIn(estateId, gateAsRead), now);
     const waiting = atExit?.reportId === reportId ? atExit : null;
+    // A report that arrives after the next car has driven up must not lift for it or take its place.
+    const next = direction === 'exit' && !waiting ? atExit : null;
     const answered = known.data();
     // A barrier that lost touch with us may have lifted for a car that we told it to hold.
     const slippedThrough = backfill && answered && !hasPassed(answered);
-    if (answered && !waiting && !slippedThrough) return answerAgain(answered, backfill, now);
+    if (answered && !waiting && !slippedThrough)
+      return next ? onlyRecorded : answerAgain(answered, backfill, now);
 
     const car = { estateId, plate: waiting ? waiting.plate : report.plate };
     const at = waiting && !backfill ? now : timeOf(report, now);
-    const live = !backfill && now - at <= clockSlackMs;
+    const recent = !backfill && now - at <= clockSlackMs;
+    const overtaken = next !== null && at < next.since;
+    // An earlier reading of the car that is still waiting.
+    if (recent && overtaken && next.plate === car.plate) return onlyRecorded;
+    const live = recent && !overtaken;
     const batch = await batchFor(car, now);
     const situation = await readSituation(car, at);
     const judge = direction === 'entry' ? judgeEntry : judgeExit;
@@ -103,7 +110,7 @@ export const answerReport = (report: BarrierReport, now: number) =>
 
     if (passed) situation.write(batch, placePassage(direction, situation.fresh, situation));
     if (waiting || (live && direction === 'exit')) {
-      const held = { reportId, plate: car.plate, since: waiting?.since ?? now, seenAt: now };
+      const held = { reportId, plate: car.plate, since: waiting?.since ?? at, seenAt: now };
       writeIfUnchanged(batch, gateAsRead, {
         waiting: waitsFor ? { ...held, cause: waitsFor, dueFen: answer.dueFen } : null,
       });
