@@ -51,10 +51,11 @@ export const findPlate: Parking['findPlate'] = async ({ estateId, part }, { audi
 
 export const recordPassage: Parking['recordPassage'] = (input, { now, audit }) =>
   changeCar(input, now, async (batch) => {
-    const { estateId, passageId, direction } = input;
+    const { estateId, passageId, direction, plate } = input;
     const at = believedTime(input.at ?? now, now) ?? refuse('badPassageTime', { field: 'at' });
     const [known, situation] = await Promise.all([
-      reports.doc(idFrom(estateId, passageId)).get(),
+      // A repeat with edits is another passage, and must not pass for recorded.
+      reports.doc(idFrom(estateId, passageId, direction, plate, input.at ?? 'now')).get(),
       readSituation(input, at),
     ]);
     if (known.exists) return;
