@@ -19,6 +19,8 @@ export const parkingLimits = {
   freeMinutes: 24 * 60,
   /** How long ago a passage may be, and still be recorded. */
   lateDays: 30,
+  /** How long a visitor's car is counted as inside without an exit. */
+  countedDays: 3,
   keptDays: 180,
 };
 
@@ -96,6 +98,8 @@ export interface ParkingSession {
   exitAt: number | null;
   /** The end of the stay that nobody saw. Its length is unknown, so it costs nothing. */
   missing: Direction | null;
+  /** A visitor's stay that has been open for days. It takes no space, but its fee still runs. */
+  presumedGone: boolean;
   tariff: Tariff;
   permits: Span[];
   status: SessionStatus;
@@ -118,6 +122,7 @@ export interface WaitingCar {
   plate: string | null;
   cause: 'unpaid' | 'noEntry' | 'noPlate' | 'letOut';
   dueFen: number;
+  /** When the camera first saw it. */
   since: number;
   seenAt: number;
 }
@@ -142,6 +147,9 @@ export type ParkingNotice =
   | { kind: 'vehicleRevoked'; values: { plate: string; reason: string } };
 
 export function parkingFeeFen(entryMs: number, exitMs: number, tariff = defaultTariff): number {
+  // A fee of NaN is not more than zero, so it would pass for nothing due.
+  if (!Number.isFinite(exitMs - entryMs))
+    throw new RangeError(`A stay needs two instants, not ${entryMs} and ${exitMs}`);
   const { freeMinutes, hourlyFen, dailyCapFen } = tariff;
   const chargeableMs = Math.max(exitMs - entryMs - freeMinutes * minuteMs, 0);
   const fullDays = Math.floor(chargeableMs / dayMs);
@@ -174,7 +182,7 @@ export const dueAt = (session: ParkingSession, now: number) =>
 
 /** A car without a plate cannot be matched with its exit, so counting it would only ever add. */
 export const takesSpace = (session: ParkingSession | undefined) =>
-  session?.status === 'open' && session.plate !== null;
+  session?.status === 'open' && session.plate !== null && !session.presumedGone;
 
 /** Brings a session's fee, status and expiry into line with its other fields. */
 export function priced(session: ParkingSession): ParkingSession {

@@ -49,6 +49,7 @@ export function carFields(plate: string | null, vehicle: Vehicle | undefined, en
     userId: owner?.userId ?? null,
     address: owner && { building: owner.building, unit: owner.unit },
     permits: vehicle?.permits ?? [],
+    presumedGone: false,
   };
 }
 

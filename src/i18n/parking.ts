@@ -96,6 +96,7 @@ export const parking = defineStrings(
       filters: { open: 'Inside', unpaid: 'Left unpaid', paid: 'Settled' },
       states: {
         parked: 'Parked',
+        presumedGone: 'May have left',
         unpaid: 'Unpaid',
         paid: 'Paid',
         free: 'Free',
@@ -154,6 +155,8 @@ export const parking = defineStrings(
       letOutTitle: 'Let this car out?',
       letOutBody:
         'The stay ends, {{amount}} is waived, and the barrier lifts. Your reason is logged.',
+      letOutUnmatchedBody:
+        'The barrier lifts and your reason is logged. If this car came in under a plate, that stay goes on holding a space, so correct the plate first if you can.',
       letOutDone: 'The car may leave',
       writeOff: 'Write the fee off',
       writeOffTitle: 'Write off {{amount}}?',
@@ -315,6 +318,7 @@ export const parking = defineStrings(
       filters: { open: '在场', unpaid: '离场欠费', paid: '已结清' },
       states: {
         parked: '在场',
+        presumedGone: '疑似已离场',
         unpaid: '待缴',
         paid: '已缴',
         free: '免费',
@@ -372,6 +376,8 @@ export const parking = defineStrings(
       letOut: '免费放行',
       letOutTitle: '放行这辆车？',
       letOutBody: '本次停车结束，减免 {{amount}}，道闸抬杆。原因会记入操作记录。',
+      letOutUnmatchedBody:
+        '道闸抬杆，原因会记入操作记录。如果这辆车有入场记录，该记录仍会占用车位，请尽量先更正车牌。',
       letOutDone: '已放行',
       writeOff: '核销欠费',
       writeOffTitle: '核销 {{amount}}？',

@@ -33,6 +33,10 @@ describe('the fee', () => {
     expect(parkingFeeFen(1000, 1000 + stayMs)).toBe(fen);
   });
 
+  test.each([NaN, Infinity, undefined])('there is none for an exit at %s', (exitMs) => {
+    expect(() => parkingFeeFen(0, exitMs)).toThrow(RangeError);
+  });
+
   const tariffs = fc.record({
     freeMinutes: fc.nat(1440),
     hourlyFen: fc.nat(5000),

@@ -1,8 +1,10 @@
 import { beforeAll, describe, expect, test } from 'vitest';
+import { payAtProvider } from '../../dev/demo/payments';
 import { runJob } from '../../dev/perform';
 import { runtime } from '../../dev/runtime';
-import { dayMs } from '../../domain/dates';
+import { dayMs, minuteMs } from '../../domain/dates';
 import { defaultTariff } from '../../domain/parking';
+import { notices } from '../../functions/src/notices';
 import { parking } from '../../functions/src/parking';
 import { answerReport } from '../../functions/src/parking/barrier';
 import { db } from '../../functions/src/shared/firebase';
@@ -230,8 +232,7 @@ describe('people who leave', () => {
       parkingSessions: [{ paidFen: 1000 }],
     });
 
-    await parking.erase(resident.uid, context());
-    await parking.erase(resident.uid, context());
+    for (const area of [parking, parking, notices]) await area.erase(resident.uid, context());
     for (const { id } of await db.listCollections()) {
       const docs = await storedWhere(id, 'estateId', estateId);
       expect(JSON.stringify(docs), id).not.toContain('7X91K');
@@ -240,32 +241,35 @@ describe('people who leave', () => {
   });
 });
 
-test('old stays are forgotten, unless they are still owed for', async () => {
-  const [settled, owed] = [newPlate(), newPlate()];
-  const longAgo = Date.now() - 181 * dayMs;
-  const pass = (direction, plate, at) =>
-    answerReport(carPark.report(direction, plate, { at, backfill: true }), at);
-  for (const [plate, stayMs] of [
-    [settled, 600_000],
-    [owed, 6_000_000],
-  ]) {
-    await pass('entry', plate, longAgo - stayMs);
-    await pass('exit', plate, longAgo);
-  }
-  await runJob('forgetParking');
-  expect(await carPark.staysOf(settled)).toEqual([]);
-  expect(await carPark.staysOf(owed)).toMatchObject([{ status: 'unpaid' }]);
-});
-
-test('a forgotten stay takes its plate off its payment', async () => {
+test('old stays are forgotten unless they are still owed for, and old payments lose the plate', async () => {
   const resident = await estate.addResident();
-  const vehicle = await carPark.register(resident);
-  const stay = await carPark.park(100, vehicle.plate);
-  const paymentId = randomId();
-  await resident.at()('parking', 'pay', { ...vehicle, ...stay, paymentId, shownFen: 1000 });
-  await provider.pay(paymentId);
-  await carPark.driveOut(vehicle.plate);
-  await db.doc(`parkingSessions/${stay.sessionId}`).update({ forgetAt: 1 });
+  const longAgo = Date.now() - 181 * dayMs;
+  const entryAt = longAgo - 100 * minuteMs;
+  const [settled, owed] = [await carPark.apply(resident), newPlate()];
+  await estate.manager.at(entryAt)('parking', 'approveVehicle', settled);
+  const pass = (direction, at) =>
+    Promise.all(
+      [settled.plate, owed].map((plate) =>
+        answerReport(carPark.report(direction, plate, { at, backfill: true }), at),
+      ),
+    );
+
+  await pass('entry', entryAt);
+  const [{ id: sessionId }] = await carPark.staysOf(settled.plate);
+  const pay = () =>
+    resident.at(longAgo)('parking', 'pay', {
+      ...settled,
+      sessionId,
+      paymentId: randomId(),
+      shownFen: 1000,
+    });
+  const [abandoned, paid] = [await pay(), await pay()];
+  await payAtProvider(paid, longAgo);
+  await pass('exit', longAgo);
+
   await runJob('forgetParking');
-  expect(await stored(`payments/${paymentId}`)).toMatchObject({ reference: '', amountFen: 1000 });
+  expect(await carPark.staysOf(settled.plate)).toEqual([]);
+  expect(await carPark.staysOf(owed)).toMatchObject([{ status: 'unpaid' }]);
+  for (const { paymentId } of [abandoned, paid])
+    expect(await stored(`payments/${paymentId}`)).toMatchObject({ reference: '', amountFen: 1000 });
 });

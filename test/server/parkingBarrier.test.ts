@@ -1,5 +1,6 @@
 import { afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { payAtProvider } from '../../dev/demo/payments';
+import { runJob } from '../../dev/perform';
 import { localSettings } from '../../dev/settings';
 import { sendReport } from '../../dev/standins/barrier';
 import { minuteMs } from '../../domain/dates';
@@ -111,6 +112,42 @@ describe('reports', () => {
     await carPark.driveOut(null);
     await sendReport({ ...report, backfill: true });
     expect(await carPark.staysOf(plate)).toMatchObject([{ status: 'unpaid', feeFen: 1000 }]);
+  });
+
+  test('late exit reports neither lift for the car that is waiting nor take its place', async () => {
+    const [gone, alsoGone] = await Promise.all([carPark.park(10), carPark.park(10)]);
+    const repeated = carPark.report('exit', gone.plate);
+    await answerReport(repeated, Date.now());
+    const { plate } = await carPark.park(100);
+    const { key, again } = await carPark.driveOut(plate);
+
+    const late = [alsoGone.plate, plate].map((each) =>
+      carPark.report('exit', each, { at: ago(1) }),
+    );
+    for (const report of [repeated, ...late])
+      expect(await answerReport(report, Date.now())).toMatchObject({ lift: false });
+    expect(await carPark.staysOf(alsoGone.plate)).toMatchObject([{ status: 'paid' }]);
+    expect(await again()).toMatchObject({ cause: 'unpaid' });
+    await asGuard('letWaitingCarOut', { ...key, reason });
+    expect(await again()).toMatchObject({ lift: true });
+  });
+
+  test('a visitor who is unseen for three days frees a space, and still pays at the exit', async () => {
+    const minutes = 73 * 60;
+    const [visitor, ...others] = await Promise.all([
+      carPark.park(minutes),
+      carPark.park(71 * 60),
+      residentsCar(minutes),
+    ]);
+    const before = await carPark.occupied();
+    await Promise.all([runJob('releaseUnseenCars'), runJob('releaseUnseenCars')]);
+    expect(await carPark.occupied()).toBe(before - 1);
+    for (const { plate } of others)
+      expect(await carPark.staysOf(plate)).toMatchObject([{ presumedGone: false }]);
+
+    const { answer, key } = await carPark.driveOut(visitor.plate);
+    expect(answer).toMatchObject({ lift: false, dueFen: 9500 });
+    await asGuard('letWaitingCarOut', { ...key, reason });
   });
 
   test('a car whose exit was missed takes one space when it comes back', async () => {
@@ -278,6 +315,13 @@ describe('the guard', () => {
     await record('entry', ago(100));
     await record('exit', null);
     expect(await carPark.staysOf(plate)).toMatchObject([{ status: 'unpaid', feeFen: 1000 }]);
+  });
+
+  test('a passage that is edited and sent again does not pass for recorded', async () => {
+    const [passage, plate] = [{ passageId: randomId(), direction: 'entry', at: null }, newPlate()];
+    for (const typed of [newPlate(), plate, plate])
+      await asGuard('recordPassage', { ...passage, plate: typed });
+    expect(await carPark.staysOf(plate)).toMatchObject([{ status: 'open' }]);
   });
 });
 

@@ -1,5 +1,4 @@
 import './stack';
-import { randomInt } from 'node:crypto';
 import { addDays, dayOf, minuteMs } from '../../domain/dates';
 import { defaultTariff } from '../../domain/parking';
 import { answerReport } from '../../functions/src/parking/barrier';
@@ -10,7 +9,8 @@ import { stored } from './estate';
 
 export const ago = (minutes) => Date.now() - minutes * minuteMs;
 
-let serial = randomInt(10_000, 80_000);
+// Above every plate of this series that a test spells out.
+let serial = 20_000;
 export const newPlate = () => `京A${serial++}`;
 
 export const permitInput = ({ estateId, householdId, plate }, from = 0, until = 30) => ({

@@ -5,8 +5,8 @@ import { signedRequestOf } from '../shared/web';
 import { answerReport } from './barrier';
 import { configure, removeGate, saveGate } from './carPark';
 import { exitPage } from './exitPage';
-import { forgetParking } from './forget';
 import * as guard from './guard';
+import { forgetParking, releaseUnseenCars } from './jobs';
 import { pay } from './pay';
 import { depart, erase, exportData } from './people';
 import { endPermit, grantPermit } from './permits';
@@ -42,7 +42,10 @@ export const parking: Area = {
     removeGate,
     ...guard,
   }),
-  jobs: { forgetParking: { schedule: 'every day 03:30', run: forgetParking } },
+  jobs: {
+    forgetParking: { schedule: 'every day 03:30', run: forgetParking },
+    releaseUnseenCars: { schedule: 'every day 03:40', run: releaseUnseenCars },
+  },
   routes,
   depart,
   erase,

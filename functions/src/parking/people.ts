@@ -1,26 +1,17 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { priced, type ParkingNotice, type Vehicle } from '../../../domain/parking';
+import type { Vehicle } from '../../../domain/parking';
 import { formatPlate, partsOf } from '../../../domain/plate';
-import { notices } from '../notices/raise';
 import { payments } from '../payments/store';
 import type { Context, Departure } from '../shared/area';
-import { deleteEach, writeEach } from '../shared/bulk';
-import { retryOnConflict } from '../shared/conflicts';
-import { docsOf, pagesOf } from '../shared/documents';
-import { db } from '../shared/firebase';
+import { writeEach } from '../shared/bulk';
+import { docsOf } from '../shared/documents';
 import { auditLog } from '../shared/operations';
-import { saveSession } from './sessions';
+import { changeSessions } from './sessions';
 import { gates, sessions, vehicles, type Car } from './store';
 import { deleteVehicle } from './vehicles';
 
 const vehiclesAddedBy = (uid: string) => vehicles.where('userId', '==', uid);
 const staysOf = (uid: string) => sessions.where('userId', '==', uid);
-
-const noticeKinds: ParkingNotice['kind'][] = [
-  'vehicleApproved',
-  'vehicleDeclined',
-  'vehicleRevoked',
-];
 
 const endAll = (owned: Vehicle[], now: number) =>
   Promise.all(owned.map((vehicle) => deleteVehicle(vehicle, now)));
@@ -41,20 +32,14 @@ export async function depart({ householdId, userIds }: Departure, { now }: Conte
  * Stays and their payments remain for the books, without the plate. A car that is inside is then
  * one whose plate was not read, for the guard to settle at the exit.
  */
-async function eraseStays(uid: string) {
-  for await (const page of pagesOf(staysOf(uid), 100)) {
-    const batch = db.batch();
-    for (const asRead of page) {
-      const nobody = { plate: null, userId: null, householdId: null, address: null };
-      saveSession(
-        batch,
-        priced({ ...asRead.data(), ...nobody, plateParts: partsOf(null) }),
-        asRead,
-      );
-    }
-    await batch.commit();
-  }
-}
+const eraseStays = (uid: string) =>
+  changeSessions(staysOf(uid), {
+    plate: null,
+    plateParts: partsOf(null),
+    userId: null,
+    householdId: null,
+    address: null,
+  });
 
 async function erasePlate({ estateId, plate }: Car) {
   if (plate === null) return;
@@ -78,11 +63,10 @@ export async function erase(uid: string, { now }: Context) {
     writeEach(auditLog.where('details.userId', '==', uid), (writer, { ref }) =>
       writer.update(ref, 'details.plate', gone, 'details.misread', gone),
     ),
-    deleteEach(notices.where('userId', '==', uid).where('kind', 'in', noticeKinds)),
   ]);
   // These go last: a second run finds the plates through them.
   await endAll(owned, now);
-  await retryOnConflict(() => eraseStays(uid));
+  await eraseStays(uid);
 }
 
 export async function exportData(uid: string) {

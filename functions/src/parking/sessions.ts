@@ -1,15 +1,23 @@
-import { FieldValue, type DocumentSnapshot, type WriteBatch } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type DocumentSnapshot,
+  type Query,
+  type WriteBatch,
+} from 'firebase-admin/firestore';
 import { dayMs, minuteMs } from '../../../domain/dates';
 import {
   carParkOf,
   parkingLimits,
+  priced,
   sessionStatuses,
   takesSpace,
   type ParkingSession,
 } from '../../../domain/parking';
 import { newSession, type Changes } from '../../../domain/passages';
 import { move } from '../../../domain/status';
-import { writeIfUnchanged } from '../shared/conflicts';
+import { retryOnConflict, writeIfUnchanged } from '../shared/conflicts';
+import { pagesOf } from '../shared/documents';
+import { db } from '../shared/firebase';
 import { randomId } from '../shared/ids';
 import type { BarrierAnswer } from './gateway';
 import {
@@ -54,6 +62,20 @@ export function saveSession(
   const count = { id: session.estateId, occupied: FieldValue.increment(taken) };
   batch.set(carParks.doc(session.estateId), count, { merge: true });
 }
+
+/** Changes each session that a query finds. The change must take a session out of that query. */
+export const changeSessions = (
+  query: Query<ParkingSession, ParkingSession>,
+  change: Partial<ParkingSession>,
+) =>
+  retryOnConflict(async () => {
+    for await (const page of pagesOf(query, 100)) {
+      const batch = db.batch();
+      for (const asRead of page)
+        saveSession(batch, priced({ ...asRead.data(), ...change }), asRead);
+      await batch.commit();
+    }
+  });
 
 /** All that bears on a car at one instant. Cars without a plate are never taken for one another. */
 export async function readSituation(car: Car, at: number) {

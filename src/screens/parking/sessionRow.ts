@@ -10,6 +10,7 @@ const { t } = i18n;
 
 const looks = {
   parked: { icon: 'local-parking', tone: 'sky' },
+  presumedGone: { icon: 'help-outline', tone: 'warning' },
   unpaid: { icon: 'schedule', tone: 'bad' },
   paid: { icon: 'check', tone: 'good' },
   free: { icon: 'timer', tone: 'muted' },
@@ -20,6 +21,7 @@ const looks = {
 function stateOf(session: ParkingSession, now: number): keyof typeof looks {
   const { status, waiver, paidFen, permits, entryAt, exitAt } = session;
   if (status === 'unpaid') return 'unpaid';
+  if (status === 'open' && session.presumedGone) return 'presumedGone';
   if (status === 'open') return permitAt(permits, now) ? 'permit' : 'parked';
   if (waiver?.amountFen) return 'waived';
   if (paidFen > 0) return 'paid';
