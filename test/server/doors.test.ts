@@ -1,3 +1,4 @@
+import { FieldPath } from 'firebase-admin/firestore';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { apply } from '../../dev/demo/enrolment';
 import { runJob } from '../../dev/perform';
@@ -49,12 +50,16 @@ describePermissions('doors', {
   reveal: { allow: office, input: (cast) => anOpening(cast) },
 });
 
-let estate, estateId, manager, member, guard;
+let estate, estateId, manager, member, guard, gate;
 beforeAll(async () => {
   estate = await newEstate();
   ({ estateId, manager } = estate);
   await estate.addHousehold('2');
-  [member, guard] = await Promise.all([estate.addResident(), estate.addStaff('guard')]);
+  [member, guard, gate] = await Promise.all([
+    estate.addResident(),
+    estate.addStaff('guard'),
+    addDoor(estate),
+  ]);
 });
 
 const open = (person, request, at?) => outcome(person.at(at)('doors', 'open', request));
@@ -92,7 +97,7 @@ describe('opening', () => {
     const foreign = await addDoor(await newEstate());
     expect(await open(member, foreign.request({ estateId }))).toBe('notFound');
     expect(await outcome(issuePass(member, foreign))).toBe('doorNotYours');
-    const { code } = await issuePass(member, await addDoor(estate));
+    const { code } = await issuePass(member, gate);
     expect(await foreign.scan(code)).toEqual({ result: 'denied', reason: 'passUnknown' });
   });
 
@@ -133,7 +138,7 @@ describe('a visitor pass', () => {
     [{ doorIds: [] }, 'badPassDoors'],
     [{ hours: 24, uses: 10 }, 'ok'],
   ])('of %j: %s', async (terms, expected) => {
-    expect(await outcome(issuePass(member, await addDoor(estate), terms))).toBe(expected);
+    expect(await outcome(issuePass(member, gate, terms))).toBe(expected);
   });
 
   test('is stored once when sent twice, and a household gets 20 a day', async () => {
@@ -218,7 +223,11 @@ describe('a visitor pass', () => {
   test('dies with the membership, and joining again does not bring it back', async () => {
     const [door, host] = await Promise.all([addDoor(estate), estate.addResident()]);
     const pass = await issuePass(host, door);
+    const asIssued = await pass.read();
     await host.at()('households', 'leave', { householdId: host.householdId });
+    expect(await scan(door, pass)).toBe('passUnknown');
+    // As if the departure had been cut off before it deleted the pass.
+    await db.doc(`passes/${pass.passId}`).set(asIssued);
     expect(await scan(door, pass)).toBe('passRevoked');
 
     const { building, unit } = host;
@@ -258,7 +267,7 @@ describe('the office', () => {
   test.each([
     [{ beaconId: 'edd1' }, 'badBeacon'],
     [{ buildings: [] }, 'badDoorBuildings'],
-    [{ buildings: ['9'] }, 'badDoorBuildings'],
+    [{ buildings: ['9'] }, 'unknownBuilding'],
     [{ thresholdDbm: -20 }, 'badThreshold'],
     [{ beaconId: '' }, 'ok'],
   ])('saves a door with %j: %s', async (fields, expected) => {
@@ -305,19 +314,36 @@ describe('the office', () => {
 });
 
 describe('records', () => {
-  test('are deleted after 90 days', async () => {
-    const kept = [];
-    for (const at of [91, 89].map((days) => Date.now() - days * dayMs)) {
-      const opening = await anOpening({ estate, member }, at);
-      const pass = await issuePass(await estate.addResident(), opening, {}, at);
+  test.each([
+    [89, true],
+    [91, false],
+  ])(
+    'of %i days ago are kept, with the notice of a visit and its read mark: %s',
+    async (days, kept) => {
+      const at = Date.now() - days * dayMs;
+      const [door, host] = await Promise.all([addDoor(estate), estate.addResident()]);
+      await db
+        .doc(`access/${host.uid}`)
+        .update(new FieldPath('homes', host.householdId, 'since'), at);
+      const pass = await issuePass(host, door, {}, at);
+      expect(await scan(door, pass, at)).toBe('ok');
+      const [[event], [notice]] = await Promise.all([
+        door.events(),
+        storedWhere('notices', 'householdId', host.householdId),
+      ]);
+      const mark = `users/${host.uid}/noticeReads/${notice.id}`;
+      await db.doc(mark).set({ noticeId: notice.id });
+
       await runJob('forgetDoorRecords');
-      kept.push([await stored(`doorEvents/${opening.eventId}`), await pass.read()].map(Boolean));
-    }
-    expect(kept).toEqual([
-      [false, false],
-      [true, true],
-    ]);
-  });
+      const paths = [
+        `doorEvents/${event.id}`,
+        `passes/${pass.passId}`,
+        `notices/${notice.id}`,
+        mark,
+      ];
+      for (const path of paths) expect(Boolean(await stored(path)), path).toBe(kept);
+    },
+  );
 
   test('a departure ends the passes of those who leave, and no others', async () => {
     const [door, leaver] = await Promise.all([addDoor(estate), estate.addResident(member)]);

@@ -1,8 +1,7 @@
 import { doorLimits } from '../../../domain/doors';
 import { refuse } from '../../../domain/errors';
-import { everyBuilding } from '../../../domain/notices';
-import { estates } from '../households/store';
-import { docsOf, found, foundIn } from '../shared/documents';
+import { checkBuildings } from '../notices/audience';
+import { docsOf, foundIn } from '../shared/documents';
 import { db } from '../shared/firebase';
 import type { Handlers } from '../shared/operations';
 import { doors, doorsOf } from './store';
@@ -12,12 +11,10 @@ type Doors = Handlers<'doors'>;
 /** Adds a door, or changes it. */
 export const save: Doors['save'] = async ({ estateId, doorId, ...fields }, { audit }) => {
   const { name, beaconId, buildings } = fields;
-  const [estate, counted] = await Promise.all([
-    estates.doc(estateId).get().then(found),
+  const [counted] = await Promise.all([
     doorsOf(estateId).count().get(),
+    checkBuildings(estateId, buildings),
   ]);
-  if (!buildings.every((each) => each === everyBuilding || estate.buildings.includes(each)))
-    refuse('badDoorBuildings', { field: 'buildings' });
 
   await db.runTransaction(async (transaction) => {
     const [stored, sameBeacon] = await Promise.all([

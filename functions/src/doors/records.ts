@@ -1,8 +1,12 @@
 import { doorRecordLifeMs } from '../../../domain/doors';
+import { notices } from '../notices/raise';
 import type { Context, Departure } from '../shared/area';
 import { deleteEach, writeEach } from '../shared/bulk';
-import { docsOf } from '../shared/documents';
+import { docsOf, pagesOf } from '../shared/documents';
+import { db } from '../shared/firebase';
 import { doorEvents, passes } from './store';
+
+const mostValuesInAFilter = 30;
 
 const passesBy = (uid: string) => passes.where('issuerId', '==', uid);
 const openingsBy = (uid: string) => doorEvents.where('userId', '==', uid);
@@ -11,11 +15,25 @@ const openingsBy = (uid: string) => doorEvents.where('userId', '==', uid);
 const withdraw = (issued: ReturnType<typeof passesBy>) =>
   writeEach(issued, (writer, { ref }) => writer.delete(ref));
 
+/** The notice of a visitor names the door and the time, just as the event does. */
+async function forgetVisits(cutOff: number) {
+  const old = notices.where('kind', '==', 'passUsed').where('sentAt', '<', cutOff).select('sentAt');
+  for await (const page of pagesOf(old, mostValuesInAFilter)) {
+    // A mark without its notice would hide an unread one from the count.
+    const ids = page.map(({ id }) => id);
+    const marks = await db.collectionGroup('noticeReads').where('noticeId', 'in', ids).get();
+    const batch = db.batch();
+    for (const { ref } of [...page, ...marks.docs]) batch.delete(ref);
+    await batch.commit();
+  }
+}
+
 export async function forgetDoorRecords({ now }: Context) {
   const cutOff = now - doorRecordLifeMs;
   await Promise.all([
     deleteEach(doorEvents.where('at', '<', cutOff).select('at')),
     deleteEach(passes.where('createdAt', '<', cutOff).select('createdAt')),
+    forgetVisits(cutOff),
   ]);
 }
 
