@@ -80,7 +80,9 @@ test("a pass goes from a resident to a visitor's browser and the guard's camera"
 
   const visitor = await open(null, await host.evaluate(() => navigator.clipboard.readText()));
   await see(visitor, 'Opens: East gate');
-  expect((await new AxeBuilder({ page: visitor }).analyze()).violations).toEqual([]);
+  expect((await new AxeBuilder({ page: visitor }).setLegacyMode().analyze()).violations).toEqual(
+    [],
+  );
 
   await showToCamera(guard, await visitor.getByRole('img').screenshot());
   await tap(guard, 'Staff console');

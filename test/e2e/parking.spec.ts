@@ -113,6 +113,9 @@ test('the guard mends a misread plate, the visitor pays at the exit, and another
   const guard = await open(await estate.addStaff('guard'), '/office/gate');
   await drive(carPark, 'exit', '苏E88762');
   await see(guard, 'No entry on record');
+  await tap(guard, 'Let it out');
+  await see(guard, 'correct the plate first');
+  await tap(dialog(guard), 'Close');
   await type(guard, 'Plate, or any 3', '762');
   await tap(guard, 'Find');
   await tap(guard, '苏E·8B762');

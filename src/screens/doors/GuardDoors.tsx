@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Door } from '../../../domain/doors';
 import { Button } from '../../components/Button';
-import { Message } from '../../components/Message';
 import { OptionSheet } from '../../components/modals/OptionSheet';
 import { GradientPanel } from '../../components/Panel';
 import { Row } from '../../components/Row';
@@ -23,7 +22,10 @@ export function GuardDoors({ doors }: { doors: Door[] }) {
   const [sheet, setSheet] = useState<'post' | 'scan' | 'caller' | null>(null);
   const close = () => setSheet(null);
   const door = doors.find(({ id }) => id === postId) ?? doors[0];
-  if (!door) return <Message {...noDoorsMessage()} />;
+  if (!door) {
+    const { icon, title, body } = noDoorsMessage();
+    return <Row icon={icon} tone="muted" title={title} detail={body} />;
+  }
 
   return (
     <>

@@ -75,7 +75,7 @@ function HeldCar({ gate, car, onShowQr }: HeldCarProps) {
       {step === 'letOut' && (
         <WaiveSheet
           how="letOut"
-          dueFen={dueFen}
+          dueFen={cause === 'unpaid' ? dueFen : null}
           send={(reason) => call('parking', 'letWaitingCarOut', { ...key, reason })}
           onClose={() => setStep(null)}
         />

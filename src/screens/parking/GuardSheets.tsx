@@ -29,17 +29,18 @@ export function CorrectPlateSheet({ plate, send, onClose }: Props & { plate: str
 
 interface WaiveProps extends Props {
   how: 'letOut' | 'writeOff';
-  dueFen: number;
+  /** Null for a car that matches no stay. */
+  dueFen: number | null;
 }
 
 export function WaiveSheet({ how, dueFen, send, onClose }: WaiveProps) {
   const { t } = useTranslation();
   const { toast } = useFeedback();
-  const amount = formatYuan(dueFen);
+  const amount = formatYuan(dueFen ?? 0);
   return (
     <ReasonSheet
       title={t(`parking.guard.${how}Title`, { amount })}
-      body={t(`parking.guard.${how}Body`, { amount })}
+      body={t(`parking.guard.${dueFen === null ? 'letOutUnmatched' : how}Body`, { amount })}
       action={t(`parking.guard.${how}`)}
       rule={waiverReason}
       onConfirm={(reason) => send(reason).then(() => toast(t(`parking.guard.${how}Done`)))}
