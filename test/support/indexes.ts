@@ -5,6 +5,9 @@ import { projectId } from '../../dev/addresses';
 
 const file = 'firestore.indexes.json';
 
+/** The collection on which the check itself is tested. */
+export const unindexed = 'unindexed';
+
 const nameOf = ({ collectionGroup, queryScope, fields }) =>
   `${collectionGroup} (${queryScope}): ${fields.map((field) => Object.values(field).join(' ')).join(', ')}`;
 
@@ -23,17 +26,26 @@ async function neededIndexes() {
 }
 
 export async function missingIndexes() {
-  const listed = new Set(JSON.parse(readFileSync(file, 'utf8')).indexes.map(nameOf));
+  const { indexes, fieldOverrides } = JSON.parse(readFileSync(file, 'utf8'));
+  // An index on one field, as a collection group's query may need, is listed as an override.
+  const onOneField = fieldOverrides.flatMap(({ collectionGroup, fieldPath, indexes: kinds }) =>
+    kinds.map(({ queryScope, order }) => ({
+      collectionGroup,
+      queryScope,
+      fields: [{ fieldPath, order }],
+    })),
+  );
+  const listed = new Set([...indexes, ...onOneField].map(nameOf));
   return (await neededIndexes()).filter((index) => !listed.has(nameOf(index)));
 }
 
 /** Fails a test run in which a query had no index. With `ADD_INDEXES=1` it adds them instead. */
 export async function checkIndexes() {
-  const missing = await missingIndexes();
+  const missing = (await missingIndexes()).filter((index) => index.collectionGroup !== unindexed);
   if (missing.length === 0) return;
-  if (!process.env.ADD_INDEXES) {
+  if (!process.env.ADD_INDEXES || missing.some(({ fields }) => fields.length < 2)) {
     throw new Error(
-      `${file} lacks these (ADD_INDEXES=1 adds them):\n${missing.map(nameOf).join('\n')}`,
+      `${file} lacks these (ADD_INDEXES=1 adds composite ones):\n${missing.map(nameOf).join('\n')}`,
     );
   }
   const listed = JSON.parse(readFileSync(file, 'utf8'));

@@ -17,11 +17,10 @@ async function demoIn(language) {
 
   /** The estate's first document in a collection with the given fields. */
   async function first(collection, fields = {}) {
-    const matching = Object.entries({ estateId, ...fields }).reduce(
-      (query, [field, value]) => query.where(field, '==', value),
-      db.collection(collection),
+    const { docs } = await db.collection(collection).where('estateId', '==', estateId).get();
+    const doc = docs.find((each) =>
+      Object.entries(fields).every(([field, value]) => each.get(field) === value),
     );
-    const [doc] = (await matching.limit(1).get()).docs;
     if (!doc) throw new Error(`The demo has no ${collection} with ${JSON.stringify(fields)}.`);
     return { id: doc.id, ...doc.data() };
   }
