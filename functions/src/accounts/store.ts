@@ -24,4 +24,5 @@ export interface Erasure {
 export const erasures = collectionOf<Erasure>('erasures');
 export const users = collectionOf<User>('users');
 export const challenges = collectionOf<Challenge>('challenges');
-export const accessOf = (uid: string) => collectionOf<Access>('access').doc(uid);
+export const accesses = collectionOf<Access>('access');
+export const accessOf = (uid: string) => accesses.doc(uid);

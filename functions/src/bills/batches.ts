@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { DocumentSnapshot, Query } from 'firebase-admin/firestore';
 import type { Bill } from '../../../domain/bills';
 import { secondMs } from '../../../domain/dates';
+import { inChunks } from '../shared/chunks';
 import { writeIfUnchanged } from '../shared/conflicts';
 import { found, pagesOf } from '../shared/documents';
 import { db } from '../shared/firebase';
@@ -16,10 +17,7 @@ const billsPerSecond = 500;
 /** Residents go on paying during bulk work, so it starts over more often than a single action may. */
 export const bulkTries = 100;
 
-export const inBatches = <Item>(items: Item[], size = billsPerBatch) =>
-  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
+export const inBatches = <Item>(items: Item[]) => inChunks(items, billsPerBatch);
 
 /** Gives the wait to take before each batch. The first second's worth goes at once. */
 export function createPace() {

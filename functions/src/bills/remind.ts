@@ -3,7 +3,7 @@ import type { Arrears } from '../../../domain/arrears';
 import { dayOf } from '../../../domain/dates';
 import { notices, raiseNotice } from '../notices/raise';
 import { retryOnConflict } from '../shared/conflicts';
-import { docsOf, snapshotsOf } from '../shared/documents';
+import { docsOf, existingOf } from '../shared/documents';
 import { db } from '../shared/firebase';
 import { idFrom } from '../shared/ids';
 import type { Handlers } from '../shared/operations';
@@ -16,8 +16,8 @@ const householdsPerCall = 5000;
 /** Tells households what they owe. A notice's id holds the day, so none hears it twice. */
 async function tellOnce(owing: Arrears[], now: number) {
   const noticeIdOf = ({ id }: Arrears) => idFrom('reminder', id, dayOf(now));
-  const sent = await snapshotsOf(notices, owing.map(noticeIdOf));
-  const untold = owing.filter((_, index) => !sent[index]?.exists);
+  const sent = await existingOf(notices, owing.map(noticeIdOf));
+  const untold = owing.filter((each) => !sent.has(noticeIdOf(each)));
 
   const batch = db.batch();
   for (const each of untold) {

@@ -9,13 +9,12 @@ import {
 } from '../../../domain/households';
 import { rosterLimits } from '../../../domain/roster';
 import { move } from '../../../domain/status';
-import { accessOf } from '../accounts/store';
+import { accesses } from '../accounts/store';
 import { raiseNotice } from '../notices/raise';
 import { retryOnConflict, writeIfUnchanged } from '../shared/conflicts';
-import { found, foundIn, pagesOf } from '../shared/documents';
+import { existingOf, found, foundIn, pagesOf } from '../shared/documents';
 import { db } from '../shared/firebase';
 import type { Caller, Handlers } from '../shared/operations';
-import { readAll } from './readAll';
 import { households, memberships, roster } from './store';
 
 type Households = Handlers<'households'>;
@@ -24,8 +23,14 @@ type Application = DocumentSnapshot<Membership>;
 /** Admits applicants in one commit, and counts them. Whoever has too many homes is left waiting. */
 async function admit(applications: Application[], relation: Relation, { now, audit }: Caller) {
   const [accounts, homes] = await Promise.all([
-    readAll(applications.map((each) => accessOf(found(each).userId))),
-    readAll(applications.map((each) => households.doc(found(each).householdId))),
+    existingOf(
+      accesses,
+      applications.map((each) => found(each).userId),
+    ),
+    existingOf(
+      households,
+      applications.map((each) => found(each).householdId),
+    ),
   ]);
   const batch = db.batch();
   // One owner may be admitted to several flats at once.
@@ -69,7 +74,10 @@ export const approve: Households['approve'] = ({ estateId, membershipId, relatio
 
 /** Those who applied with the number that the roster has for that flat's owner. */
 async function matching(applications: Application[], approverId: string) {
-  const entries = await readAll(applications.map((each) => roster.doc(found(each).householdId)));
+  const entries = await existingOf(
+    roster,
+    applications.map((each) => found(each).householdId),
+  );
   return applications.filter((application) => {
     const { householdId, phone, status, userId } = found(application);
     const isOwner = entries.get(householdId)?.data()?.ownerPhone === phone;
@@ -92,7 +100,7 @@ export const rosterMatches: Households['rosterMatches'] = async ({ estateId }, {
 
 export const approveMatches: Households['approveMatches'] = ({ estateId, membershipIds }, caller) =>
   retryOnConflict(async () => {
-    const named = [...(await readAll(membershipIds.map((id) => memberships.doc(id)))).values()];
+    const named = [...(await existingOf(memberships, membershipIds)).values()];
     for (const application of named) foundIn(estateId, application);
     return { count: await admit(await matching(named, caller.uid), 'owner', caller) };
   });

@@ -1,9 +1,8 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import { teamLimits } from '../../../domain/team';
 import { users } from '../accounts/store';
-import { docsOf } from '../shared/documents';
+import { docsOf, existingOf } from '../shared/documents';
 import { auditLog, type Handlers } from '../shared/operations';
-import { readAll } from './readAll';
 
 /** Names are looked up rather than stored, so a deleted account leaves none behind. */
 export const readAuditLog: Handlers<'households'>['auditLog'] = async ({
@@ -22,7 +21,7 @@ export const readAuditLog: Handlers<'households'>['auditLog'] = async ({
   const userIds = new Set(
     page.flatMap((entry) => [entry.actorId, String(entry.details.userId || entry.actorId)]),
   );
-  const profiles = await readAll([...userIds].map((id) => users.doc(id)));
+  const profiles = await existingOf(users, [...userIds]);
   const nameOf = (id: unknown) => profiles.get(String(id))?.data()?.nickname ?? null;
   return {
     entries: page.map((entry) => ({

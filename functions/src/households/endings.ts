@@ -3,16 +3,15 @@ import { withoutHome, type Access } from '../../../domain/access';
 import { refuse } from '../../../domain/errors';
 import { membershipIdOf, membershipStatuses, type Membership } from '../../../domain/households';
 import { move } from '../../../domain/status';
-import { accessOf } from '../accounts/store';
+import { accesses, accessOf } from '../accounts/store';
 import { raiseNotice } from '../notices/raise';
 import type { Context } from '../shared/area';
 import { retryOnConflict, writeIfUnchanged } from '../shared/conflicts';
-import { found, foundIn } from '../shared/documents';
+import { existingOf, found, foundIn } from '../shared/documents';
 import { db } from '../shared/firebase';
 import { randomId } from '../shared/ids';
 import type { Handlers } from '../shared/operations';
 import { commitDeparture } from './departures';
-import { readAll } from './readAll';
 import { newInvite } from './register';
 import { households, invites, memberships } from './store';
 
@@ -95,8 +94,11 @@ export const moveOut: Households['moveOut'] = (input, caller) =>
     const { now, audit } = caller;
     const [snapshot, named, accounts] = await Promise.all([
       households.doc(householdId).get(),
-      readAll(input.userIds.map((userId) => memberships.doc(membershipIdOf(householdId, userId)))),
-      readAll(input.userIds.map(accessOf)),
+      existingOf(
+        memberships,
+        input.userIds.map((userId) => membershipIdOf(householdId, userId)),
+      ),
+      existingOf(accesses, input.userIds),
     ]);
     const household = foundIn(estateId, snapshot);
     const leaving = [...named.values()].filter((each) => found(each).status !== 'removed');

@@ -1,11 +1,10 @@
 import { maxMembers } from '../../../domain/households';
 import { accessOf, users } from '../accounts/store';
 import type { Context } from '../shared/area';
-import { docsOf } from '../shared/documents';
+import { docsOf, existingOf } from '../shared/documents';
 import { db } from '../shared/firebase';
 import type { Handlers } from '../shared/operations';
 import { commitEnding } from './endings';
-import { readAll } from './readAll';
 import { memberships, peopleOf, roster } from './store';
 
 const membershipsOf = async (uid: string) =>
@@ -15,7 +14,10 @@ export const housemates: Handlers<'households'>['housemates'] = async ({ househo
   const members = docsOf(await peopleOf(householdId).limit(maxMembers).get())
     .filter(({ status }) => status === 'active')
     .sort((a, b) => a.createdAt - b.createdAt);
-  const profiles = await readAll(members.map(({ userId }) => users.doc(userId)));
+  const profiles = await existingOf(
+    users,
+    members.map(({ userId }) => userId),
+  );
   return members.flatMap(({ userId: id, relation }) => {
     const user = profiles.get(id)?.data();
     return user ? [{ id, nickname: user.nickname, avatarId: user.avatarId, relation }] : [];
@@ -32,7 +34,10 @@ export async function endMemberships(uid: string, context: Context) {
 export async function exportData(uid: string) {
   const [own, access] = await Promise.all([membershipsOf(uid), accessOf(uid).get()]);
   const active = own.filter(({ status }) => status === 'active');
-  const entries = await readAll(active.map(({ householdId }) => roster.doc(householdId)));
+  const entries = await existingOf(
+    roster,
+    active.map(({ householdId }) => householdId),
+  );
   return {
     memberships: own,
     duties: Object.entries(access.data()?.estates ?? {}).flatMap(([estateId, { duty }]) =>

@@ -3,11 +3,11 @@ import { refuse } from '../../../domain/errors';
 import type { Address, RosterFacts } from '../../../domain/households';
 import { changesBy, noFacts, rosterLimits, type RosterChange } from '../../../domain/roster';
 import { listProblems } from '../../../domain/sheets';
+import { inChunks } from '../shared/chunks';
 import { retryOnConflict, writeIfUnchanged } from '../shared/conflicts';
-import { docsOf } from '../shared/documents';
+import { docsOf, existingOf } from '../shared/documents';
 import { db } from '../shared/firebase';
 import type { Handlers } from '../shared/operations';
-import { readAll } from './readAll';
 import { register } from './register';
 import { readRoster } from './rosterSheet';
 import { buildingsOf, householdIdOf, roster } from './store';
@@ -20,11 +20,6 @@ const rowsPerCommit = 160;
 const msPerWrite = 2;
 // A call reads the whole file again, so a long list goes in longer stretches, of under half a minute.
 const rowsPerCall = (total: number) => Math.min(Math.max(Math.ceil(total / 8), 1000), 4000);
-
-const inChunks = <Item>(items: Item[], size: number) =>
-  Array.from({ length: Math.ceil(items.length / size) }, (_, at) =>
-    items.slice(at * size, (at + 1) * size),
-  );
 
 async function readFor(estateId: string, base64: string) {
   const [sheet, buildings] = await Promise.all([
@@ -47,7 +42,7 @@ async function readFor(estateId: string, base64: string) {
 /** The rows that differ from what is stored, and the entries that they were held against. */
 async function compare(estateId: string, rows: Row[]) {
   const names = [...new Set(rows.map(({ building }) => building))];
-  const buildings = await readAll(names.map((name) => buildingsOf(estateId).doc(name)));
+  const buildings = await existingOf(buildingsOf(estateId), names);
   const units = new Map(
     [...buildings].map(([name, building]) => [name, new Set(building.data()?.units)]),
   );
@@ -56,8 +51,9 @@ async function compare(estateId: string, rows: Row[]) {
     id: householdIdOf(estateId, row),
     isNew: !units.get(row.building)?.has(row.unit),
   }));
-  const entries = await readAll(
-    placed.filter(({ isNew }) => !isNew).map(({ id }) => roster.doc(id)),
+  const entries = await existingOf(
+    roster,
+    placed.filter(({ isNew }) => !isNew).map(({ id }) => id),
   );
 
   const differing = placed.flatMap(({ row, id, isNew }): RosterChange[] => {

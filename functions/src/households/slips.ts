@@ -1,9 +1,8 @@
 import { oldestFirst, outstandingStatuses, totalOwedFen, type Bill } from '../../../domain/bills';
 import { billsOnSlip } from '../../../domain/slips';
 import { bills } from '../bills/store';
-import { docsOf, pagesOf } from '../shared/documents';
+import { docsOf, existingOf, pagesOf } from '../shared/documents';
 import type { Handlers } from '../shared/operations';
-import { readAll } from './readAll';
 import { households, invites } from './store';
 
 type Households = Handlers<'households'>;
@@ -19,7 +18,10 @@ const householdsIn = ({ estateId, building }: Place) =>
 
 export const inviteSlips: Households['inviteSlips'] = async (place) => {
   const all = await householdsIn(place);
-  const codes = await readAll(all.map(({ id }) => invites.doc(id)));
+  const codes = await existingOf(
+    invites,
+    all.map(({ id }) => id),
+  );
   return all.map(({ id, unit }) => ({ id, unit, code: codes.get(id)?.data()?.code ?? '' }));
 };
 

@@ -10,20 +10,17 @@ import {
 import { refuse } from '../../../domain/errors';
 import { teamLimits } from '../../../domain/team';
 import { enrol } from '../accounts/enrol';
-import { accessOf, users } from '../accounts/store';
+import { accesses, accessOf, users } from '../accounts/store';
 import { retryOnConflict, writeIfUnchanged } from '../shared/conflicts';
-import { collectionOf, found } from '../shared/documents';
+import { existingOf, found } from '../shared/documents';
 import { db } from '../shared/firebase';
 import type { Caller, Handlers } from '../shared/operations';
-import { readAll } from './readAll';
 
 type Households = Handlers<'households'>;
 
 // `access` is the only record of a duty, so the list cannot disagree with what people may do.
 const staffOf = (estateId: string, among: readonly Duty[] = duties) =>
-  collectionOf<Access>('access')
-    .where(new FieldPath('estates', estateId, 'duty'), 'in', among)
-    .get();
+  accesses.where(new FieldPath('estates', estateId, 'duty'), 'in', among).get();
 
 /** An estate is never left without a manager, not even by a deleted account. */
 export async function refuseIfLastManager(uid: string, access: Access) {
@@ -70,7 +67,10 @@ export const dismiss: Households['dismiss'] = ({ estateId, userId }, caller) =>
 
 export const team: Households['team'] = async ({ estateId }) => {
   const { docs } = await staffOf(estateId);
-  const profiles = await readAll(docs.map(({ id }) => users.doc(id)));
+  const profiles = await existingOf(
+    users,
+    docs.map(({ id }) => id),
+  );
   return docs
     .flatMap((account) => {
       const { duty } = standingIn(account.data(), estateId);

@@ -65,3 +65,12 @@ export async function snapshotsOf<Doc extends DocumentData>(
   const snapshots = refs.length > 0 ? await (transaction ?? db).getAll(...refs) : [];
   return snapshots as DocumentSnapshot<Doc, Doc>[];
 }
+
+/** Those of the documents that exist, by their id. */
+export async function existingOf<Doc extends DocumentData>(
+  collection: CollectionReference<Doc, Doc>,
+  ids: string[],
+) {
+  const existing = (await snapshotsOf(collection, ids)).filter(({ exists }) => exists);
+  return new Map(existing.map((snapshot) => [snapshot.id, snapshot]));
+}

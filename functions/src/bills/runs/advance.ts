@@ -5,7 +5,7 @@ import { secondMs } from '../../../../domain/dates';
 import { canMove } from '../../../../domain/status';
 import { deleteEach } from '../../shared/bulk';
 import { retryOnConflict, writeIfUnchanged } from '../../shared/conflicts';
-import { found, foundIn, snapshotsOf } from '../../shared/documents';
+import { existingOf, found, foundIn } from '../../shared/documents';
 import { db } from '../../shared/firebase';
 import type { Handlers } from '../../shared/operations';
 import { bulkTries, createPace, pacedBatchesOf } from '../batches';
@@ -38,12 +38,12 @@ async function issueDrafts(
     runId,
     chargeId,
   }));
-  const existing = await snapshotsOf(
+  const existing = await existingOf(
     bills,
     wanted.map(({ id }) => id),
   );
   // A run that started at the same moment may have issued some of them.
-  const fresh = wanted.filter((_, index) => !existing[index]?.exists);
+  const fresh = wanted.filter(({ id }) => !existing.has(id));
 
   return {
     batch: batchIssuing(fresh).delete(stored.ref),

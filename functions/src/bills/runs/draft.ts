@@ -5,9 +5,9 @@ import type { Address, Household } from '../../../../domain/households';
 import { maxAmountFen, sumFen } from '../../../../domain/money';
 import type { RowProblem } from '../../../../domain/sheets';
 import { households } from '../../households/store';
+import { inChunks } from '../../shared/chunks';
 import { fieldsOfAll } from '../../shared/documents';
 import { idFrom } from '../../shared/ids';
-import { inBatches } from '../batches';
 import type { BillTerms } from '../issue';
 import { bills } from '../store';
 
@@ -51,7 +51,7 @@ async function historyOf(charges: Charge[]) {
   const chargeIds = [...new Set(charges.map(({ chargeId }) => chargeId))];
   const fields = ['chargeId', 'householdId', 'status', 'settlementId', 'totalFen'] as const;
   const billsFor = (some: string[]) => fieldsOfAll(bills.where('chargeId', 'in', some), ...fields);
-  const earlier = await pMap(inBatches(chargeIds, valuesInOneQuery), billsFor, { concurrency: 8 });
+  const earlier = await pMap(inChunks(chargeIds, valuesInOneQuery), billsFor, { concurrency: 8 });
   for (const bill of earlier.flat()) {
     const key = `${bill.chargeId}/${bill.householdId}`;
     const { bills: count = 0, standingFen } = history.get(key) ?? {};
