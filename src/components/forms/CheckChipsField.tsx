@@ -8,12 +8,15 @@ interface Props {
   options: readonly Option<string>[];
   /** An option that stands for all the others, and so is never chosen with them. */
   all?: string;
+  /** The label of a first chip, which stands for choosing none. */
+  none?: string;
 }
 
 /** Picks any number of a few, all in view. */
 export function CheckChipsField<Input extends FieldValues, Output>({
   options,
   all,
+  none,
   ...props
 }: FieldProps<Input, Output> & Props) {
   const { field, fieldState } = useController(props);
@@ -28,6 +31,14 @@ export function CheckChipsField<Input extends FieldValues, Output>({
   return (
     <Labelled {...props} error={fieldState.error}>
       <View role="group" aria-label={props.label} className="flex-row flex-wrap gap-2">
+        {none ? (
+          <Chip
+            role="checkbox"
+            label={none}
+            on={chosen.length === 0}
+            onPress={() => field.onChange([])}
+          />
+        ) : null}
         {options.map(({ value, label }) => (
           <Chip
             key={value}
