@@ -138,6 +138,27 @@ export function splitAddress(text: string): Address | null {
 export const naturalKey = (label: string) =>
   label.replace(/\d+/g, (digits) => digits.padStart(6, '0'));
 
+/** Orders addresses, and is the same for `01 0101` and `1 101`. */
+export const addressKey = ({ building, unit }: Address) => naturalKey(`${building} ${unit}`);
+
+function spellingOf(labels: string[]) {
+  const exact = new Set(labels);
+  const alike = new Map([...exact].map((label) => [naturalKey(label), label]));
+  return (label: string) => (exact.has(label) ? label : (alike.get(naturalKey(label)) ?? label));
+}
+
+/** A spreadsheet saves unit `0101` as `101`. This gives an address the zeros that the estate has. */
+export function spellingAmong(known: Address[]) {
+  const buildingOf = spellingOf(known.map(({ building }) => building));
+  const addressOf = spellingOf(known.map(({ building, unit }) => `${building} ${unit}`));
+  return (given: Address): Address => {
+    const [building = '', unit = ''] = addressOf(
+      `${buildingOf(given.building)} ${given.unit}`,
+    ).split(' ');
+    return { building, unit };
+  };
+}
+
 export const sortNaturally = (labels: readonly string[]) =>
   [...labels].sort((a, b) => (naturalKey(a) < naturalKey(b) ? -1 : 1));
 

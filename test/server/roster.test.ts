@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { beforeEach, expect, test } from 'vitest';
+import { runBills } from '../../dev/demo/billRuns';
 import { apply } from '../../dev/demo/enrolment';
 import { noFacts } from '../../domain/roster';
+import { sheetSource } from '../support/billing';
 import { inDays, issueBill } from '../support/bills';
 import { newEstate, stored, storedWhere } from '../support/estate';
 import { largeRoster, sheetOf } from '../support/rosters';
@@ -14,7 +16,7 @@ beforeEach(async () => {
 });
 
 const office = (operation, input = {}) =>
-  estate.manager.call('households', operation, { estateId, ...input });
+  estate.manager.at()('households', operation, { estateId, ...input });
 const all = (collection) => storedWhere(collection, 'estateId', estateId);
 const sample = (name) => readFileSync(`test/domain/rosters/${name}`, 'base64');
 
@@ -55,6 +57,24 @@ test('importing again updates, keeps codes, and takes a blank cell for no change
     rateFen: null,
   });
   expect(await Promise.all([all('households'), all('invites')])).toEqual(before);
+});
+
+test('a list whose leading zeros a spreadsheet has dropped names the same households', async () => {
+  await estate.addHousehold('01', '0101');
+  await office('importRoster', {
+    sheet: sheetOf('楼栋,房号,面积', '1,101,80', '1,1102,80'),
+    from: 0,
+  });
+  for (const collection of ['households', 'roster']) {
+    const addresses = (await all(collection)).map(({ building, unit }) => `${building} ${unit}`);
+    expect(addresses.sort()).toEqual(['01 0101', '01 1102']);
+  }
+  await runBills(estate.manager.at(), estateId, sheetSource('楼栋,房号,金额\n1,101,46.20'));
+  expect(await all('bills')).toMatchObject([{ unit: '0101', totalFen: 4620 }]);
+  const { problems } = await office('previewRoster', {
+    sheet: sheetOf('楼栋,房号', '1,101', '01,0101'),
+  });
+  expect(problems).toMatchObject([{ row: 3, kind: 'repeats' }]);
 });
 
 test('a file with a problem imports nothing, and one over 5 MB is refused', async () => {

@@ -1,5 +1,5 @@
 import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
-import { inviteCode, naturalKey, type Address, type Household } from '../../../domain/households';
+import { addressKey, inviteCode, type Address, type Household } from '../../../domain/households';
 import { retryOnConflict } from '../shared/conflicts';
 import { foundIn } from '../shared/documents';
 import { db } from '../shared/firebase';
@@ -14,7 +14,7 @@ export const newHousehold = (estateId: string, { building, unit }: Address): Hou
   estateId,
   building,
   unit,
-  sortKey: naturalKey(`${building} ${unit}`),
+  sortKey: addressKey({ building, unit }),
   payQrToken: randomId(),
   historyFrom: 0,
 });

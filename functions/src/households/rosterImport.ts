@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { refuse } from '../../../domain/errors';
-import type { Address, RosterFacts } from '../../../domain/households';
+import { spellingAmong, type Address, type RosterFacts } from '../../../domain/households';
 import { changesBy, noFacts, rosterLimits, type RosterChange } from '../../../domain/roster';
 import { listProblems } from '../../../domain/sheets';
 import { inChunks } from '../shared/chunks';
@@ -26,7 +26,10 @@ async function readFor(estateId: string, base64: string) {
     readRoster(Buffer.from(base64, 'base64')),
     buildingsOf(estateId).get().then(docsOf),
   ]);
-  const rows: Row[] = sheet.rows.map(({ cells }) => cells);
+  const spell = spellingAmong(
+    buildings.flatMap(({ id, units }) => units.map((unit) => ({ building: id, unit }))),
+  );
+  const rows: Row[] = sheet.rows.map(({ cells }) => ({ ...cells, ...spell(cells) }));
   const units = new Map(buildings.map((building) => [building.id, new Set(building.units)]));
   for (const { building, unit } of rows) {
     const all = (units.get(building) ?? new Set<string>()).add(unit);

@@ -1,5 +1,6 @@
 import { rosterLimits, squareMetres } from '../../../domain/roster';
 import type { Language } from '../../../domain/fields';
+import { addressKey } from '../../../domain/households';
 import { hundredthsReader, readDate, readPhone, textReader } from '../sheets/cells';
 import { addressColumns, headed, type Columns } from '../sheets/columns';
 import { readSheet } from '../sheets/read';
@@ -42,8 +43,7 @@ const rosterColumns = {
   },
 } as const satisfies Columns;
 
-export const readRoster = (bytes: Uint8Array) =>
-  readSheet(bytes, rosterColumns, ({ building, unit }) => `${building} ${unit}`);
+export const readRoster = (bytes: Uint8Array) => readSheet(bytes, rosterColumns, addressKey);
 
 const templates = {
   zh: {

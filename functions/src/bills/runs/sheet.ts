@@ -1,6 +1,7 @@
 import { runLimits } from '../../../../domain/billRuns';
 import type { RunSource } from '../../../../domain/contracts/billRuns';
 import { refuse } from '../../../../domain/errors';
+import { spellingAmong } from '../../../../domain/households';
 import { householdIdOf } from '../../households/store';
 import { idFrom } from '../../shared/ids';
 import type { Handlers } from '../../shared/operations';
@@ -13,11 +14,13 @@ export async function sheetDemand(
   source: RunSource & { kind: 'sheet' },
 ): Promise<Demand> {
   const { rows, problems } = await readBillSheet(Buffer.from(source.base64, 'base64'), source);
-  const payers = new Map((await payersIn(estateId)).map((payer) => [payer.id, { payer, rows: 0 }]));
+  const all = await payersIn(estateId);
+  const spell = spellingAmong(all);
+  const payers = new Map(all.map((payer) => [payer.id, { payer, rows: 0 }]));
 
   const charges: Charge[] = [];
   for (const { place, building, unit, amountFen, ...terms } of rows) {
-    const known = payers.get(householdIdOf(estateId, { building, unit }));
+    const known = payers.get(householdIdOf(estateId, spell({ building, unit })));
     const value = `${building} · ${unit}`;
     if (!known) {
       problems.push({ ...place, kind: 'unknownHousehold', value });
@@ -44,7 +47,7 @@ export async function sheetDemand(
 export const sheetTemplate: Handlers<'bills'>['sheetTemplate'] = async ({ estateId, language }) => {
   const workbook = await writeSheet({
     name: language === 'zh' ? '账单' : 'Bills',
-    columns: Object.values(billColumns).map(({ headings: [zh, en] }) => ({
+    columns: Object.values(billColumns).map(({ headings: [zh = '', en = ''] }) => ({
       heading: language === 'zh' ? zh : en,
     })),
     rows: (await payersIn(estateId)).map(({ building, unit }) => [building, unit, { fen: 0 }]),

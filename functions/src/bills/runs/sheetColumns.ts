@@ -1,16 +1,13 @@
 import { billLimits, type Bill } from '../../../../domain/bills';
 import type { Month } from '../../../../domain/dates';
+import { addressKey } from '../../../../domain/households';
 import { readAmount, readDate, textReader, Unread, type CellReader } from '../../sheets/cells';
-import { addressColumns } from '../../sheets/columns';
-import { textOf } from '../../sheets/grid';
+import { addressColumns, headed } from '../../sheets/columns';
 import { readSheet } from '../../sheets/read';
 
 /** `202701`, `2027年1月`, or any day of the month, which is how a spreadsheet stores one. */
 const readMonth: CellReader<Month> = (cell) => {
-  const [, year, month] = /^(20\d\d)(\d\d)$/.exec(textOf(cell).normalize('NFKC')) ?? [];
-  // As a number, October's 2027.10 cannot be told from January's 2027.1.
-  if (typeof cell === 'number' && /^20\d\d\.1$/.test(textOf(cell))) return new Unread('notADate');
-  const day = readDate(year ? `${year}-${month}` : cell);
+  const day = readDate(cell);
   return day instanceof Unread ? day : day.slice(0, 7);
 };
 
@@ -19,20 +16,8 @@ export const billColumns = {
   ...addressColumns,
   amountFen: {
     // What is still owed comes before what was once due, since a list of arrears has both.
-    headings: [
-      ...[
-        '金额',
-        'Amount',
-        '欠费金额',
-        '欠缴金额',
-        '未缴金额',
-        '欠费',
-        'Arrears',
-        'Amount owed',
-        'Owed',
-      ],
-      ...['应缴金额', '应交金额', '应收金额', '合计金额', '费用', 'Amount due', 'Charge'],
-    ],
+    headings: headed(`金额, Amount, 欠费金额, 欠缴金额, 未缴金额, 欠费, Arrears, Amount owed, Owed,
+      应缴金额, 应交金额, 应收金额, 合计金额, 费用, Amount due, Charge`),
     read: readAmount,
     required: true,
   },
@@ -67,7 +52,7 @@ export async function readBillSheet(
   const { rows, problems } = await readSheet(
     bytes,
     billColumns,
-    (cells) => `${cells.building} ${cells.unit} ${subjectOf(termsOf(cells))}`,
+    (cells) => `${addressKey(cells)} ${subjectOf(termsOf(cells))}`,
   );
   return {
     rows: rows.map(({ cells, ...place }) => ({ place, ...cells, ...termsOf(cells) })),
