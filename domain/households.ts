@@ -79,6 +79,7 @@ export interface Membership extends Address {
   phone: string;
   status: MembershipStatus;
   createdAt: number;
+  /** It stays on a new application, until that is approved. */
   ended: { how: 'declined' | 'removed' | 'left' | 'movedOut'; reason: string; at: number } | null;
 }
 

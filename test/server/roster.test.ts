@@ -134,6 +134,24 @@ test("only applications from the number of that flat's owner are approved togeth
   expect(JSON.stringify(await all('audit'))).not.toContain(owner.phone);
 });
 
+test('a seller whom the roster still names is not approved with the owners', async () => {
+  const home = await estate.addHousehold();
+  const seller = await estate.addResident(home);
+  await office('editRoster', { ...home, ...noFacts, ownerPhone: seller.phone });
+  await office('moveOut', { ...home, userIds: [seller.uid], historyFrom: 0 });
+  const applyAgain = () => apply(seller.uid, { ...home, applicantName: 'Lin', relation: 'owner' });
+  await applyAgain();
+  await seller.at()('households', 'leave', home);
+  await applyAgain();
+
+  expect(await office('rosterMatches')).toEqual([]);
+  expect(await office('approveMatches', { membershipIds: [seller.membershipId] })).toEqual({
+    count: 0,
+  });
+  await office('approve', seller.approval);
+  expect(await all('memberships')).toMatchObject([{ status: 'active', ended: null }]);
+});
+
 test("a building's slips hold each household's own code, and all that it owes", async () => {
   const [upper, lower] = [
     await estate.addHousehold('1', '1001'),

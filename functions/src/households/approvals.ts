@@ -47,6 +47,7 @@ async function admit(applications: Application[], relation: Relation, { now, aud
     writeIfUnchanged(batch, application, {
       status: move(membershipStatuses, status, 'active'),
       relation,
+      ended: null,
     });
     const values = { building, unit };
     raiseNotice(batch, { estateId, userId }, { kind: 'membershipApproved', values }, now);
@@ -79,9 +80,11 @@ async function matching(applications: Application[], approverId: string) {
     applications.map((each) => found(each).householdId),
   );
   return applications.filter((application) => {
-    const { householdId, phone, status, userId } = found(application);
+    const { householdId, phone, status, userId, ended } = found(application);
     const isOwner = entries.get(householdId)?.data()?.ownerPhone === phone;
-    return isOwner && status === 'pending' && userId !== approverId;
+    // The roster may still name a seller, so whoever the office has sent away is decided singly.
+    const sentAway = ended && ended.how !== 'left';
+    return isOwner && !sentAway && status === 'pending' && userId !== approverId;
   });
 }
 

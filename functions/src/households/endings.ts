@@ -83,8 +83,15 @@ export const leave: Households['leave'] = ({ householdId }, caller) =>
       memberships.doc(membershipIdOf(householdId, caller.uid)).get(),
       accessOf(caller.uid).get(),
     ]);
-    if (found(snapshot).status === 'removed') return;
-    const batch = end(db.batch(), snapshot, account, { how: 'left', reason: '', at: caller.now });
+    const { status, ended } = found(snapshot);
+    if (status === 'removed') return;
+    // Withdrawing a new application does not wipe out how the last one ended.
+    const batch = end(
+      db.batch(),
+      snapshot,
+      account,
+      ended ?? { how: 'left', reason: '', at: caller.now },
+    );
     await commitEnding(batch, found(snapshot), caller);
   });
 

@@ -40,7 +40,7 @@ export const join: Handlers<'households'>['join'] = async (input, { uid, now }) 
       phone: found(user).phone,
       status: 'pending',
       createdAt: earlier?.status === 'pending' ? earlier.createdAt : now,
-      ended: null,
+      ended: earlier?.ended ?? null,
     });
   });
   return { householdId };
