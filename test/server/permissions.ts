@@ -2,6 +2,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { contracts } from '../../domain/contracts';
 import { everyone, newCast } from '../support/cast';
 import { storedWhere } from '../support/estate';
+import { expectWordsFor } from './auditWords';
 import { expectClear, expectNoHarmFrom } from './malformed';
 
 /** The code that a call was refused with, or 'ok'. */
@@ -50,10 +51,12 @@ export function describePermissions(area, rows) {
         expect(await attempt(name, await input(cast, cast[name])), name).toBe('ok');
 
       if (rows[operation].usesUpCast) cast = await newCast();
-      if (!forStaff || reads) return;
-      const entries = await storedWhere('audit', 'estateId', cast.estateId);
+      if (!forStaff) return;
+      const entries = await storedWhere('audit', 'action', `${area}.${operation}`);
+      entries.forEach(expectWordsFor);
+      if (reads) return;
       const actors = entries
-        .filter(({ action }) => action === `${area}.${operation}`)
+        .filter(({ estateId }) => estateId === cast.estateId)
         .map(({ actorId }) => actorId);
       expect(actors).toEqual(expect.arrayContaining(allow.map((name) => cast[name].uid)));
     });

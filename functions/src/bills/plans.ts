@@ -25,7 +25,7 @@ export const savePlan: Bills['savePlan'] = ({ planId: id, ...fields }, { now, au
     const nextRunOn =
       before?.issueDay === issueDay ? before.nextRunOn : nextIssueDay(fields, dayOf(now));
     const batch = writeIfUnchanged(db.batch(), snapshot, { ...fields, id, nextRunOn });
-    audit(batch, { title, amountFen: rateFen });
+    audit(batch, { title, rateFen });
     await batch.commit();
   });
 
