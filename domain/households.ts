@@ -116,7 +116,12 @@ const asLabel = (label: string) =>
 
 /** `３号楼`, `3栋` and `Building 3` are all building `3`. */
 export const parseBuilding = (text: string) =>
-  asLabel(compact(text).replace(/^(BUILDING|BLOCK|BLDG\.?)+|(号楼|#楼|[栋幢座#])+$/g, ''));
+  asLabel(
+    compact(text).replace(
+      /^(BUILDING|BLOCK|BLDG\.?|第(?=\d+(号楼|[栋幢座])$))+|(号楼|#楼|[栋幢座#])+$/g,
+      '',
+    ),
+  );
 
 /** `1202室` and `Flat 1202` are unit `1202`; `1单元1202` is `1-1202`. */
 export const parseUnit = (text: string) =>

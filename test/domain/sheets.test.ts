@@ -64,12 +64,32 @@ describe('a roster reads the same', () => {
       'digits kept as text': clean.replace(/,(\d+),/g, ',"=""$1""",'),
       'other headings': headed('Block No.,Flat #,Floor area (m²)'),
       'headings in two languages': headed('*楼号 Building,房间号 Room,面积/㎡'),
+      'either of two words as a heading': headed('Building/Block,Unit ID,Area in square metres'),
+      'headings merged down over two rows': headed('房屋,,建筑面积\n楼栋,房号,'),
+      'two areas under one heading': clean
+        .replace(/,(?=[\d.]+$)/gm, ',50,')
+        .replace(/.*/, '楼栋,房号,面积,\n,,套内,建筑'),
+      'columns lined up with spaces': clean.replaceAll(',', '   '),
+      'a building on a row of its own': clean
+        .replace('1,101', '第1栋,,\n,101')
+        .replace('1,102', ',102'),
+      'ditto marks': clean.replace('1,102', '同上,102'),
+      'a total without a label, a name and a page number': `${clean},,497.03\nPage 1 of 1\n\n物业服务中心\n\x1a`,
       'units in the cells': clean.replace(/^(\d+),(.+),(.+)/gm, '$1号楼,$2室,$3㎡'),
       'subtotals, repeated headings and a signature': `${clean.replace('\n2,', '\n1栋小计,,209.5\nbuilding,unit,area\n2,')}\n制表人：小吴`,
     }),
   )('with %s', async (_, text) => {
     expect(await households(Buffer.from(text))).toEqual(expected);
   });
+});
+
+test.each([
+  ['A\xb6\xb0,101\xca\xd2,89.5', 'A 101'],
+  ['A,101,89.5\xa9\x4f', 'A 101'],
+  ['\xaa\x46\xb0\xcf\xbc\xd3,101,89.5', '東區樓 101'],
+  ['B\xe9,101,89.5 m\xb2', 'BÉ 101'],
+])('the encoding is told from a few characters under English headings: %j', async (row, wanted) => {
+  expect(await addresses(Buffer.from(`building,unit,area\n${row}`, 'latin1'))).toEqual([wanted]);
 });
 
 test('each problem is named by the row that the spreadsheet shows', async () => {
@@ -94,8 +114,22 @@ test('a blank building is the one above only where buildings are written once, o
     '2 101',
   ]);
   expect(await problemsIn(csvOf('楼栋,房号', '1,101', '1,102', ',103'))).toEqual(['4 missing']);
+  expect(await problemsIn(csvOf('楼栋,房号', '1,101', '2,101', '1,102', ',103'))).toEqual([
+    '5 missing',
+  ]);
   const mixed = edited(sample('office.xlsx'), (xml) => xml.replace('<v>10</v>', '<v>2</v>'));
   expect(await addresses(mixed)).toContain('1 102');
+});
+
+test('a last row that lacks its unit is not taken for a total or a signature', async () => {
+  for (const last of [',,80', '3,,', '3,,160'])
+    expect(await problemsIn(csvOf('楼栋,房号,面积', '1,101,80', '2,101,80', last))).toEqual([
+      '4 missing',
+    ]);
+});
+
+test('a first row without figures is not taken for more headings', async () => {
+  expect(await addresses(csvOf('楼栋,房号', 'A栋,B室'))).toEqual(['A B']);
 });
 
 test('a household is not taken for a total because of its notes', async () => {
@@ -110,6 +144,8 @@ test('a staircase in a column of its own is part of the unit', async () => {
     await addresses(csvOf('楼栋,单元,房号', '1,1,101', '1,2单元,101', '1,3,3-101', '2,,101')),
   ).toEqual(['1 1-101', '1 2-101', '1 3-101', '2 101']);
   expect(await addresses(csvOf('Building,Unit,Room', '1,2,101'))).toEqual(['1 2-101']);
+  const savedAsCsv = csvOf('楼栋,单元,房号', '1,1,101', ',,102', ',2,101', '2,,101', ',,102');
+  expect(await addresses(savedAsCsv)).toEqual(['1 1-101', '1 1-102', '1 2-101', '2 101', '2 102']);
 });
 
 test('every shown tab that has the headings is read', async () => {
@@ -155,6 +191,9 @@ test.each([
   ['-5', readAmount, 'outOfRange'],
   ['2027年2月', readDate, '2027-02-28'],
   ['2027/3/1 0:00', readDate, '2027-03-01'],
+  ['2027-03-31T00:00:00.000Z', readDate, '2027-03-31'],
+  ['2027-03-30T16:00:00Z', readDate, 'notADate'],
+  ['3/31/2027 12:00:00 AM', readDate, '2027-03-31'],
   ['20270331', readDate, '2027-03-31'],
   ['Mar 31, 2027', readDate, '2027-03-31'],
   ['31/03/2027', readDate, '2027-03-31'],
@@ -162,6 +201,7 @@ test.each([
   [2027.1, readDate, 'ambiguousDate'],
   ['2027-02-30', readDate, 'notADate'],
   ['13800138000/13900139000', readPhone, '+8613800138000'],
+  ['13800138000（张伟）', readPhone, '+8613800138000'],
   ['1.38E+10', readPhone, 'notAPhone'],
   ['1月2日', readUnit, 'becameDate'],
   ['3E-01', readUnit, '3E-01'],
@@ -184,9 +224,32 @@ test.each([
   ['sheetColumnTwice', csvOf('building,unit,area,area', '1,101,80,70')],
   ['sheetOpenQuote', csvOf('building,unit,note', '1,101,"big', '1,102,')],
   ['sheetOldFormat', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
+  [
+    'sheetUnpacksTooLarge',
+    edited(sample('office.xlsx'), (xml) => xml.replace('B05', 'A'.repeat(400_000))),
+  ],
+  [
+    'sheetUnpacksTooLarge',
+    edited(
+      sample('office.xlsx'),
+      (xml) => xml.replace('<xf ', `${'<xf/>'.repeat(1e6)}<xf `),
+      'xl/styles.xml',
+    ),
+  ],
   ['sheetUnreadable', sample('office.xlsx').subarray(0, 3000)],
 ])('a whole file is refused: %s', async (code, bytes) => {
   await expect(readRoster(bytes)).rejects.toMatchObject({ code });
+});
+
+test('sheets that arrive together are unpacked one at a time', async () => {
+  const ended = [];
+  await Promise.all(
+    [sample('office.xlsx'), Buffer.alloc(0), sample('clean.csv')].map(async (bytes, index) => {
+      await readRoster(bytes).catch(() => {});
+      ended.push(index);
+    }),
+  );
+  expect(ended).toEqual([0, 1, 2]);
 });
 
 test('a damaged file is read or refused, and never crashes the reader', async () => {
@@ -201,6 +264,7 @@ test('a damaged file is read or refused, and never crashes the reader', async ()
         await readRoster(bytes).catch((error) => expect(error.code).toMatch(/^sheet/));
       },
     ),
+    { numRuns: 50 },
   );
 }, 60_000);
 

@@ -12,8 +12,10 @@ const rosterColumns = {
     // Where a list has several areas, fees go by the one that is named for them.
     headings:
       headed(`计费面积, 收费面积, 建筑面积, Floor area, 房屋建筑面积, 产权面积, 房屋面积, 房产面积, 住房面积, 面积,
-      建面, 平方米, 平米, 建築面積, 面積, Gross floor area, Gross area, Building area, Built area, Built-up area, GFA,
-      Area, Floor space, Size, Square metres, Square meters, sqm, m2`),
+      实测建筑面积, 实测面积, 总建筑面积, 总面积, 房间面积, 建面, 平方米, 平米, 建築面積, 面積,
+      Gross floor area, Gross area, Building area, Built area, Built-up area, GFA, Area,
+      Total area, Total floor area, Unit area, Flat area, Floor space, Size, Unit size,
+      Square metres, Square meters, sqm, m2`),
     read: hundredthsReader(squareMetres, 1, rosterLimits.areaCentiM2),
   },
   ownerName: {
@@ -32,7 +34,7 @@ const rosterColumns = {
   rateFen: {
     headings:
       headed(`本户单价, Own rate, 物业费单价, 单价, 收费标准, 物业费标准, 费率, 單價, Rate, Fee rate, Rate per m2,
-      Unit price`),
+      Rate yuan, Unit price`),
     read: hundredthsReader(/¥|元(\/(m2|平方米|平米|平)([/·.]月)?)?/g, 0, rosterLimits.rateFen),
   },
   paidThrough: {

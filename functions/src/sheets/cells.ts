@@ -75,9 +75,12 @@ function partsOfDate(text: string): Record<string, string | undefined> | Unread 
   return new Unread('ambiguousDate');
 }
 
+// With a zone, only midnight is surely on the day that is written.
+const timeOfDay = /[ T](\d\d?:\d\d(:\d\d)?( ?[AP]M)?|00:00:00(\.0+)?(Z|\+\d\d:?\d\d)?)$/i;
+
 /** A day. A month alone stands for its last day. */
 export const readDate: CellReader<Day> = (cell) => {
-  const text = compact(textOf(cell).replace(/[ T]\d\d?:\d\d(:\d\d)?$/, '')).toLowerCase();
+  const text = compact(textOf(cell).replace(timeOfDay, '')).toLowerCase();
   if (/^[3-7]\d{4}$/.test(text)) return readDate(new Date(serialEpoch + Number(text) * dayMs));
   // Taken for a number, October's 2027.10 is saved as January's 2027.1.
   const parts = /^\d{4}\.1$/.test(text) ? new Unread('ambiguousDate') : partsOfDate(text);
@@ -94,7 +97,7 @@ export const readDate: CellReader<Day> = (cell) => {
 /** A mobile number. Of several in one cell, the first. */
 export const readPhone: CellReader<string> = (cell) => {
   const text = textOf(cell).replace(/\.0$/, '');
-  for (const part of [text, ...text.split(/[\s/,;，；、]+/, 4)]) {
+  for (const part of [text, ...text.split(/[^\p{N}+-]+/u, 4)]) {
     const phone = parsePhone(part);
     if (phone) return phone;
   }

@@ -26,7 +26,8 @@ export const addressColumns = {
     headings:
       headed(`楼栋, Building, 楼栋号, 楼号, 栋号, 幢号, 座号, 楼幢, 楼幢号, 楼座, 楼宇, 楼栋名称,
       楼宇名称, 楼栋编号, 所在楼栋, 所属楼栋, 栋数, 栋, 幢, 座, 楼, 樓棟, 樓號, 棟號, 棟別, 座數, 棟,
-      Building name, Block, Bldg, Blk, Tower`),
+      楼宇编号, 楼宇号, 栋别, 大楼, 大厦, 大樓, 大廈, Building name, Building ID, Building code, Block,
+      Block name, Bldg, Blk, Tower`),
     read: readBuilding,
     required: true,
     grouped: true,
@@ -34,7 +35,8 @@ export const addressColumns = {
   unit: {
     headings:
       headed(`房号, Unit, 房间号, 室号, 单元房号, 门牌号, 房屋号, 房间, 门牌, 户号, 房室, 室, 房间编号,
-      房屋编号, 房號, 房間號, 室號, 門牌號, 戶號, Room, Flat, Apartment, Apt, Door, House, 单元, 单元号`),
+      房屋编号, 房间号码, 门牌号码, 房间编码, 房屋编码, 房间名称, 房屋名称, 户室号, 房號, 房間號, 室號, 門牌號,
+      戶號, Unit name, Unit ID, Unit code, Room name, Room, Flat, Apartment, Apt, Door, House, 单元, 单元号`),
     prefixHeadings: headed('单元, 单元号, 單元, Entrance, Staircase, Unit'),
     read: readUnit,
     required: true,
@@ -47,12 +49,13 @@ const keyOf = (heading: string) =>
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[([【].*?[)\]】]|[^\p{L}\p{N}]/gu, '')
-    .replace(/(?<=.)((in)?(m2|sqm)|平方米|平米|number|no)$/, '');
+    .replace(/(?<=.)((in)?(m2|sqm|squaremet(er|re)s)|平方米|平米|number|no)$/, '');
 
-/** A heading in two languages, such as `楼栋 Building`, counts as either. */
+/** A heading in two languages, such as `楼栋 Building`, counts as either, and `Unit/Flat` as `Unit`. */
 const keysOf = (heading: string) =>
   [
     heading,
+    heading.replace(/[/／].*/, ''),
     ...(/\p{sc=Han}/u.test(heading)
       ? [/[a-z]/gi, /\p{sc=Han}/gu].map((script) => heading.replace(script, ''))
       : []),
@@ -72,13 +75,28 @@ export interface Place {
   twice: boolean;
 }
 
-function placesIn(line: Line, columns: Columns): Place[] {
-  const texts = line.map((cell) =>
+/** The ways to read one column's heading. The first is the one that the sheet shows. */
+type Readings = [string, ...string[]];
+
+const textsOf = (line: Line = []) =>
+  line.map((cell) =>
     textOf(cell ?? '')
-      .replace(/\s+/g, ' ')
-      .slice(0, 100),
+      .slice(0, 100)
+      .replace(/\s+/g, ' '),
   );
-  const keys = texts.map((text) => (foreignMeasure.test(text) ? [] : keysOf(text)));
+
+/** Headings on two rows, as where 面积 spans 建筑 and 套内. */
+function stacked(upper: string[], lower: string[]) {
+  return Array.from({ length: Math.max(upper.length, lower.length) }, (_, at): Readings => {
+    const [over = '', own] = [upper.slice(0, at + 1).findLast(Boolean), lower[at]];
+    return own ? [own, `${own} ${over}`, `${over} ${own}`] : [upper[at] ?? ''];
+  });
+}
+
+function placesIn(readings: Readings[], columns: Columns): Place[] {
+  const keys = readings.map((each) =>
+    foreignMeasure.test(each.join()) ? [] : each.flatMap(keysOf),
+  );
   const matching = (headings: readonly string[] = []) =>
     headings
       .map(keyOf)
@@ -93,7 +111,7 @@ function placesIn(line: Line, columns: Columns): Place[] {
     return {
       name,
       column,
-      heading: texts[at] ?? '',
+      heading: readings[at]?.[0] ?? '',
       at,
       prefixAt: prefixAt === at ? -1 : prefixAt,
       twice,
@@ -101,18 +119,34 @@ function placesIn(line: Line, columns: Columns): Place[] {
   });
 }
 
-/** The row that holds most of the wanted headings, and the first required one that it lacks. */
+/** The row where most of the wanted headings end, and the first required one that they lack. */
 export function findHeadings(rows: Line[], columns: Columns) {
-  const judge = (line: Line, index: number) => {
-    const places = placesIn(line, columns);
+  const judge = (readings: Readings[], index: number) => {
+    const places = placesIn(readings, columns);
     const lacking = places.find(({ column, at }) => column.required && at < 0)?.column;
     const count = places.filter(({ at }) => at >= 0).length;
-    return { index, places, lacking, score: lacking ? count : count + places.length };
+    const texts = readings.map(([shown]) => shown);
+    return { index, texts, places, lacking, score: lacking ? count : count + places.length };
   };
-  return rows
+  const single = rows
     .slice(0, headingRows)
-    .map(judge)
+    .map((line, index) =>
+      judge(
+        textsOf(line).map((text) => [text]),
+        index,
+      ),
+    )
     .reduce((best, each) => (each.score > best.score ? each : best), judge([], 0));
+
+  const { index, texts, places, score } = single;
+  const [above, below] = [textsOf(rows[index - 1]), textsOf(rows[index + 1])];
+  if (below.some(Boolean) && !below.some((text) => /^\d/.test(text))) {
+    const withBelow = judge(stacked(texts, below), index + 1);
+    const mergedDown = places.every(({ column, at }) => !column.required || !below[at]);
+    if (mergedDown ? withBelow.score >= score : withBelow.score > score) return withBelow;
+  }
+  const withAbove = judge(stacked(above, texts), index);
+  return above.filter(Boolean).length > 1 && withAbove.score > score ? withAbove : single;
 }
 
 export type Headings = ReturnType<typeof findHeadings>;

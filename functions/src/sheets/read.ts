@@ -62,6 +62,15 @@ async function tablesOf(bytes: Uint8Array, columns: Columns) {
   return tables;
 }
 
+let lastInLine: Promise<unknown> = Promise.resolve();
+
+/** An instance serves many calls at once, and has the memory to unpack one large sheet. */
+function inTurn<Result>(work: () => Promise<Result>) {
+  const result = lastInLine.then(work);
+  lastInLine = Promise.allSettled([result]).then(() => {});
+  return result;
+}
+
 function readCell(cell: Cell | null, { column }: Place) {
   if (cell === null) return column.required ? new Unread('missing') : null;
   return textOf(cell).length > maxCellLength ? new Unread('tooLong') : column.read(cell);
@@ -92,12 +101,12 @@ export async function readSheet<const Wanted extends Columns>(
   columns: Wanted,
   identify?: (cells: CellsOf<Wanted>) => string,
 ): Promise<Sheet<CellsOf<Wanted>>> {
-  const tables = await tablesOf(bytes, columns);
-  const unread = tables.flatMap(({ grid, index, places }) =>
-    (grid.rows[index] ?? []).flatMap((cell, position) =>
-      cell === null || places.some(({ at, prefixAt }) => position === at || position === prefixAt)
+  const tables = await inTurn(() => tablesOf(bytes, columns));
+  const unread = tables.flatMap(({ texts, places }) =>
+    texts.flatMap((text, position) =>
+      !text || places.some(({ at, prefixAt }) => position === at || position === prefixAt)
         ? []
-        : [textOf(cell).slice(0, quotedLength)],
+        : [text.slice(0, quotedLength)],
     ),
   );
   const sheet: Sheet<CellsOf<Wanted>> = { rows: [], problems: [], ignored: [...new Set(unread)] };

@@ -37,6 +37,25 @@ function checkExtent(tabs: (Buffer | undefined)[]) {
   }
 }
 
+// The library keeps an object for each style and shared text, and slows to a halt on one long text.
+const maxTagsBesideTabs = 1_000_000;
+// A cell holds 32,767 characters, each of which may be written as an entity.
+const maxTextBytes = 300_000;
+
+function checkMarkup(parts: Map<string, Buffer>, tabPaths: Set<string>) {
+  const [open, slash] = Buffer.from('</');
+  let tags = 0;
+  for (const [path, part] of parts) {
+    const counted = !tabPaths.has(path);
+    for (let at = 0, last = 0; at < part.length; at++) {
+      if (at - last > maxTextBytes || tags > maxTagsBesideTabs) refuse('sheetUnpacksTooLarge');
+      if (part[at] !== open) continue;
+      last = at;
+      if (counted && part[at + 1] !== slash) tags++;
+    }
+  }
+}
+
 /** What the library does not tell of each tab, in the workbook's order. */
 function tabsOf(parts: Map<string, Buffer>) {
   const links = tagsIn(parts.get('xl/_rels/workbook.xml.rels'), 'Relationship');
@@ -76,7 +95,9 @@ const essentialsOf = (tab: Buffer) =>
 async function vet(bytes: Uint8Array) {
   const [{ zipSync }, parts] = await Promise.all([import('fflate'), unpack(bytes)]);
   const tabs = tabsOf(parts);
-  if (new Set(tabs.map(({ path }) => path)).size < tabs.length) refuse('sheetUnreadable');
+  const paths = new Set(tabs.map(({ path }) => path));
+  if (paths.size < tabs.length) refuse('sheetUnreadable');
+  checkMarkup(parts, paths);
   for (const { path, hidden } of tabs)
     parts.set(path, hidden ? emptyTab : essentialsOf(parts.get(path) ?? emptyTab));
   checkExtent(tabs.map(({ path }) => parts.get(path)));
