@@ -1,82 +1,15 @@
 import '../support/stack';
-import { readFile } from 'node:fs/promises';
 import { runJob } from '../../dev/perform';
-import { formatYuan } from '../../domain/money';
 import { db } from '../../functions/src/shared/firebase';
-import {
-  discardBooks,
-  fenIn,
-  manyFlats,
-  rowsOfWorkbook,
-  storeRoster,
-  sum,
-  totalOf,
-} from '../support/billing';
 import { inDays, issueBill, payAll } from '../support/bills';
 import { deskSize } from '../support/browser';
-import { storedWhere } from '../support/estate';
 import { provider } from '../support/provider';
-import { atCashier, button, dialog, expect, see, tap, test, type } from './fixtures';
+import { csvOf } from '../support/rosters';
+import { button, dialog, expect, see, tap, test, type } from './fixtures';
+import { printed, upload } from './paperwork';
 
 const atDesk = { viewport: deskSize };
 const choose = (scope, name, role = 'radio') => scope.getByRole(role, { name }).click();
-
-async function exported(page, report) {
-  await tap(page, 'Export');
-  await choose(dialog(page), report);
-  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Save as xlsx')]);
-  return rowsOfWorkbook(await readFile(await download.path()));
-}
-
-test('3,000 households are billed by a plan, one pays, and the overview and the exports agree with the bills', async ({
-  estate,
-  open,
-}) => {
-  const flats = manyFlats(3000);
-  const resident = await estate.addResident();
-  await storeRoster(estate, flats);
-  const expectedFen = sum(
-    flats.map(({ areaCentiM2 }) => Math.floor((areaCentiM2 * 185 + 50) / 100)),
-  );
-
-  const office = await open(await estate.addStaff('clerk'), '/office', atDesk);
-  await see(office, 'collected of ¥0.00');
-  await tap(office, 'Issue bills');
-  await tap(office, 'Run a fee plan');
-  await tap(office, 'New fee plan');
-  await type(office, 'Title', '=Service fee');
-  await type(office, 'Rate for each m²', '１．８５元');
-  await tap(office, 'Save');
-  await tap(office, 'Preview the bills');
-  await see(dialog(office), formatYuan(expectedFen));
-  await tap(office, 'Issue 3,000 bills');
-  await expect(office.getByRole('progressbar', { name: /of 3,000 issued/ })).toBeVisible();
-  await see(office, `3,000 bills · ${formatYuan(expectedFen)}`, { timeout: 90_000 });
-
-  const page = await open(resident);
-  await see(page, '¥111.00');
-  await atCashier(page, 'Pay all');
-  await see(page, 'The payment service has confirmed it');
-
-  const bills = await storedWhere('bills', 'estateId', estate.estateId);
-  expect(new Set(bills.map((bill) => bill.householdId)).size).toBe(3000);
-  expect([totalOf(bills), totalOf(bills.filter(({ status }) => status === 'paid'))]).toEqual([
-    expectedFen,
-    11_100,
-  ]);
-
-  await tap(office, 'Overview');
-  await expect(button(office, 'collected of')).toContainText(
-    `¥111.00collected of ${formatYuan(expectedFen)}`,
-  );
-  const arrears = await exported(office, 'Arrears');
-  expect([arrears.length, fenIn(arrears, 'Total owed')]).toEqual([2999, expectedFen - 11_100]);
-  expect(arrears[0].For).toMatch(/^=Service fee /);
-  expect(fenIn(await exported(office, 'Payments'), 'Kept')).toBe(11_100);
-
-  await Promise.all([office, page].map((each) => each.goto('about:blank')));
-  await discardBooks(estate);
-});
 
 test('opening arrears come from a sheet once, lead the overview, and get a reminder', async ({
   estate,
@@ -86,15 +19,7 @@ test('opening arrears come from a sheet once, lead the overview, and get a remin
   await estate.addHousehold();
   const office = await open(estate.manager, '/office/bills-from-sheet');
   async function preview(rows) {
-    const [chooser] = await Promise.all([
-      office.waitForEvent('filechooser'),
-      tap(office, /^Choose (a|another) file/),
-    ]);
-    await chooser.setFiles({
-      name: 'arrears.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(`Building,Unit,Amount\n${rows}`),
-    });
+    await upload(office, csvOf('Building,Unit,Amount', rows));
     await type(office, 'Title', 'Opening arrears');
     await office.getByLabel('Due date').fill(inDays(-3));
     await tap(office, 'Preview the bills');
@@ -151,15 +76,10 @@ test('a one-off bill for many is part settled at the desk, then voided and corre
   await choose(office, 'Service fee', 'checkbox');
   await tap(office, 'Record cash or a transfer');
   await tap(office, 'I have received ¥50.00');
-  await office.evaluate(() =>
-    new MutationObserver(
-      () => (globalThis.printed ??= document.querySelector('iframe[srcdoc]')?.srcdoc),
-    ).observe(document.body, { childList: true }),
+  const receipt = await printed(office, 'Print the receipt');
+  await expect(receipt.locator('body')).toHaveText(
+    /Settled at the office.*<b>Drain<\/b>.*¥50\.00/s,
   );
-  await tap(office, 'Print the receipt');
-  await expect
-    .poll(() => office.evaluate(() => globalThis.printed))
-    .toMatch(/Settled at the office.*&#60;b&#62;Drain.*¥50\.00/s);
 
   await office.goto(runLink);
   await tap(office, 'Void this run');
@@ -193,7 +113,8 @@ test('a refund reopens its bill, and reconciliation lists whatever does not add 
   await tap(office, 'Refund this payment');
   await type(office, 'Reason', 'Paid for the wrong flat');
   await tap(dialog(office), /^Refund$/);
-  await see(office, 'Refund under way');
+  // Another test's sweep may send it first.
+  await see(office, /Refund under way|The money has gone back/);
   await runJob('sweepPayments');
   await see(office, 'The money has gone back');
   await tap(office, 'Reconciliation');

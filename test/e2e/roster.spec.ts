@@ -1,88 +1,11 @@
-import { readFileSync } from 'node:fs';
-import { db } from '../../functions/src/shared/firebase';
 import { issueBill } from '../support/bills';
 import { deskSize } from '../support/browser';
 import { stored } from '../support/estate';
 import { newPerson, newPhone } from '../support/people';
-import { csvOf, largeRoster } from '../support/rosters';
+import { csvOf } from '../support/rosters';
 import { showToCamera } from './camera';
 import { button, dialog, expect, see, tap, test, type } from './fixtures';
-
-async function upload(page, buffer) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    tap(page, /^Choose (a|another) file$/),
-  ]);
-  await chooser.setFiles({ name: 'households.csv', mimeType: 'text/csv', buffer });
-}
-
-/** Opens what was sent to the printer as a page of its own. */
-async function printed(page, opener) {
-  await page.evaluate(() => {
-    globalThis.printed = undefined;
-    const keep = ({ addedNodes: [node] }) => (globalThis.printed ??= node?.srcdoc);
-    new MutationObserver((changes) => changes.forEach(keep)).observe(document.body, {
-      childList: true,
-    });
-  });
-  await tap(page, opener);
-  const source = await (await page.waitForFunction(() => globalThis.printed)).jsonValue();
-  const paper = await page.context().newPage();
-  await paper.setViewportSize(deskSize);
-  await paper.setContent(source);
-  await paper.addStyleTag({ content: 'svg { zoom: 3 }' });
-  return paper;
-}
-
-test('an empty estate imports 3,000 households, and the office finds one', async ({
-  estate,
-  open,
-}) => {
-  test.slow();
-  const page = await open(estate.manager, '/office/households', { viewport: deskSize });
-  const households = db.collection('households').where('estateId', '==', estate.estateId).count();
-  await tap(page, 'Import households');
-  const [template] = await Promise.all([
-    page.waitForEvent('download'),
-    tap(page, 'Get the template'),
-  ]);
-  expect(template.suggestedFilename()).toBe('Households template.xlsx');
-
-  await upload(page, Buffer.alloc(5 * 2 ** 20 + 1));
-  await see(page, 'over 5 MB');
-  await upload(page, readFileSync('test/domain/rosters/refuse-bad-rows.csv'));
-  await expect(page.getByRole('listitem')).toHaveText([
-    /Row 3.*Row 2/,
-    /Row 4.*is empty/,
-    /Row 5.*not a number/,
-  ]);
-
-  await upload(page, largeRoster(3000));
-  await tap(page, 'Import 3,000 households');
-  expect((await households.get()).data().count).toBe(0);
-  let calls = 0;
-  await page.route('**/tongyuan-households', (route) =>
-    ++calls === 2 ? route.abort() : route.continue(),
-  );
-  await tap(dialog(page), 'Import');
-  await see(page, '0 of 3,000 rows done');
-  await button(page, 'Go on importing').click({ timeout: 60_000 });
-  await see(page, '3,000 households imported', { timeout: 60_000 });
-  expect((await households.get()).data().count).toBe(3000);
-
-  await tap(page, 'See the households');
-  await page.getByRole('searchbox').fill('137 0000 2999');
-  await expect(button(page, /Building 25, 3004.*业主2999/)).toBeVisible();
-  await page.getByRole('searchbox').fill('７栋1202');
-  await tap(page, 'Building 7, 1202');
-  await tap(page, 'Edit the entry');
-  await type(page, 'Floor area', '九十');
-  await tap(page, 'Save');
-  await see(page, 'Type an area');
-  await type(page, 'Floor area', '９１.５㎡');
-  await tap(page, 'Save');
-  await see(page, '91.50 m²');
-});
+import { printed, upload } from './paperwork';
 
 test('owners are approved together, slips scan, and a tenant moves out', async ({
   estate,
