@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { DocumentSnapshot, Query } from 'firebase-admin/firestore';
-import type { Bill } from '../../../domain/bills';
+import { billStatuses, type Bill } from '../../../domain/bills';
 import { secondMs } from '../../../domain/dates';
+import { move } from '../../../domain/status';
 import { inChunks } from '../shared/chunks';
 import { writeIfUnchanged } from '../shared/conflicts';
 import { found, pagesOf } from '../shared/documents';
@@ -39,8 +40,12 @@ export async function* pacedBatchesOf(query: Query<Bill, Bill>) {
 }
 
 /** A batch that makes one change to bills, provided that they are all still as they were read. */
-export async function batchChanging(snapshots: DocumentSnapshot<Bill>[], change: Partial<Bill>) {
+export async function batchChanging(
+  snapshots: DocumentSnapshot<Bill>[],
+  change: Partial<Bill> & Pick<Bill, 'status'>,
+) {
   const before = snapshots.map(found);
+  for (const { status } of before) move(billStatuses, status, change.status);
   const overdue = before.filter(({ status }) => status === 'overdue');
   const leaveArrears = await readArrears(overdue.map(({ householdId }) => householdId));
 
