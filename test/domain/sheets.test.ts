@@ -86,10 +86,15 @@ describe('a roster reads the same', () => {
 test.each([
   ['A\xb6\xb0,101\xca\xd2,89.5', 'A 101'],
   ['A,101,89.5\xa9\x4f', 'A 101'],
-  ['\xaa\x46\xb0\xcf\xbc\xd3,101,89.5', '東區樓 101'],
   ['B\xe9,101,89.5 m\xb2', 'BÉ 101'],
 ])('the encoding is told from a few characters under English headings: %j', async (row, wanted) => {
   expect(await addresses(Buffer.from(`building,unit,area\n${row}`, 'latin1'))).toEqual([wanted]);
+});
+
+test('a list in Big5 is read', async () => {
+  expect(await addresses(Buffer.from('bcd3b4c92ca9d0b8b90aaa46b0cf2c313031', 'hex'))).toEqual([
+    '東區 101',
+  ]);
 });
 
 test('each problem is named by the row that the spreadsheet shows', async () => {
