@@ -79,6 +79,7 @@ export interface Membership extends Address {
   phone: string;
   status: MembershipStatus;
   createdAt: number;
+  /** It stays on a new application, until that is approved. */
   ended: { how: 'declined' | 'removed' | 'left' | 'movedOut'; reason: string; at: number } | null;
 }
 
@@ -115,7 +116,12 @@ const asLabel = (label: string) =>
 
 /** `３号楼`, `3栋` and `Building 3` are all building `3`. */
 export const parseBuilding = (text: string) =>
-  asLabel(compact(text).replace(/^(BUILDING|BLOCK|BLDG\.?)+|(号楼|#楼|[栋幢座#])+$/g, ''));
+  asLabel(
+    compact(text).replace(
+      /^(BUILDING|BLOCK|BLDG\.?|第(?=\d+(号楼|[栋幢座])$))+|(号楼|#楼|[栋幢座#])+$/g,
+      '',
+    ),
+  );
 
 /** `1202室` and `Flat 1202` are unit `1202`; `1单元1202` is `1-1202`. */
 export const parseUnit = (text: string) =>
@@ -137,6 +143,27 @@ export function splitAddress(text: string): Address | null {
 /** Sorts as people count: building 2 comes before building 10. */
 export const naturalKey = (label: string) =>
   label.replace(/\d+/g, (digits) => digits.padStart(6, '0'));
+
+/** Orders addresses, and is the same for `01 0101` and `1 101`. */
+export const addressKey = ({ building, unit }: Address) => naturalKey(`${building} ${unit}`);
+
+function spellingOf(labels: string[]) {
+  const exact = new Set(labels);
+  const alike = new Map([...exact].map((label) => [naturalKey(label), label]));
+  return (label: string) => (exact.has(label) ? label : (alike.get(naturalKey(label)) ?? label));
+}
+
+/** A spreadsheet saves unit `0101` as `101`. This gives an address the zeros that the estate has. */
+export function spellingAmong(known: Address[]) {
+  const buildingOf = spellingOf(known.map(({ building }) => building));
+  const addressOf = spellingOf(known.map(({ building, unit }) => `${building} ${unit}`));
+  return (given: Address): Address => {
+    const [building = '', unit = ''] = addressOf(
+      `${buildingOf(given.building)} ${given.unit}`,
+    ).split(' ');
+    return { building, unit };
+  };
+}
 
 export const sortNaturally = (labels: readonly string[]) =>
   [...labels].sort((a, b) => (naturalKey(a) < naturalKey(b) ? -1 : 1));
