@@ -1,5 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
 import { db } from '../../functions/src/shared/firebase';
+import { randomId } from '../../functions/src/shared/ids';
 import { tickets } from '../../functions/src/tickets';
 import { office } from '../support/cast';
 import { newEstate, stored, storedWhere } from '../support/estate';
@@ -88,10 +89,27 @@ test("a ticket keeps up to three of its author's photos", async () => {
   expect((await stored(`files/${ids[0]}`)).forgetAt).toBeNull();
 });
 
-test('the 21st ticket of a day is refused', async () => {
+test('the 21st ticket of a day is refused, and repeats and refusals do not count', async () => {
   const resident = await estate.addResident();
-  for (let count = 0; count < 20; count++) await openTicket(resident);
+  const first = ticketInput(resident);
+  expect(await attempt(resident, 'open', { ...first, photoIds: [randomId()] })).toBe('fileGone');
+  await Promise.all([openTicket(resident, first), openTicket(resident, first)]);
+  for (let count = 1; count < 20; count++) await openTicket(resident);
   expect(await outcome(openTicket(resident))).toBe('tooOften');
+  expect(await attempt(resident, 'open', first)).toBe('ok');
+});
+
+test('answers that race a closing never bring the ticket back, or come twice', async () => {
+  const resident = await estate.addResident();
+  const ticket = await openTicket(resident);
+  const answer = saying(ticket);
+  const [closed, ...answered] = await Promise.all([
+    attempt(resident, 'close', ticket),
+    attempt(manager, 'answer', answer),
+    attempt(manager, 'answer', answer),
+  ]);
+  expect([closed, (await ticketOf(ticket)).status]).toEqual(['ok', 'closed']);
+  expect(await noticesOf(ticket)).toEqual(answered.includes('ok') ? ['ticketAnswered'] : []);
 });
 
 test('only the office can be assigned a ticket', async () => {

@@ -1,27 +1,34 @@
-import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 import { homeIn } from '../../../domain/access';
 import { dayMs, hourMs } from '../../../domain/dates';
 import { refuse } from '../../../domain/errors';
 import { move } from '../../../domain/status';
 import { ticketStatuses, type Ticket } from '../../../domain/tickets';
 import { households } from '../households/store';
-import { spendAllowance } from '../shared/allowances';
+import { checkAllowance, type Rate } from '../shared/allowances';
+import { writeIfUnchanged } from '../shared/conflicts';
 import { found } from '../shared/documents';
-import { db } from '../shared/firebase';
 import type { Caller, Handlers } from '../shared/operations';
 import { tickets } from './store';
-import { addMessage, closeTicket, createTicket, record } from './thread';
+import {
+  addMessage,
+  closeTicket,
+  commitChange,
+  createTicket,
+  readTicketWith,
+  record,
+} from './thread';
 
 type Tickets = Handlers<'tickets'>;
 
-const newTickets = [{ max: 20, perMs: dayMs }];
-const followUps = [{ max: 60, perMs: hourMs }];
+const rates = {
+  ticket: [{ max: 20, perMs: dayMs }],
+  'ticket-reply': [{ max: 60, perMs: hourMs }],
+} satisfies Record<string, Rate[]>;
 
 const authorOf = ({ uid, now }: Caller) => ({ uid, now, side: 'household' as const });
 const homeOf = ({ access }: Caller, householdId: string) =>
   homeIn(access, householdId) ?? refuse('notAllowed');
-const spendFollowUp = ({ uid, now }: Caller) =>
-  spendAllowance(`ticket-reply-${uid}`, followUps, now);
 
 /** A ticket of another household, or of this one's earlier residents, is as good as missing. */
 const ownedBy = (caller: Caller, householdId: string) => (snapshot: DocumentSnapshot<Ticket>) => {
@@ -32,46 +39,60 @@ const ownedBy = (caller: Caller, householdId: string) => (snapshot: DocumentSnap
     : refuse('notFound');
 };
 
-export const open: Tickets['open'] = async (input, caller) => {
-  await spendAllowance(`ticket-${caller.uid}`, newTickets, caller.now);
-  await db.runTransaction((transaction) =>
-    createTicket(transaction, input, homeOf(caller, input.householdId), authorOf(caller)),
-  );
-};
+/** Only a change counts against the allowance, so a repeat or a refusal costs nothing. */
+const commitRationed = (
+  kind: keyof typeof rates,
+  { uid, now }: Caller,
+  work: (batch: WriteBatch) => Promise<Ticket | null>,
+) =>
+  commitChange(async (batch) => {
+    const allowance = checkAllowance(`${kind}-${uid}`, rates[kind], now);
+    const [ticket] = await Promise.all([work(batch), Promise.allSettled([allowance])]);
+    if (!ticket) return null;
+    const spend = await allowance;
+    spend(batch);
+    return ticket;
+  });
 
-export const reply: Tickets['reply'] = async (input, caller) => {
-  await spendFollowUp(caller);
-  await db.runTransaction((transaction) =>
-    addMessage(transaction, input, ownedBy(caller, input.householdId), authorOf(caller)),
+export const open: Tickets['open'] = (input, caller) =>
+  commitRationed('ticket', caller, async (batch) => {
+    const snapshot = await tickets.doc(input.ticketId).get();
+    return createTicket(
+      batch,
+      snapshot,
+      input,
+      homeOf(caller, input.householdId),
+      authorOf(caller),
+    );
+  });
+
+export const reply: Tickets['reply'] = (input, caller) =>
+  commitRationed('ticket-reply', caller, (batch) =>
+    addMessage(batch, input, ownedBy(caller, input.householdId), authorOf(caller)),
   );
-};
 
 export const close: Tickets['close'] = ({ householdId, ticketId }, caller) =>
-  db.runTransaction(async (transaction) => {
-    const ticket = await transaction.get(tickets.doc(ticketId)).then(ownedBy(caller, householdId));
-    closeTicket(transaction, ticket, authorOf(caller));
-  });
+  commitChange((batch) =>
+    closeTicket(batch, ticketId, ownedBy(caller, householdId), authorOf(caller)),
+  );
 
-export const reopen: Tickets['reopen'] = async ({ householdId, ticketId }, caller) => {
-  const [{ historyFrom }] = await Promise.all([
-    households.doc(householdId).get().then(found),
-    spendFollowUp(caller),
-  ]);
-  await db.runTransaction(async (transaction) => {
-    const ticket = await transaction.get(tickets.doc(ticketId)).then(ownedBy(caller, householdId));
-    if (ticket.status !== 'closed') return;
+export const reopen: Tickets['reopen'] = ({ householdId, ticketId }, caller) =>
+  commitRationed('ticket-reply', caller, async (batch) => {
+    const [snapshot, household] = await readTicketWith(ticketId, households.doc(householdId));
+    const ticket = ownedBy(caller, householdId)(snapshot);
+    if (ticket.status !== 'closed') return null;
     // A landlord who stayed can still read it, but its notices would go to the new tenants too.
-    if (ticket.createdAt < historyFrom) refuse('ticketArchived');
+    if (ticket.createdAt < found(household).historyFrom) refuse('ticketArchived');
     const status = move(ticketStatuses, ticket.status, 'open');
     const change = { status, answered: false, waitingSince: caller.now, rating: null };
-    record(transaction, ticket, change, { kind: 'reopened' }, authorOf(caller));
+    return record(batch, snapshot, change, { kind: 'reopened' }, authorOf(caller));
   });
-};
 
 export const rate: Tickets['rate'] = ({ householdId, ticketId, rating }, caller) =>
-  db.runTransaction(async (transaction) => {
-    const ref = tickets.doc(ticketId);
-    const { status } = await transaction.get(ref).then(ownedBy(caller, householdId));
-    if (status !== 'closed') refuse('statusChanged');
-    transaction.update(ref, { rating });
+  commitChange(async (batch) => {
+    const snapshot = await tickets.doc(ticketId).get();
+    const ticket = ownedBy(caller, householdId)(snapshot);
+    if (ticket.status !== 'closed') refuse('statusChanged');
+    writeIfUnchanged(batch, snapshot, { rating });
+    return ticket;
   });

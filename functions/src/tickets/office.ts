@@ -1,64 +1,55 @@
-import { FieldPath } from 'firebase-admin/firestore';
+import { FieldPath, type DocumentSnapshot, type WriteBatch } from 'firebase-admin/firestore';
 import { hasRole, noAccess } from '../../../domain/access';
 import { refuse } from '../../../domain/errors';
 import type { Ticket, TicketNotice } from '../../../domain/tickets';
 import { accessOf, users } from '../accounts/store';
 import { households } from '../households/store';
 import { raiseNotice } from '../notices/raise';
-import { found, foundIn, type Writer } from '../shared/documents';
-import { db } from '../shared/firebase';
+import { writeIfUnchanged } from '../shared/conflicts';
+import { found, foundIn, snapshotsOf } from '../shared/documents';
 import type { Caller, Handlers } from '../shared/operations';
 import { tickets } from './store';
-import { addMessage, closeTicket, createTicket } from './thread';
+import { addMessage, closeTicket, commitChange, createTicket, readTicketWith } from './thread';
 
 type Tickets = Handlers<'tickets'>;
 
 const maxColleagues = 200;
 
 const authorOf = ({ uid, now }: Caller) => ({ uid, now, side: 'office' as const });
+const within = (estateId: string) => (snapshot: DocumentSnapshot<Ticket>) =>
+  foundIn(estateId, snapshot);
 
 /** Tells the household, and the audit log, what the office did. */
-function announce(
-  writer: Writer,
-  ticket: Ticket | null,
+const commitAnnounced = (
   kind: TicketNotice['kind'],
   { now, audit }: Caller,
-) {
-  if (!ticket) return;
-  const { id: ticketId, estateId, householdId, building, unit, category } = ticket;
-  raiseNotice(writer, { estateId, householdId }, { kind, values: { ticketId, category } }, now);
-  audit(writer, { building, unit });
-}
-
-export const openFor: Tickets['openFor'] = async (input, caller) => {
-  const household = foundIn(input.estateId, await households.doc(input.householdId).get());
-  await db.runTransaction(async (transaction) => {
-    const ticket = await createTicket(transaction, input, household, authorOf(caller));
-    announce(transaction, ticket, 'ticketOpened', caller);
+  work: (batch: WriteBatch) => Promise<Ticket | null>,
+) =>
+  commitChange(async (batch) => {
+    const ticket = await work(batch);
+    if (!ticket) return null;
+    const { id: ticketId, estateId, householdId, building, unit, category } = ticket;
+    raiseNotice(batch, { estateId, householdId }, { kind, values: { ticketId, category } }, now);
+    audit(batch, { building, unit });
+    return ticket;
   });
-};
+
+export const openFor: Tickets['openFor'] = (input, caller) =>
+  commitAnnounced('ticketOpened', caller, async (batch) => {
+    const { estateId, householdId, ticketId } = input;
+    const [snapshot, household] = await readTicketWith(ticketId, households.doc(householdId));
+    return createTicket(batch, snapshot, input, foundIn(estateId, household), authorOf(caller));
+  });
 
 export const answer: Tickets['answer'] = (input, caller) =>
-  db.runTransaction(async (transaction) => {
-    const ticket = await addMessage(
-      transaction,
-      input,
-      (snapshot) => foundIn(input.estateId, snapshot),
-      authorOf(caller),
-    );
-    announce(transaction, ticket, 'ticketAnswered', caller);
-  });
+  commitAnnounced('ticketAnswered', caller, (batch) =>
+    addMessage(batch, input, within(input.estateId), authorOf(caller)),
+  );
 
 export const resolve: Tickets['resolve'] = ({ estateId, ticketId }, caller) =>
-  db.runTransaction(async (transaction) => {
-    const ticket = foundIn(estateId, await transaction.get(tickets.doc(ticketId)));
-    announce(
-      transaction,
-      closeTicket(transaction, ticket, authorOf(caller)),
-      'ticketClosed',
-      caller,
-    );
-  });
+  commitAnnounced('ticketClosed', caller, (batch) =>
+    closeTicket(batch, ticketId, within(estateId), authorOf(caller)),
+  );
 
 async function colleagueName(uid: string, estateId: string) {
   const [user, access] = await Promise.all([users.doc(uid).get(), accessOf(uid).get()]);
@@ -71,17 +62,19 @@ export const assign: Tickets['assign'] = async (
   { now, audit },
 ) => {
   const assigneeName = assigneeId ? await colleagueName(assigneeId, estateId) : '';
-  await db.runTransaction(async (transaction) => {
-    const ref = tickets.doc(ticketId);
-    const { status, building, unit } = foundIn(estateId, await transaction.get(ref));
+  await commitChange(async (batch) => {
+    const snapshot = await tickets.doc(ticketId).get();
+    const ticket = foundIn(estateId, snapshot);
+    const { status, building, unit } = ticket;
     if (status === 'closed') refuse('ticketClosed');
-    transaction.update(ref, {
+    writeIfUnchanged(batch, snapshot, {
       assigneeId,
       assigneeName,
       status: assigneeId ? 'inProgress' : status,
       updatedAt: now,
     });
-    audit(transaction, { building, unit, ...(assigneeId && { userId: assigneeId }) });
+    audit(batch, { building, unit, ...(assigneeId && { userId: assigneeId }) });
+    return ticket;
   });
 };
 
@@ -90,7 +83,10 @@ export const colleagues: Tickets['colleagues'] = async ({ estateId }, { uid }) =
     .parent.where(new FieldPath('estates', estateId, 'duty'), 'in', ['clerk', 'manager'])
     .limit(maxColleagues)
     .get();
-  const profiles = await Promise.all(office.docs.map(({ id }) => users.doc(id).get()));
+  const profiles = await snapshotsOf(
+    users,
+    office.docs.map(({ id }) => id),
+  );
   return profiles
     .flatMap((profile) => profile.data() ?? [])
     .map(({ id, nickname }) => ({ id, nickname }));

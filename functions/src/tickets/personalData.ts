@@ -2,9 +2,8 @@ import { households } from '../households/store';
 import type { Context, Departure } from '../shared/area';
 import { deleteEach, writeEach } from '../shared/bulk';
 import { docsOf, found } from '../shared/documents';
-import { db } from '../shared/firebase';
 import { ticketMessages, tickets } from './store';
-import { closeTicket } from './thread';
+import { closeTicket, commitChange } from './thread';
 
 const ticketsBy = (uid: string) => tickets.where('authorId', '==', uid);
 const messagesBy = (uid: string) => ticketMessages.where('authorId', '==', uid);
@@ -20,10 +19,9 @@ export async function depart({ householdId, movedOut }: Departure, { now }: Cont
       .get(),
   ]);
   for (const { id } of docsOf(unfinished).filter(({ createdAt }) => createdAt < historyFrom)) {
-    await db.runTransaction(async (transaction) => {
-      const ticket = found(await transaction.get(tickets.doc(id)));
-      closeTicket(transaction, ticket, { uid: null, side: 'office', now });
-    });
+    await commitChange((batch) =>
+      closeTicket(batch, id, found, { uid: null, side: 'office', now }),
+    );
   }
 }
 

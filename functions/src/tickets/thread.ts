@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, DocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 import type { Contracts } from '../../../domain/contracts';
 import type { ParsedInputOf } from '../../../domain/contracts/operation';
 import { refuse } from '../../../domain/errors';
@@ -12,12 +12,15 @@ import {
   type Ticket,
   type TicketMessage,
 } from '../../../domain/tickets';
-import { claimFiles } from '../files/attach';
+import { claimFilesInBatch } from '../files/attach';
+import { retryOnConflict, writeIfUnchanged } from '../shared/conflicts';
+import { found } from '../shared/documents';
+import { db } from '../shared/firebase';
 import { randomId } from '../shared/ids';
 import { ticketMessages, tickets } from './store';
 
-// What the household and the office both do to a ticket. Each step gives the ticket that it
-// changed, or null for a repeat, which changes nothing.
+// What the household and the office both do to a ticket. Each step adds its writes to a batch and
+// gives the ticket, or null for a repeat, which changes nothing.
 
 export interface Author {
   uid: string | null;
@@ -25,14 +28,25 @@ export interface Author {
   now: number;
 }
 
+/** Refuses a ticket that is not this caller's to change. */
+type Admit = (snapshot: DocumentSnapshot<Ticket>) => Ticket;
+
+/** Commits what `work` adds to a batch, and starts again if someone else wrote first. */
+export const commitChange = (work: (batch: WriteBatch) => Promise<Ticket | null>) =>
+  retryOnConflict(async () => {
+    const batch = db.batch();
+    if (await work(batch)) await batch.commit();
+  });
+
 export async function createTicket(
-  transaction: Transaction,
-  { ticketId, householdId, category, text, photoIds }: ParsedInputOf<Contracts['tickets']['open']>,
+  batch: WriteBatch,
+  snapshot: DocumentSnapshot<Ticket>,
+  { householdId, category, text, photoIds }: ParsedInputOf<Contracts['tickets']['open']>,
   { estateId, building, unit }: Address & { estateId: string },
   { uid, side, now }: Author & { uid: string },
 ) {
   const asked = { householdId, category, text, authorId: uid };
-  const earlier = (await transaction.get(tickets.doc(ticketId))).data();
+  const earlier = snapshot.data();
   if (earlier) {
     // A repeat with edits must not pass for saved.
     const saved = { ...earlier, photoIds: earlier.photos.map(({ id }) => id) };
@@ -40,10 +54,10 @@ export async function createTicket(
       ? null
       : refuse('alreadySaved');
   }
-  const { files, keep } = await claimFiles(transaction, photoIds, { uid, purpose: 'ticket' });
+  const { files, keep } = await claimFilesInBatch(photoIds, { uid, purpose: 'ticket' });
   const ticket: Ticket = {
     ...asked,
-    id: ticketId,
+    id: snapshot.id,
     estateId,
     building,
     unit,
@@ -58,50 +72,58 @@ export async function createTicket(
     createdAt: now,
     updatedAt: now,
   };
-  keep();
-  transaction.create(tickets.doc(ticketId), ticket);
+  keep(batch);
+  batch.create(snapshot.ref, ticket);
   return ticket;
 }
 
 /** Changes a ticket, and adds the line that says so to its thread. */
 export function record(
-  transaction: Transaction,
-  { id: ticketId, estateId }: Ticket,
+  batch: WriteBatch,
+  snapshot: DocumentSnapshot<Ticket>,
   change: Partial<Ticket>,
   { id = randomId(), kind, text = '' }: Pick<TicketMessage, 'kind'> & Partial<TicketMessage>,
   { uid: authorId, side, now: at }: Author,
 ) {
-  transaction
-    .update(tickets.doc(ticketId), { ...change, updatedAt: at })
-    .create(ticketMessages.doc(id), { id, estateId, ticketId, authorId, side, kind, text, at });
+  const ticket = found(snapshot);
+  const { id: ticketId, estateId } = ticket;
+  writeIfUnchanged(batch, snapshot, { ...change, updatedAt: at });
+  batch.create(ticketMessages.doc(id), { id, estateId, ticketId, authorId, side, kind, text, at });
+  return ticket;
 }
 
-/** `admit` refuses a ticket that is not this author's to write in. */
+/** A ticket and one more document, in one request. */
+export const readTicketWith = <Doc>(ticketId: string, other: DocumentReference<Doc>) =>
+  db.getAll(tickets.doc(ticketId), other as DocumentReference) as Promise<
+    [DocumentSnapshot<Ticket>, DocumentSnapshot<Doc>]
+  >;
+
 export async function addMessage(
-  transaction: Transaction,
+  batch: WriteBatch,
   { ticketId, messageId: id, text }: { ticketId: string; messageId: string; text: string },
-  admit: (snapshot: DocumentSnapshot<Ticket>) => Ticket,
+  admit: Admit,
   author: Author,
 ) {
-  const [snapshot, sent] = await transaction.getAll<object, object>(
-    tickets.doc(ticketId),
-    ticketMessages.doc(id),
-  );
-  const ticket = admit(snapshot as DocumentSnapshot<Ticket>);
-  if (sent?.exists) {
-    return sent.get('ticketId') === ticketId && sent.get('text') === text
-      ? null
-      : refuse('alreadySaved');
+  const [snapshot, sent] = await readTicketWith(ticketId, ticketMessages.doc(id));
+  const ticket = admit(snapshot);
+  const earlier = sent.data();
+  if (earlier) {
+    return earlier.ticketId === ticketId && earlier.text === text ? null : refuse('alreadySaved');
   }
   if (ticket.status === 'closed') refuse('ticketClosed');
   const change = afterMessage(ticket, author.side, author.now);
-  record(transaction, ticket, change, { id, kind: 'text', text }, author);
-  return ticket;
+  return record(batch, snapshot, change, { id, kind: 'text', text }, author);
 }
 
-export function closeTicket(transaction: Transaction, ticket: Ticket, author: Author) {
+export async function closeTicket(
+  batch: WriteBatch,
+  ticketId: string,
+  admit: Admit,
+  author: Author,
+) {
+  const snapshot = await tickets.doc(ticketId).get();
+  const ticket = admit(snapshot);
   if (ticket.status === 'closed') return null;
   const status = move(ticketStatuses, ticket.status, 'closed');
-  record(transaction, ticket, { status }, { kind: 'closed' }, author);
-  return ticket;
+  return record(batch, snapshot, { status }, { kind: 'closed' }, author);
 }
