@@ -1,12 +1,4 @@
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
-import {
-  belongsIn,
-  canTakeBack,
-  hasContent,
-  noContent,
-  parseRoomId,
-  type MessageContent,
-} from '../../../domain/chat';
+import { belongsIn, canTakeBack, hasContent, noContent, parseRoomId } from '../../../domain/chat';
 import { dayMs } from '../../../domain/dates';
 import { refuse } from '../../../domain/errors';
 import { prepareWithdrawal } from '../files/attach';
@@ -16,27 +8,17 @@ import { found } from '../shared/documents';
 import { db } from '../shared/firebase';
 import { idFrom } from '../shared/ids';
 import type { Caller, Handlers } from '../shared/operations';
-import { messagesIn, reports, type StoredMessage } from './store';
+import { messagesIn, reports } from './store';
 
 type Chat = Handlers<'chat'>;
 
 const reportsPerPerson = [{ max: 50, perMs: dayMs }];
 
+const reportOn = (roomId: string, messageId: string) => reports.doc(idFrom(roomId, messageId));
+
 function enter(roomId: string, { uid, access }: Caller) {
   const room = parseRoomId(roomId);
   return room && belongsIn(room, uid, access) ? room : refuse('notAllowed');
-}
-
-/** Leaves only a trace of a message in its room, and stops serving its picture. */
-export async function emptyMessage(
-  transaction: Transaction,
-  ref: DocumentReference<StoredMessage, StoredMessage>,
-  { picture }: MessageContent,
-  why: { hidden: true } | { takenBack: true },
-) {
-  const withdraw = await prepareWithdrawal(transaction, picture ? [picture.id] : []);
-  withdraw();
-  transaction.update(ref, { ...noContent, ...why });
 }
 
 export const takeBack: Chat['takeBack'] = ({ roomId, messageId }, caller) =>
@@ -48,7 +30,12 @@ export const takeBack: Chat['takeBack'] = ({ roomId, messageId }, caller) =>
     if (!hasContent(message)) return;
     if (!canTakeBack({ sentAt: message.sentAt.toMillis() }, caller.now))
       refuse('tooLateToTakeBack');
-    await emptyMessage(transaction, ref, message, { takenBack: true });
+    // A reported picture stays for the office to judge, until the sweep finds it in no message.
+    if (message.picture && !(await transaction.get(reportOn(roomId, messageId))).exists) {
+      const withdraw = await prepareWithdrawal(transaction, [message.picture.id]);
+      withdraw();
+    }
+    transaction.update(ref, { ...noContent, takenBack: true });
   });
 
 export const report: Chat['report'] = ({ roomId, messageId, reason }, caller) =>
@@ -57,7 +44,7 @@ export const report: Chat['report'] = ({ roomId, messageId, reason }, caller) =>
     const { estateId } = enter(roomId, caller);
     const [{ hidden, takenBack, sentAt, ...message }, snapshot, spend] = await Promise.all([
       messagesIn(roomId).doc(messageId).get().then(found),
-      reports.doc(idFrom(roomId, messageId)).get(),
+      reportOn(roomId, messageId).get(),
       checkAllowance(`report-${uid}`, reportsPerPerson, now),
     ]);
     const earlier = snapshot.data();

@@ -1,10 +1,10 @@
-import { muteIdOf } from '../../../domain/chat';
+import { muteIdOf, noContent } from '../../../domain/chat';
 import { hourMs } from '../../../domain/dates';
 import { refuse } from '../../../domain/errors';
+import { prepareWithdrawal } from '../files/attach';
 import { foundIn } from '../shared/documents';
 import { db } from '../shared/firebase';
 import type { Handlers } from '../shared/operations';
-import { emptyMessage } from './messages';
 import { messagesIn, mutes, reports } from './store';
 
 type Chat = Handlers<'chat'>;
@@ -15,7 +15,12 @@ export const hide: Chat['hide'] = ({ estateId, reportId }, { audit }) =>
     const report = foundIn(estateId, await transaction.get(ref));
     if (report.status === 'hidden') return;
     const message = messagesIn(report.roomId).doc(report.messageId);
-    await emptyMessage(transaction, message, report, { hidden: true });
+    const withdraw = await prepareWithdrawal(
+      transaction,
+      report.picture ? [report.picture.id] : [],
+    );
+    withdraw();
+    transaction.update(message, { ...noContent, hidden: true });
     transaction.update(ref, { status: 'hidden', picture: null });
     audit(transaction, { userId: report.senderId });
   });

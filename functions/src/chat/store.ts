@@ -25,8 +25,11 @@ export const mutes = collectionOf<Mute>('mutes');
 export const messagesIn = (roomId: string) =>
   collectionOf<StoredMessage>(`rooms/${roomId}/messages`);
 
-export const messagesFrom = (uid: string) =>
-  db.collectionGroup('messages').where('senderId', '==', uid) as Query<
-    StoredMessage,
-    StoredMessage
-  >;
+const messagesWith = (field: string, value: string) =>
+  db.collectionGroup('messages').where(field, '==', value) as Query<StoredMessage, StoredMessage>;
+
+export const messagesFrom = (uid: string) => messagesWith('senderId', uid);
+
+// The order makes its index a composite one, whose absence the tests notice.
+export const messagesShowing = (pictureId: string) =>
+  messagesWith('picture.id', pictureId).orderBy('sentAt');

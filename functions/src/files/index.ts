@@ -1,3 +1,4 @@
+import { keepIfShown } from '../chat/pictures';
 import type { Area } from '../shared/area';
 import { docsOf } from '../shared/documents';
 import { routes } from './routes';
@@ -11,7 +12,11 @@ export const files: Area = {
   jobs: {
     forgetFiles: {
       schedule: 'every 60 minutes',
-      run: ({ now }) => deleteFiles(entries.where('forgetAt', '<=', now)),
+      run: ({ now }) =>
+        deleteFiles(
+          entries.where('forgetAt', '<=', now),
+          async (entry) => entry.data().purpose === 'chat' && keepIfShown(entry.ref),
+        ),
     },
   },
   erase: (uid) => deleteFiles(ownedBy(uid)),

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import type { Query } from 'firebase-admin/firestore';
+import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { refuse } from '../../../domain/errors';
 import type { FileSize, StoredFile, UploadPurpose } from '../../../domain/files';
@@ -65,15 +65,17 @@ export async function readFile(id: string, size: FileSize = 'full') {
   return file?.state === 'ready' && content.length > 0 ? { file, content } : refuse('notFound');
 }
 
-export async function deleteFiles(query: Query<FileEntry, FileEntry>) {
-  for await (const page of pagesOf(query, 200)) {
-    await pMap(
-      page,
-      async ({ id, ref }) => {
-        await Promise.all([fileStore.remove(`${id}-full`), fileStore.remove(`${id}-thumbnail`)]);
-        await ref.delete();
-      },
-      { concurrency: 20 },
-    );
+type Entry = QueryDocumentSnapshot<FileEntry, FileEntry>;
+
+export async function deleteFiles(
+  query: Query<FileEntry, FileEntry>,
+  spare?: (entry: Entry) => Promise<boolean>,
+) {
+  async function remove(entry: Entry) {
+    if (await spare?.(entry)) return;
+    const { id, ref } = entry;
+    await Promise.all([fileStore.remove(`${id}-full`), fileStore.remove(`${id}-thumbnail`)]);
+    await ref.delete();
   }
+  for await (const page of pagesOf(query, 200)) await pMap(page, remove, { concurrency: 20 });
 }

@@ -46,7 +46,6 @@ export async function takeUpload(
 
   const shortName = [...name].slice(0, fileLimits.name).join('') || 'document';
   const content = await inspect(bytes, purpose === 'posting' ? shortName : undefined);
-  // A message is written by its sender's phone, so no server step would come to keep its picture.
-  const forgetAt = purpose === 'chat' ? null : now + unattachedLifeMs;
+  const forgetAt = now + unattachedLifeMs;
   return storeFile(`${uid} ${purpose} ${uploadId}`, content, { ownerId: uid, purpose, forgetAt });
 }
