@@ -1,8 +1,9 @@
 import { deskSize } from '../support/browser';
+import { storedWhere } from '../support/estate';
 import { samplePicture } from '../support/files';
 import { local } from '../support/stack';
-import { openTicket } from '../support/tickets';
-import { button, choosePictures, dialog, expect, see, tap, test, type } from './fixtures';
+import { openTicket, saying } from '../support/tickets';
+import { button, choosePictures, dialog, expect, see, shown, tap, test, type } from './fixtures';
 
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 const failOnce = (page, url) => page.route(url, (route) => route.abort(), { times: 1 });
@@ -93,6 +94,15 @@ test('a resident phones the office, which opens a ticket for them', async ({ est
   await tap(dialog(office), `Building 1, ${resident.unit}`);
   await type(office, 'What is the matter?', 'Phoned about the heating');
   await tap(office, 'Submit');
+  await see(office, 'Noted by the office');
+
+  const ticket = {
+    estateId: estate.estateId,
+    ticketId: (await storedWhere('tickets', 'estateId', estate.estateId))[0].id,
+  };
+  await estate.manager.at()('tickets', 'answer', saying(ticket, 'Try this.\n'.repeat(40)));
+  await estate.manager.at()('tickets', 'answer', saying(ticket, 'Did it help?'));
   await tap(page, 'Phoned about the heating');
   await see(page, 'Noted by the office');
+  await expect(shown(page, 'Did it help?')).toBeInViewport();
 });

@@ -14,7 +14,7 @@ import { useUid } from '../../stores/session';
 interface Props {
   ticket: Ticket;
   side: Side;
-  /** Something was said since the screen opened, and has been drawn. */
+  /** Words were drawn that wait for an answer, or were said since the screen opened. */
   onNewWords: () => void;
 }
 
@@ -23,6 +23,8 @@ export function Thread({ ticket, side, onNewWords }: Props) {
   const uid = useUid();
   const live = useLive(threadOf(ticket.id, { mirrored: side === 'household' }));
   const [knownUpTo] = useState(ticket.updatedAt);
+  const newest = live.data?.[0];
+  const waitingId = ticket.status !== 'closed' && newest?.side !== side && newest?.id;
 
   function draw({ id, kind, text, at, authorId, side: from }: TicketMessage) {
     const moment = formatMoment(at);
@@ -34,7 +36,7 @@ export function Thread({ ticket, side, onNewWords }: Props) {
     return (
       <View
         key={id}
-        onLayout={at > knownUpTo ? onNewWords : undefined}
+        onLayout={at > knownUpTo || id === waitingId ? onNewWords : undefined}
         className={`gap-1 ${from === side ? 'items-end pl-10' : 'items-start pr-10'}`}
       >
         <Text variant="caption">{`${t(`tickets.thread.${authorId === uid ? 'you' : from}`)} · ${moment}`}</Text>
