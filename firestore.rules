@@ -134,121 +134,122 @@ service cloud.firestore {
       allow get: if signedIn() && resource == null;
     }
 
-    // Chat
+    // Chat. Every message waits for these rules, so they take what they need from `request` once.
 
-    // A room's id is estate_{estateId}, building_{estateId}_{building} or direct_{estateId}_{uid}_{uid}.
-    function belongsIn(room) {
-      let buildings = standing(room[1]).buildings;
-      return signedIn() && buildings.size() > 0 && (
-        (room[0] == 'estate' && room.size() == 2)
-        || (room[0] == 'building' && room.size() == 3 && room[2] in buildings)
-        || (room[0] == 'direct' && room.size() == 4 && request.auth.uid in room[2:4]));
+    function buildingsOf(uid, estateId) {
+      return get(/databases/$(database)/documents/access/$(uid)).data.estates[estateId].buildings;
     }
 
-    function peerIn(room) {
-      return room[2] == request.auth.uid ? room[3] : room[2];
+    // A room's id is estate_{estateId}, building_{estateId}_{building} or direct_{estateId}_{uid}_{uid}.
+    function admits(room, uid, buildings) {
+      return room[0] == 'building'
+        ? room.size() == 3 && room[2] in buildings
+        : buildings != [] && (room == ['estate', room[1]]
+          || (room[0] == 'direct' && room.size() == 4 && uid in room[2:4]));
+    }
+
+    function belongsIn(room, uid) {
+      return admits(room, uid, buildingsOf(uid, room[1]));
+    }
+
+    function peerIn(room, uid) {
+      return room[2] == uid ? room[3] : room[2];
     }
 
     match /rooms/{roomId} {
-      allow get: if belongsIn(roomId.split('_'));
+      allow get: if belongsIn(roomId.split('_'), request.auth.uid);
     }
 
     match /rooms/{roomId}/messages/{messageId} {
-      function isFresh(message) {
-        return messageId.matches('[A-Za-z0-9]{16,32}')
-          && hasExactly(['senderId', 'nickname', 'avatarId', 'building', 'text', 'picture', 'sentAt', 'hidden', 'takenBack'])
-          && message.sentAt == request.time && message.hidden == false && message.takenBack == false;
-      }
-
-      function showsSender(message, estateId) {
-        let user = get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
-        return message.senderId == request.auth.uid
-          && message.nickname == user.nickname && message.avatarId == user.avatarId
-          && message.building in standing(estateId).buildings;
-      }
-
       // size() counts an emoji twice. A pattern counts it once, but repeats at most 1,000 times.
       function isText(text) {
-        return text is string && text.size() > 0
+        return text is string && text != ''
           && (text.size() <= 2000 || text.matches('(?s).{1000}.{0,1000}'));
       }
 
-      function isOwnPicture(picture) {
+      function isOwnPicture(picture, uid) {
         let file = get(/databases/$(database)/documents/files/$(picture.id)).data;
-        return file.ownerId == request.auth.uid && file.purpose == 'chat' && file.state == 'ready'
+        return file.ownerId == uid && file.purpose == 'chat' && file.state == 'ready'
           && picture == {'id': file.id, 'width': file.width, 'height': file.height};
       }
 
-      function hasContent(message) {
-        return message.picture == null
-          ? isText(message.text)
-          : message.text == '' && isOwnPicture(message.picture);
+      function takesSlot(slot, uid, now) {
+        return getAfter(/databases/$(database)/documents/users/$(uid)/sendSlots/$(slot)).data
+          == {'message': roomId + '/' + messageId, 'usedAt': now};
       }
 
-      function takesSlot() {
-        let rate = getAfter(/databases/$(database)/documents/sendRates/$(request.auth.uid)).data;
-        return rate.message == roomId + '/' + messageId && rate.usedAt[rate.slot] == request.time;
+      function isMuted(uid, estateId, now) {
+        let mute = /databases/$(database)/documents/mutes/$(estateId + '_' + uid);
+        return exists(mute) && get(mute).data.until > now.toMillis();
       }
 
-      function isMuted(estateId) {
-        let mute = /databases/$(database)/documents/mutes/$(estateId + '_' + request.auth.uid);
-        return exists(mute) && get(mute).data.until > request.time.toMillis();
-      }
-
-      function reaches(peerId, estateId) {
+      function reaches(peerId, uid, estateId) {
         let blocks = /databases/$(database)/documents/blocks/$(peerId);
         return exists(/databases/$(database)/documents/rooms/$(roomId))
-          && get(/databases/$(database)/documents/access/$(peerId)).data.estates[estateId].buildings.size() > 0
-          && !(exists(blocks) && request.auth.uid in get(blocks).data.blockedIds);
+          && buildingsOf(peerId, estateId) != []
+          && !(exists(blocks) && uid in get(blocks).data.blockedIds);
       }
 
-      function maySend(message, room) {
-        return belongsIn(room) && isFresh(message) && showsSender(message, room[1])
-          && hasContent(message) && takesSlot() && !isMuted(room[1])
-          && (room[0] != 'direct' || reaches(peerIn(room), room[1]));
+      function maySend(message, room, uid, now) {
+        let user = get(/databases/$(database)/documents/users/$(uid)).data;
+        let buildings = buildingsOf(uid, room[1]);
+        let building = message.building;
+        let text = message.text;
+        let picture = message.picture;
+        let slot = message.slot;
+        return admits(room, uid, buildings) && building in buildings
+          && messageId.matches('[A-Za-z0-9]{16,32}')
+          && message == {
+            'senderId': uid, 'nickname': user.nickname, 'avatarId': user.avatarId,
+            'building': building, 'text': text, 'picture': picture, 'slot': slot,
+            'sentAt': now, 'hidden': false, 'takenBack': false
+          }
+          && (picture == null ? isText(text) : text == '' && isOwnPicture(picture, uid))
+          && takesSlot(slot, uid, now) && !isMuted(uid, room[1], now)
+          && (room[0] != 'direct' || reaches(peerIn(room, uid), uid, room[1]));
       }
 
-      allow read: if belongsIn(roomId.split('_'));
-      allow create: if maySend(request.resource.data, roomId.split('_'));
+      allow read: if belongsIn(roomId.split('_'), request.auth.uid);
+      allow create: if maySend(request.resource.data, roomId.split('_'), request.auth.uid, request.time);
     }
 
     // Each message takes one of its sender's 60 slots, and a slot rests for a minute.
-    match /sendRates/{uid} {
-      function takesRestedSlot(rate, before) {
-        return hasExactly(['message', 'slot', 'usedAt'])
-          && rate.message is string && rate.message.size() <= 160
-          && rate.slot.matches('[1-5]?[0-9]')
-          && rate.usedAt.diff(before).affectedKeys().hasOnly([rate.slot])
-          && rate.usedAt[rate.slot] == request.time
-          && (!(rate.slot in before) || before[rate.slot] + duration.value(1, 'm') <= request.time);
+    match /users/{uid}/sendSlots/{slot} {
+      function isUse(use) {
+        let message = use.message;
+        return request.auth.uid == uid && use == {'message': message, 'usedAt': request.time}
+          && message is string && message.size() <= 160;
       }
 
-      allow get: if isUser(uid);
-      allow create: if isUser(uid) && takesRestedSlot(request.resource.data, {});
-      allow update: if isUser(uid) && takesRestedSlot(request.resource.data, resource.data.usedAt);
+      allow read: if isUser(uid);
+      allow create: if isUse(request.resource.data) && slot.matches('[1-5]?[0-9]');
+      allow update: if isUse(request.resource.data)
+        && resource.data.usedAt + duration.value(1, 'm') <= request.time;
     }
 
     match /knocks/{knockId} {
-      function comesWithMessage(knock) {
-        let room = knock.roomId.split('_');
-        let message = getAfter(/databases/$(database)/documents/rooms/$(knock.roomId)/messages/$(knock.messageId)).data;
-        return hasExactly(['estateId', 'roomId', 'messageId', 'senderId', 'recipientId', 'sentAt'])
-          && knockId == knock.roomId + '_' + knock.senderId
-          && room[0] == 'direct' && knock.estateId == room[1] && knock.recipientId == peerIn(room)
-          && knock.sentAt == request.time
-          && message.senderId == knock.senderId && message.sentAt == request.time;
+      function comesWithMessage(knock, uid, now) {
+        let roomId = knock.roomId;
+        let messageId = knock.messageId;
+        let room = roomId.split('_');
+        let message = getAfter(/databases/$(database)/documents/rooms/$(roomId)/messages/$(messageId)).data;
+        return knockId == roomId + '_' + uid && room[0] == 'direct'
+          && message.senderId == uid && message.sentAt == now
+          && knock == {
+            'estateId': room[1], 'roomId': roomId, 'messageId': messageId,
+            'senderId': uid, 'recipientId': peerIn(room, uid), 'sentAt': now
+          };
       }
 
       allow read: if isUser(resource.data.recipientId) && isResident(resource.data.estateId);
-      allow create, update: if isUser(request.resource.data.senderId)
-        && comesWithMessage(request.resource.data);
+      allow create, update: if comesWithMessage(request.resource.data, request.auth.uid, request.time);
     }
 
     match /chatMarks/{uid} {
       function marksOneRoom(marks, before) {
         let mark = marks.rooms[marks.roomId];
         return hasExactly(['roomId', 'rooms'])
-          && marks.roomId.size() <= 120 && belongsIn(marks.roomId.split('_'))
+          && marks.roomId.size() <= 120 && belongsIn(marks.roomId.split('_'), uid)
           && marks.rooms.size() <= 3000
           && marks.rooms.diff(before).affectedKeys().hasOnly([marks.roomId])
           && mark.keys().hasOnly(['readAt', 'wroteAt'])

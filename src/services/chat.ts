@@ -105,7 +105,6 @@ export const newestKnocksFor = (estateId: string, uid: string) =>
 
 export const directRoomById = (roomId: string) =>
   liveDoc<DirectRoom>(`rooms/${roomId}`, { mirrored: true });
-export const sendRateOf = (uid: string) => liveDoc(`sendRates/${uid}`);
 export const muteOf = (estateId: string, uid: string) =>
   liveDoc<Mute>(`mutes/${muteIdOf(estateId, uid)}`);
 export const chatMarksOf = (uid: string) =>

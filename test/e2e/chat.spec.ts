@@ -158,11 +158,12 @@ test('offline, history shows and the outbox survives restarts, then goes out onc
   const id = await page.evaluate(() => JSON.parse(localStorage['user:outbox']).state.unsent[0].id);
   await send(ann, roomId, { id, text: 'First' });
   // The minute's allowance is used up too, so the outbox has to wait for a slot.
-  const usedAt = Array.from(
-    { length: 60 },
-    (_, slot) => new Date(Date.now() - (slot < 2 ? 57_500 : 0)),
-  );
-  await db.doc(`sendRates/${ann.uid}`).update({ usedAt: { ...usedAt } });
+  const slots = db.batch();
+  for (let slot = 0; slot < 60; slot++) {
+    const usedAt = new Date(Date.now() - (slot < 2 ? 57_500 : 0));
+    slots.set(db.doc(`users/${ann.uid}/sendSlots/${slot}`), { usedAt });
+  }
+  await slots.commit();
   await reconnect();
   await expect(row(page, /Sent \d/)).toHaveCount(3);
   await expect(rows(page)).toHaveCount(4);

@@ -1,4 +1,3 @@
-import { Timestamp as StoredTime } from 'firebase-admin/firestore';
 import { doc, serverTimestamp, setDoc, Timestamp, where } from 'firebase/firestore';
 import { expect, test } from 'vitest';
 import { muteIdOf, parseRoomId, roomIdOf } from '../../domain/chat';
@@ -28,8 +27,8 @@ const rooms = {
 
 const messageIn = (roomOf) => async (people) => ({
   path: pathOf(await send(people.member, await roomOf(people))),
-  // On its own, without a slot.
-  create: messageFrom(people.member, { sentAt: serverTimestamp() }),
+  // On its own, without taking its slot.
+  create: messageFrom(people.member, { sentAt: serverTimestamp(), slot: '0' }),
   update: { hidden: true },
 });
 
@@ -42,8 +41,8 @@ const ownDocument = (collection, contentOf) => ({
   },
 });
 
-const takingSlot = (slot) => ({ message: 'any', slot, usedAt: { [slot]: serverTimestamp() } });
-const sendRates = ownDocument('sendRates', () => takingSlot('58'));
+const useOfSlot = { message: 'any', usedAt: serverTimestamp() };
+const secondsAgo = (seconds) => new Date(Date.now() - seconds * 1000);
 
 const cast = describeRules({
   'messages of the estate': { allow: readableBy(residents), sample: messageIn(rooms.estate) },
@@ -69,12 +68,13 @@ const cast = describeRules({
       };
     },
   },
-  sendRates: {
-    ...sendRates,
-    sample: async (people) => ({
-      ...(await sendRates.sample(people)),
-      update: { slot: '59', 'usedAt.59': serverTimestamp() },
-    }),
+  sendSlots: {
+    allow: { ...readableBy(['member']), create: ['member'], update: ['member'] },
+    async sample({ member }) {
+      const path = `users/${member.uid}/sendSlots/58`;
+      await db.doc(path).set({ message: 'any', usedAt: secondsAgo(61) });
+      return { path, create: useOfSlot, update: useOfSlot };
+    },
   },
   chatMarks: ownDocument('chatMarks', ({ member }) => markOf(estateRoom(member), { readAt: 1 })),
   blocks: ownDocument('blocks', () => ({ blockedIds: ['someone'] })),
@@ -123,6 +123,7 @@ test.each([
   ['a field of its own', false, { imageUrl: 'elsewhere' }],
   ['an id that could not be reported', false, { id: 'no such id as this' }],
   ['a slot beyond the sixtieth', false, { slot: '60' }],
+  ['a slot under a second spelling', false, { slot: '07' }],
 ])('a message with %s: allowed is %s', async (_, allowed, fields) => {
   const { member } = cast();
   expect(await sends(member, estateRoom(member), fields)).toBe(allowed);
@@ -133,8 +134,8 @@ test("a message needs a slot to itself, and its sender's own name", async () => 
   const roomId = estateRoom(member);
   const id = randomId();
   const at = (messageId) => doc(member.db, pathOf({ roomId, messageId }));
-  const message = messageFrom(member, { sentAt: serverTimestamp() });
-  const batch = () => messageBatch(member.db, parseRoomId(roomId), { ...message, id }, '57');
+  const message = messageFrom(member, { sentAt: serverTimestamp(), slot: '57' });
+  const batch = () => messageBatch(member.db, parseRoomId(roomId), { ...message, id });
 
   expect(await isAllowed(setDoc(at(id), message))).toBe(false);
   expect(await isAllowed(batch().set(at(randomId()), message).commit())).toBe(false);
@@ -165,13 +166,16 @@ test('the 61st message of a minute is refused, until a slot has rested', async (
   const roomId = estateRoom(sender);
   await Promise.all(Array.from({ length: 60 }, () => send(sender, roomId)));
   expect(await sends(sender, roomId)).toBe(false);
-  const path = `sendRates/${sender.uid}`;
 
-  await db.doc(path).update({ 'usedAt.0': StoredTime.fromMillis(Date.now() - 61_000) });
-  expect(
-    await isAllowed(setDoc(doc(sender.db, path), takingSlot('0'))),
-    'clearing the others',
-  ).toBe(false);
+  const slot = db.doc(`users/${sender.uid}/sendSlots/0`);
+  await slot.update({ usedAt: secondsAgo(45) });
+  expect(await sends(sender, roomId, { slot: '0' })).toBe(false);
+  await slot.update({ usedAt: secondsAgo(61) });
+  for (const forged of [{ usedAt: secondsAgo(61) }, { message: 'a'.repeat(161) }, { note: 1 }]) {
+    expect(await isAllowed(setDoc(doc(sender.db, slot.path), { ...useOfSlot, ...forged }))).toBe(
+      false,
+    );
+  }
   expect(await sends(sender, roomId, { slot: '0' })).toBe(true);
 });
 
@@ -186,6 +190,7 @@ test('a direct message needs an opened room, and a neighbour who has not blocked
   await block([neighbour.uid]);
   expect(await sends(neighbour, roomId)).toBe(false);
   expect(await sends(neighbour, estateRoom(peer))).toBe(true);
+  expect((await stored(`chatMarks/${neighbour.uid}`)).rooms, 'still listed').toHaveProperty(roomId);
   await block([]);
   expect(await sends(neighbour, roomId)).toBe(true);
 

@@ -1,12 +1,13 @@
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
+import { uploadAs } from '../../dev/demo/files';
 import { runJob } from '../../dev/perform';
 import { dayMs } from '../../domain/dates';
 import { fileLimits } from '../../domain/files';
 import { claimFiles, prepareWithdrawal } from '../../functions/src/files/attach';
 import { db } from '../../functions/src/shared/firebase';
 import { randomId } from '../../functions/src/shared/ids';
-import { everyone, newCast, office, residents, signedIn } from '../support/cast';
+import { newCast, office, residents, signedIn } from '../support/cast';
 import { stored, storedWhere } from '../support/estate';
 import { fetchFile, samplePdf, samplePicture, storedPicture, uploadOver } from '../support/files';
 import { outcome } from './permissions';
@@ -34,10 +35,10 @@ test.each([
   ['ticket', [...residents, ...office, 'otherEstateStaff', 'otherEstateResident']],
 ])('who may upload for %s', async (purpose, allowed) => {
   const picture = await samplePicture();
-  for (const name of everyone) {
-    const refusal = name === 'signedOut' ? 'signedOut' : 'notAllowed';
-    expect(await outcome(uploadOver(cast[name], purpose, picture)), name).toBe(
-      allowed.includes(name) ? 'ok' : refusal,
+  expect(await outcome(uploadOver(cast.signedOut, purpose, picture))).toBe('signedOut');
+  for (const name of signedIn) {
+    expect(await outcome(uploadAs(cast[name].uid, purpose, picture)), name).toBe(
+      allowed.includes(name) ? 'ok' : 'notAllowed',
     );
   }
 });
@@ -91,9 +92,10 @@ test.each([
   ],
   ['small, but huge once decoded', 'pictureTooLarge', () => blank(7500, 7500).png().toBuffer()],
 ])('a picture that is %s is refused, and nothing is stored', async (_, code, make) => {
-  const resident = await cast.estate.addResident();
-  expect(await outcome(uploadOver(resident, 'chat', await make()))).toBe(code);
-  expect(await storedWhere('files', 'ownerId', resident.uid)).toEqual([]);
+  const owned = () => storedWhere('files', 'ownerId', cast.member.uid);
+  const before = await owned();
+  expect(await outcome(uploadOver(cast.member, 'chat', await make()))).toBe(code);
+  expect(await owned()).toEqual(before);
 });
 
 test('a repeated upload is one file, and other bytes cannot take its address', async () => {

@@ -4,7 +4,7 @@ import { parseRoomId, roomIdOf } from '../../domain/chat';
 import { messagesIn } from '../../functions/src/chat/store';
 import { db } from '../../functions/src/shared/firebase';
 import { idFrom, randomId } from '../../functions/src/shared/ids';
-import { messageBatch } from '../../src/services/outbox/messageWrites';
+import { writeMessage } from '../../src/services/outbox/messageWrites';
 
 export const estateRoom = ({ estateId }) => roomIdOf({ kind: 'estate', estateId });
 export const buildingRoom = ({ estateId, building }) =>
@@ -29,11 +29,11 @@ export const asPicture = ({ id, width, height }) => ({ text: '', picture: { id, 
 const sentBy = new Map();
 
 /** Sends as the app does, under the rules, and gives what names the message. */
-export async function send(person, roomId, { slot = undefined, id = randomId(), ...fields } = {}) {
+export async function send(person, roomId, { id = randomId(), ...fields } = {}) {
   const count = sentBy.get(person.uid) ?? 0;
   sentBy.set(person.uid, count + 1);
-  const message = { id, ...messageFrom(person, fields) };
-  await messageBatch(person.db, parseRoomId(roomId), message, slot ?? String(count % 60)).commit();
+  const message = { id, slot: String(count % 60), ...messageFrom(person, fields) };
+  await writeMessage(person.db, parseRoomId(roomId), message);
   return { roomId, messageId: id };
 }
 

@@ -42,22 +42,28 @@ export const report: Chat['report'] = ({ roomId, messageId, reason }, caller) =>
   retryOnConflict(async () => {
     const { uid, now } = caller;
     const { estateId } = enter(roomId, caller);
-    const [{ hidden, takenBack, sentAt, ...message }, snapshot, spend] = await Promise.all([
+    const [message, snapshot, spend] = await Promise.all([
       messagesIn(roomId).doc(messageId).get().then(found),
       reportOn(roomId, messageId).get(),
       checkAllowance(`report-${uid}`, reportsPerPerson, now),
     ]);
+    const { senderId, nickname, avatarId, building, text, picture, sentAt } = message;
     const earlier = snapshot.data();
-    if (message.senderId === uid) refuse('notAllowed');
+    if (senderId === uid) refuse('notAllowed');
     if (earlier?.reporterIds.includes(uid)) return;
-    if (hidden || takenBack) refuse('notFound');
+    if (!hasContent(message)) refuse('notFound');
 
     await writeIfUnchanged(spend(db.batch()), snapshot, {
-      ...message,
       id: snapshot.id,
       estateId,
       roomId,
       messageId,
+      senderId,
+      nickname,
+      avatarId,
+      building,
+      text,
+      picture,
       sentAt: sentAt.toMillis(),
       reporterIds: [...(earlier?.reporterIds ?? []), uid],
       reasons: [...new Set([...(earlier?.reasons ?? []), reason])],

@@ -2,7 +2,7 @@ import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import { deleteEach, writeEach } from '../shared/bulk';
 import { docsOf, pagesOf } from '../shared/documents';
 import { db } from '../shared/firebase';
-import { blocks, chatMarks, knocks, messagesFrom, mutes, reports, rooms, sendRates } from './store';
+import { blocks, chatMarks, knocks, messagesFrom, mutes, reports, rooms } from './store';
 
 const reportsBy = (uid: string) => reports.where('reporterIds', 'array-contains', uid);
 const reportsOn = (uid: string) => reports.where('senderId', '==', uid);
@@ -32,7 +32,7 @@ export async function erase(uid: string) {
     deleteEach(knocks.where('senderId', '==', uid)),
     deleteEach(knocks.where('recipientId', '==', uid)),
     deleteEach(mutesOf(uid)),
-    ...[blocks, chatMarks, sendRates].map((own) => own.doc(uid).delete()),
+    ...[blocks, chatMarks].map((own) => own.doc(uid).delete()),
   ]);
 }
 

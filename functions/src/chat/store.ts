@@ -17,7 +17,6 @@ export type StoredMessage = Omit<ChatMessage, 'id' | 'sentAt'> & { sentAt: Times
 export const rooms = collectionOf<DirectRoom>('rooms');
 export const knocks = collectionOf<Knock>('knocks');
 export const chatMarks = collectionOf<ChatMarks>('chatMarks');
-export const sendRates = collectionOf('sendRates');
 export const blocks = collectionOf<Blocks>('blocks');
 export const reports = collectionOf<Report>('reports');
 export const mutes = collectionOf<Mute>('mutes');

@@ -11,7 +11,7 @@ import { useNow } from '../../hooks/useNow';
 import { usePicturePicker } from '../../hooks/usePicturePicker';
 import { formatMoment } from '../../i18n/format';
 import { userById } from '../../services/accounts';
-import { muteOf, sendRateOf } from '../../services/chat';
+import { muteOf } from '../../services/chat';
 import { enqueue } from '../../services/outbox/queue';
 import { useAccess, useUid } from '../../stores/session';
 import { keepPicture } from '../../utils/localFiles';
@@ -32,9 +32,8 @@ export function RoomComposer({ room }: { room: Room }) {
   const { blockedIds, unblock } = useBlocks();
   const mutedUntil = useLive(muteOf(room.estateId, uid)).data?.until ?? 0;
   const muted = mutedUntil > useNow();
-  // Sending needs these two. While they are listened to, it reads them without a round trip.
+  // Sending needs the profile, and reads it without a round trip while it is listened to.
   useLive(userById(uid));
-  useLive(sendRateOf(uid));
 
   const picker = usePicturePicker(chatLimits.picturesAtOnce, async (pictures) => {
     for (const { uri, width, height } of pictures) {

@@ -1,13 +1,14 @@
-import { getDoc, getDocFromServer, getFirestore, type Timestamp } from 'firebase/firestore';
+import { getDoc, getDocFromServer, getFirestore } from 'firebase/firestore';
 import type { User } from '../../../domain/accounts';
-import { muteIdOf, nextSlot, roomIdOf, type Mute } from '../../../domain/chat';
+import { muteIdOf, roomIdOf, type Mute } from '../../../domain/chat';
 import { refuse } from '../../../domain/errors';
 import type { Unsent } from '../../stores/outbox';
 import { keptUri } from '../../utils/localFiles';
 import { docAt } from '../backend';
 import { upload } from '../files';
 import { asRefusal } from '../refusals';
-import { messageBatch } from './messageWrites';
+import { writeMessage } from './messageWrites';
+import { likelySlot, longestRestedSlot } from './slots';
 
 async function uploadPicture(
   { id: uploadId, picture }: Unsent,
@@ -21,18 +22,11 @@ async function uploadPicture(
   return { id, width, height };
 }
 
-/** What the rules hold a message against. An open room listens to both, so `getDoc` is free there. */
-async function senderState(uid: string, read = getDoc) {
-  const [user, rate] = await Promise.all([
-    read(docAt(`users/${uid}`)),
-    read(docAt(`sendRates/${uid}`)),
-  ]);
-  const { nickname, avatarId } = (user.data() as User | undefined) ?? refuse('signedOut');
-  const usedAt = Object.entries<Timestamp>(
-    rate.get('usedAt', { serverTimestamps: 'estimate' }) ?? {},
-  );
-  const slots = Object.fromEntries(usedAt.map(([slot, time]) => [slot, time.toMillis()]));
-  return { nickname, avatarId, ...nextSlot(slots) };
+/** An open room listens to the profile, so `getDoc` is free there. */
+async function profileOf(uid: string, read: typeof getDoc) {
+  const user = (await read(docAt(`users/${uid}`))).data() as User | undefined;
+  const { nickname, avatarId } = user ?? refuse('signedOut');
+  return { nickname, avatarId };
 }
 
 const isAccepted = (write: Promise<void>) =>
@@ -51,27 +45,23 @@ export async function deliver(uid: string, unsent: Unsent, onProgress: (share: n
     text,
     picture: await uploadPicture(unsent, onProgress),
   };
-  const write = ({ nickname, avatarId, slot }: typeof known) =>
+  const write = async (slot: string, read: typeof getDoc) =>
     isAccepted(
-      messageBatch(getFirestore(), room, { ...message, nickname, avatarId }, slot).commit(),
+      writeMessage(getFirestore(), room, { ...message, ...(await profileOf(uid, read)), slot }),
     );
 
-  const known = await senderState(uid);
-  if (await write(known)) return;
+  if (await write(likelySlot(), getDoc)) return;
 
-  const [stored, mute, current] = await Promise.all([
+  const [stored, mute] = await Promise.all([
     getDocFromServer(docAt(`rooms/${roomIdOf(room)}/messages/${id}`)),
     getDocFromServer(docAt(`mutes/${muteIdOf(room.estateId, uid)}`)),
-    senderState(uid, getDocFromServer),
   ]);
   // An earlier try arrived, and only its answer was lost.
   if (stored.exists()) return;
   if (((mute.data() as Mute | undefined)?.until ?? 0) > Date.now()) refuse('muted');
 
-  // Not a verdict on the message: it came too soon, or another phone had just changed things.
-  if (current.restMs > 0 || JSON.stringify(current) !== JSON.stringify(known)) {
-    await new Promise((rested) => setTimeout(rested, current.restMs));
-    if (await write(current)) return;
-  }
-  refuse('notDelivered');
+  // It may only have come too soon, or just after another phone changed the profile.
+  const { slot, restMs } = await longestRestedSlot(uid);
+  await new Promise((rested) => setTimeout(rested, restMs));
+  if (!(await write(slot, getDocFromServer))) refuse('notDelivered');
 }

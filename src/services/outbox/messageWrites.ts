@@ -1,4 +1,4 @@
-import { doc, serverTimestamp, writeBatch, type Firestore } from 'firebase/firestore';
+import { doc, serverTimestamp, setDoc, writeBatch, type Firestore } from 'firebase/firestore';
 import {
   peerIn,
   roomIdOf,
@@ -8,7 +8,7 @@ import {
   type Room,
 } from '../../../domain/chat';
 
-export type NewMessage = Card & MessageContent & { id: string; senderId: string };
+export type NewMessage = Card & MessageContent & { id: string; senderId: string; slot: string };
 
 /** A change to one room's mark, to be merged. It names the room so that the rules can check it. */
 export const markOf = (roomId: string, mark: ChatMarks['rooms'][string]) => ({
@@ -16,17 +16,11 @@ export const markOf = (roomId: string, mark: ChatMarks['rooms'][string]) => ({
   rooms: { [roomId]: mark },
 });
 
-/** Two writes for a room of any size, and two more in a direct chat. All are the sender's own. */
-export function messageBatch(
-  db: Firestore,
-  room: Room,
-  { id, ...message }: NewMessage,
-  slot: string,
-) {
-  const { senderId } = message;
+/** Two writes for a room of any size, and one more in a direct chat. All are the sender's own. */
+export function messageBatch(db: Firestore, room: Room, { id, ...message }: NewMessage) {
+  const { senderId, slot } = message;
   const roomId = roomIdOf(room);
   const sentAt = serverTimestamp();
-  const rate = { message: `${roomId}/${id}`, slot, usedAt: { [slot]: sentAt } };
   const batch = writeBatch(db)
     .set(doc(db, `rooms/${roomId}/messages/${id}`), {
       sentAt,
@@ -34,14 +28,26 @@ export function messageBatch(
       takenBack: false,
       ...message,
     })
-    .set(doc(db, `sendRates/${senderId}`), rate, { merge: true });
+    .set(doc(db, `users/${senderId}/sendSlots/${slot}`), {
+      message: `${roomId}/${id}`,
+      usedAt: sentAt,
+    });
 
   const recipientId = peerIn(room, senderId);
   if (!recipientId) return batch;
   const knock = { estateId: room.estateId, roomId, messageId: id, senderId, recipientId, sentAt };
-  return batch
-    .set(doc(db, `knocks/${roomId}_${senderId}`), knock)
-    .set(doc(db, `chatMarks/${senderId}`), markOf(roomId, { wroteAt: Date.now() }), {
-      merge: true,
-    });
+  return batch.set(doc(db, `knocks/${roomId}_${senderId}`), knock);
+}
+
+/**
+ * A direct chat joins its sender's list in a write of its own. So the recipient does not wait for
+ * that write, and a first message that is refused can still be found.
+ */
+export async function writeMessage(db: Firestore, room: Room, message: NewMessage) {
+  const mark = markOf(roomIdOf(room), { wroteAt: Date.now() });
+  await Promise.all([
+    messageBatch(db, room, message).commit(),
+    room.kind === 'direct' &&
+      setDoc(doc(db, `chatMarks/${message.senderId}`), mark, { merge: true }),
+  ]);
 }
