@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { noticeFields } from '../../../domain/contracts/notices';
 import { audienceKinds } from '../../../domain/notices';
 import { Button } from '../../components/Button';
+import { CheckChipsField } from '../../components/forms/CheckChipsField';
 import { ChipsField } from '../../components/forms/Chips';
 import { FormError } from '../../components/forms/FormError';
 import { HouseholdField } from '../../components/forms/HouseholdField';
@@ -12,16 +13,17 @@ import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
 import { useFeedback } from '../../context/feedback';
 import { useWorkplace } from '../../context/place';
+import { useBuildingOptions } from '../../hooks/useBuildingOptions';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { call, newId } from '../../services/call';
-import { BuildingChoice } from './BuildingChoice';
 
 export function SendNoticeScreen({ navigation, route }: ScreenProps<'SendNotice'>) {
   const { t } = useTranslation();
   const { confirm, toast } = useFeedback();
   const { estateId } = useWorkplace();
+  const buildings = useBuildingOptions(estateId);
   const [noticeId] = useState(newId);
   const householdId = route.params?.householdId ?? null;
   const { control, submit } = useSchemaForm(noticeFields, {
@@ -67,10 +69,11 @@ export function SendNoticeScreen({ navigation, route }: ScreenProps<'SendNotice'
           }))}
         />
         {to === 'buildings' && (
-          <BuildingChoice
+          <CheckChipsField
             control={control}
             name="buildings"
             label={t('notices.fields.buildings')}
+            options={buildings}
           />
         )}
         {to === 'household' && (

@@ -8,6 +8,7 @@ import { dayMs, dayOf, hourMs, startOf } from '../../../domain/dates';
 import { everyBuilding } from '../../../domain/notices';
 import { resultRules, voterKinds, type Vote } from '../../../domain/votes';
 import { Button } from '../../components/Button';
+import { CheckChipsField } from '../../components/forms/CheckChipsField';
 import { ChipsField } from '../../components/forms/Chips';
 import { FormError } from '../../components/forms/FormError';
 import { TextField } from '../../components/forms/TextField';
@@ -16,11 +17,11 @@ import { Page } from '../../components/Page';
 import { Panel, SectionTitle } from '../../components/Panel';
 import { useFeedback } from '../../context/feedback';
 import { useWorkplace } from '../../context/place';
+import { useBuildingOptions } from '../../hooks/useBuildingOptions';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useNow } from '../../hooks/useNow';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { call, newId } from '../../services/call';
-import { BuildingChoice } from '../notices/BuildingChoice';
 import { MomentField } from './MomentField';
 import { OptionFields } from './OptionFields';
 
@@ -41,6 +42,7 @@ export function VoteForm({ title, draft }: { title: string; draft?: Vote | null 
   const navigation = useNavigation();
   const { toast } = useFeedback();
   const { estateId } = useWorkplace();
+  const buildings = useBuildingOptions(estateId);
   const today = startOf(dayOf(useNow()));
   const [voteId] = useState(() => draft?.id ?? newId());
   const form = useSchemaForm(voteFields, draft ?? blankVote(today));
@@ -84,11 +86,12 @@ export function VoteForm({ title, draft }: { title: string; draft?: Vote | null 
       </Panel>
       <SectionTitle>{t('votes.rules')}</SectionTitle>
       <Panel>
-        <BuildingChoice
+        <CheckChipsField
           control={control}
           name="buildings"
           label={t('votes.fields.buildings')}
-          orAll
+          all={everyBuilding}
+          options={[{ value: everyBuilding, label: t('notices.audiences.estate') }, ...buildings]}
         />
         <ChipsField
           control={control}
