@@ -1,4 +1,4 @@
-import { limit, orderBy, query, where } from 'firebase/firestore';
+import { orderBy, query, where } from 'firebase/firestore';
 import type { Home } from '../../domain/access';
 import { everyBuilding } from '../../domain/notices';
 import {
@@ -48,27 +48,36 @@ export const rollEntriesOf = ({ voteId, householdId }: BallotKey) =>
   );
 
 const closingNext = ({ estateId, building }: Home) =>
-  liveList<Vote>(`closingNext:${estateId}:${building}`, () =>
-    query(
-      votesOf(estateId),
-      where('status', '==', 'open'),
-      where('buildings', 'array-contains-any', [everyBuilding, building]),
-      orderBy('closesAt'),
-      limit(3),
-    ),
+  livePages<Vote>(
+    `closingNext:${estateId}:${building}`,
+    () =>
+      query(
+        votesOf(estateId),
+        where('status', '==', 'open'),
+        where('buildings', 'array-contains-any', [everyBuilding, building]),
+        orderBy('closesAt'),
+      ),
+    { pageSize: 3 },
   );
 
-/** Of the votes that close next, those in which this member can still cast the household's ballot. */
+/**
+ * Of the votes that close next, those in which this member can still cast the household's ballot.
+ * It reads on only while it has found none, so it is empty only when no vote awaits them.
+ */
 export const awaitedVotes = (home: Home): Source<Vote[]> => ({
   key: `awaitedVotes:${home.householdId}:${home.since}`,
   mirrored: true,
   listen({ next, error }) {
+    const open = closingNext(home);
     let stops: (() => void)[] = [];
-    function followRolls(votes: Vote[]) {
+    function followRolls(votes: Vote[], hasMore?: boolean) {
       const theirs = votes.filter((vote) => !exclusionOf(home, vote));
       const voted = new Map<string, boolean>();
       function publish() {
-        if (voted.size === theirs.length) next(theirs.filter(({ id }) => !voted.get(id)));
+        if (voted.size < theirs.length) return;
+        const awaited = theirs.filter(({ id }) => !voted.get(id));
+        if (awaited.length === 0 && hasMore) open.loadMore?.();
+        else next(awaited);
       }
       // The new listeners start before the old stop, so an entry that stays is not read again.
       const earlier = stops;
@@ -84,7 +93,7 @@ export const awaitedVotes = (home: Home): Source<Vote[]> => ({
       earlier.forEach((stop) => stop());
       publish();
     }
-    const stopVotes = closingNext(home).listen({ next: followRolls, error });
+    const stopVotes = open.listen({ next: followRolls, error });
     return () => [stopVotes, ...stops].forEach((stop) => stop());
   },
 });
