@@ -21,7 +21,8 @@ export const notices = defineStrings(
       title: 'Send a notice',
       submit: 'Send',
       confirmTitle: 'Send this notice?',
-      confirmBody: 'Residents get it at once. It cannot be changed or taken back.',
+      confirmBody:
+        '“{{title}}”\nTo: {{audience}}\n\nResidents get it at once. It cannot be changed or taken back.',
       done: 'Notice sent',
     },
     office: {
@@ -59,7 +60,7 @@ export const notices = defineStrings(
       title: '发通知',
       submit: '发送',
       confirmTitle: '发送这条通知？',
-      confirmBody: '住户会立即收到，发送后不能修改或撤回。',
+      confirmBody: '《{{title}}》\n发送给：{{audience}}\n\n住户会立即收到，发送后不能修改或撤回。',
       done: '通知已发送',
     },
     office: {

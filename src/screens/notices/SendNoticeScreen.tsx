@@ -15,31 +15,40 @@ import { useFeedback } from '../../context/feedback';
 import { useWorkplace } from '../../context/place';
 import { useBuildingOptions } from '../../hooks/useBuildingOptions';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useLive } from '../../hooks/useLive';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { formatAddress } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { call, newId } from '../../services/call';
+import { householdById } from '../../services/households';
+import { formatBuildings } from './audience';
 
-export function SendNoticeScreen({ navigation, route }: ScreenProps<'SendNotice'>) {
+export function SendNoticeScreen({ navigation }: ScreenProps<'SendNotice'>) {
   const { t } = useTranslation();
   const { confirm, toast } = useFeedback();
   const { estateId } = useWorkplace();
   const buildings = useBuildingOptions(estateId);
   const [noticeId] = useState(newId);
-  const householdId = route.params?.householdId ?? null;
   const { control, submit } = useSchemaForm(noticeFields, {
-    to: householdId ? 'household' : 'estate',
+    to: 'estate',
     buildings: [],
-    householdId,
+    householdId: null,
     title: '',
     body: '',
   });
   const leave = useLeaveGuard(control);
-  const to = useWatch({ control, name: 'to' });
+  const [to, householdId] = useWatch({ control, name: ['to', 'householdId'] });
+  const household = useLive(householdId ? householdById(householdId) : null).data;
 
   const send = submit(async (notice) => {
+    const audience = {
+      estate: t('notices.audiences.estate'),
+      buildings: formatBuildings(notice.buildings),
+      household: household ? formatAddress(household) : t('notices.audiences.household'),
+    }[notice.to];
     const question = {
       title: t('notices.send.confirmTitle'),
-      body: `${t(`notices.audiences.${notice.to}`)} · ${notice.title}\n\n${t('notices.send.confirmBody')}`,
+      body: t('notices.send.confirmBody', { title: notice.title, audience }),
       action: t('notices.send.submit'),
     };
     if (!(await confirm(question))) return;

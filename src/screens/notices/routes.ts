@@ -10,7 +10,7 @@ export type NoticeRoutes = {
   Notice: { noticeId: string };
   OfficeNotices: undefined;
   OfficeNotice: { noticeId: string };
-  SendNotice: { householdId?: string } | undefined;
+  SendNotice: undefined;
 };
 
 export const noticeRoutes: RouteTable<NoticeRoutes> = {
