@@ -71,7 +71,6 @@ export const newestNotice = (reader: Reader) =>
     query(addressedTo(reader, 'notices', unreadFrom(reader)), limit(1)),
   );
 
-/** In the notices' order, so its first pages hold every mark for their first pages. */
 export const readMarksOf = (reader: Reader) =>
   livePages<NoticeRead>(
     `readMarksOf:${keyOf(reader)}`,

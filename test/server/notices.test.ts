@@ -6,7 +6,7 @@ import { allowances } from '../../functions/src/shared/allowances';
 import { issueBill } from '../support/bills';
 import { office } from '../support/cast';
 import { newEstate, stored } from '../support/estate';
-import { markFor, noticeInput, sendNotice } from '../support/notices';
+import { noticeInput, readNotice, sendNotice } from '../support/notices';
 import { describePermissions, outcome } from './permissions';
 
 describePermissions('notices', {
@@ -28,9 +28,6 @@ beforeAll(async () => {
 
 const readership = (notice) => estate.manager.at()('notices', 'readership', notice);
 
-const read = async ({ db, uid }, { noticeId }) =>
-  setDoc(doc(db, `users/${uid}/noticeReads/${noticeId}`), await markFor(`notices/${noticeId}`));
-
 test.each([
   ['estate', { buildings: ['*'], householdId: null }, 3],
   ['buildings', { buildings: ['2'], householdId: null }, 1],
@@ -43,7 +40,7 @@ test.each([
 
 test('each reader counts once, and only the office’s own notices are counted', async () => {
   const notice = await sendNotice(estate);
-  for (const reader of [owner, owner, neighbour]) await read(reader, notice);
+  for (const reader of [owner, owner, neighbour]) await readNotice(reader, notice);
   expect(await readership(notice)).toEqual({ readers: 2, households: 3 });
   expect(await outcome(readership({ ...notice, noticeId: await issueBill(estate, owner) }))).toBe(
     'notFound',
@@ -79,7 +76,7 @@ test('the 121st notice in an hour is refused', async () => {
 
 test("a person's own notices and marks are exported, and then erased", async () => {
   const [notice, { uid, db }] = [await sendNotice(estate), partner];
-  await read(partner, notice);
+  await readNotice(partner, notice);
   await setDoc(doc(db, `users/${uid}/noticeCutoffs/${uid}`), { id: uid, unreadFrom: 1 });
   const context = { ...runtime, now: Date.now() };
   expect(await notices.exportData(uid, context)).toMatchObject({

@@ -1,4 +1,4 @@
-import { serverTimestamp } from 'firebase/firestore';
+import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { randomId } from '../../functions/src/shared/ids';
 import { stored } from './estate';
 
@@ -32,3 +32,6 @@ export async function markFor(path) {
     readAt: serverTimestamp(),
   };
 }
+
+export const readNotice = async ({ db, uid }, { noticeId }) =>
+  setDoc(doc(db, `users/${uid}/noticeReads/${noticeId}`), await markFor(`notices/${noticeId}`));

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import type { Notice } from '../../../domain/notices';
 import { Button } from '../../components/Button';
 import { ListPage } from '../../components/ListPage';
 import { Row } from '../../components/Row';
@@ -7,14 +6,8 @@ import { useFeedback } from '../../context/feedback';
 import { useLive } from '../../hooks/useLive';
 import { formatMoment } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routeTable';
-import {
-  cutoffsOf,
-  isUnread,
-  markAllRead,
-  noticesFor,
-  readMarksOf,
-  unreadCount,
-} from '../../services/notices';
+import { markAllRead, noticesFor, unreadCount } from '../../services/notices';
+import { useIsUnread } from './useIsUnread';
 import { useReader } from './useReader';
 import { wordNotice } from './wording';
 
@@ -23,17 +16,14 @@ export function NoticesScreen({ navigation }: ScreenProps<'Notices'>) {
   const { toast } = useFeedback();
   const reader = useReader();
   const notices = useLive(noticesFor(reader));
-  const marks = useLive(readMarksOf(reader));
-  const cutoffs = useLive(cutoffsOf(reader)).data;
+  const isUnread = useIsUnread(reader, notices.data?.length ?? 0);
   const unread = useLive(unreadCount(reader)).data ?? 0;
   const newest = notices.data?.[0];
-  const isNew = (notice: Notice) =>
-    marks.data && cutoffs && isUnread(notice, reader, marks.data, cutoffs);
 
   return (
     <ListPage
       title={t('notices.title')}
-      live={{ ...notices, loadMore: () => [notices, marks].forEach((live) => live.loadMore()) }}
+      live={notices}
       footer={
         unread > 0 &&
         newest && (
@@ -51,7 +41,7 @@ export function NoticesScreen({ navigation }: ScreenProps<'Notices'>) {
         title: t('notices.emptyTitle'),
         body: t('notices.emptyBody'),
       }}
-      renderItem={(notice) => {
+      renderItem={(notice, place) => {
         const { icon, tone, title } = wordNotice(notice);
         return (
           <Row
@@ -59,7 +49,7 @@ export function NoticesScreen({ navigation }: ScreenProps<'Notices'>) {
             tone={tone}
             title={title}
             detail={formatMoment(notice.sentAt)}
-            tag={isNew(notice) ? { label: t('notices.unread'), tone: 'bad' } : undefined}
+            tag={isUnread(notice, place) ? { label: t('notices.unread'), tone: 'bad' } : undefined}
             onPress={() => navigation.navigate('Notice', { noticeId: notice.id })}
           />
         );
