@@ -20,6 +20,9 @@ export const voterKinds = ['members', 'owners'] as const;
 // With ten options at most a choice is one digit, so the size of a request says nothing of it.
 export const voteLimits = { question: 120, description: 2000, option: 60, options: 10 };
 
+/** Nothing closes a vote early, so one with a mistyped year would otherwise stay open for years. */
+export const longestVoteDays = 180;
+
 /** What freezes when a vote opens. */
 export interface VoteTerms {
   question: string;
@@ -90,7 +93,8 @@ export const sumOf = (counts: readonly number[]) => counts.reduce((sum, count) =
 export const isPublic = (vote: Pick<Vote, 'status'>) => publicStatuses.includes(vote.status);
 
 /** Whether opening a draft now only schedules it. */
-export const waitsToOpen = ({ timed, opensAt }: Vote, now: number) => timed && opensAt > now;
+export const waitsToOpen = ({ timed, opensAt }: Pick<Vote, 'timed' | 'opensAt'>, now: number) =>
+  timed && opensAt > now;
 
 export type VotePhase = VoteStatus | 'counting';
 

@@ -19,6 +19,7 @@ export type VoteRefusal =
   | 'repeatedOption'
   | 'closesBeforeOpening'
   | 'closesInPast'
+  | 'voteTooLong'
   | 'voteFrozen'
   | 'noSuchOption'
   | 'voteNotOpen'

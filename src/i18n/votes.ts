@@ -52,7 +52,7 @@ export const votes = defineStrings(
       resend: 'Send it again',
       voted: 'Your household has voted',
       receiptHint:
-        'The receipt shows that the ballot is in the count. It does not show the choice.',
+        'The receipt lets you check that the ballot is counted. It does not show the choice.',
       missed: 'Your household did not vote.',
     },
     results: {
@@ -197,6 +197,7 @@ export const votes = defineStrings(
       repeatedOption: 'This repeats an earlier option.',
       closesBeforeOpening: 'The vote must close after it opens.',
       closesInPast: 'The closing time has passed. Choose a later one.',
+      voteTooLong: 'A vote can run for at most {{days}} days. Check the closing date.',
       voteFrozen: 'This vote has opened, so it cannot be changed or deleted.',
       noSuchOption: 'That is not one of this vote’s options.',
       voteNotOpen: 'This vote has not opened yet.',
@@ -205,7 +206,7 @@ export const votes = defineStrings(
         'Your household has already voted, so this ballot was not taken. The first receipt stands.',
       otherBuildings: 'This vote is for other buildings. You can follow it, but not vote.',
       joinedLate:
-        'You joined after this vote opened, so you cannot cast or see your household’s ballot.',
+        'You joined after this vote opened, so you have no ballot in it. To keep it secret from the office, only earlier members see whether your household voted. They can give you the receipt.',
       ownersOnly: 'Only an owner can cast this ballot, and no owner of your household has.',
       chainBroken:
         'This vote’s ballots were altered or damaged. Tell the office and the owners’ committee.',
@@ -393,13 +394,15 @@ export const votes = defineStrings(
       repeatedOption: '与前面的选项重复了。',
       closesBeforeOpening: '截止时间必须晚于开始时间。',
       closesInPast: '截止时间已过，请选择更晚的时间。',
+      voteTooLong: '一次投票最长 {{days}} 天，请核对截止日期。',
       voteFrozen: '投票已经开始，不能修改或删除。',
       noSuchOption: '这次投票没有这个选项。',
       voteNotOpen: '投票还没有开始。',
       voteClosed: '投票已截止，这张选票未被接受。',
       alreadyVoted: '本户已经投过票，这张选票未被接受，以原回执为准。',
       otherBuildings: '这次投票面向其他楼栋，你可以查看，但不能投票。',
-      joinedLate: '你在投票开始后才加入本户，不能投票，也不能查看本户的选票。',
+      joinedLate:
+        '你在投票开始后才加入本户，不能参加这次投票。为了对物业保密，只有此前的成员能看到本户是否已投，你可以向他们索取回执。',
       ownersOnly: '这次投票仅限业主，本户业主没有投过票。',
       chainBroken: '这次投票的选票被改动或已损坏，请告知物业和业主委员会。',
       badReceipt: '回执由 64 位数字和字母 a 至 f 组成。',

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { dayMs, dayOf } from '../../domain/dates';
 import { formatHash } from '../../domain/votes';
 import { sha256 } from '../../functions/src/votes/chain';
 import { ballotAt, headOf, rollOf } from '../../functions/src/votes/store';
@@ -52,6 +53,7 @@ test('acceptance 7: counts are hidden while a vote is open, and match the ballot
   estate,
   open,
 }) => {
+  await openVote(estate, { question: 'Before their time?' });
   const [resident, voters] = await Promise.all([estate.addResident(), addVoters(estate, 11)]);
   const vote = await openVote(estate);
   for (const [turn, voter] of voters.entries()) await castAs(voter, vote, turn < 7 ? 0 : 1);
@@ -77,6 +79,8 @@ test('acceptance 7: counts are hidden while a vote is open, and match the ballot
 
   await page.goto('/votes');
   await see(page, 'Yes: 7');
+  await tap(page, 'Before their time?');
+  await see(page, 'only earlier members see whether your household voted');
   await page.goto('/postings');
   await tap(page, /Vote result.*Yes: 7 · No: 4/);
   await see(page, formatHash(result.recordHash));
@@ -127,7 +131,7 @@ test('a ballot survives a dead network, a restart, a busy chain and a lost reply
   expect(new Set(sent).size, 'every try sends the same salt and choice').toBe(1);
 
   expect((await closeOnTime(vote)).result.counts).toEqual([0, 1, 0]);
-  await page.goto(`/votes/${vote.voteId}/check`);
+  await tap(page, 'Check my ballot');
   await see(page, 'Your ballot is counted under “No”');
 });
 
@@ -190,6 +194,9 @@ test('the office drafts, schedules, edits and opens a vote, and then can only wa
 
   await tap(page, 'Edit the draft');
   await option(page, 'When the office opens it').click();
+  await tap(page, 'Save the draft');
+  await see(page, 'A vote can run for at most 180 days');
+  await page.getByLabel('Closes, date').fill(dayOf(Date.now() + 7 * dayMs));
   await tap(page, 'Save the draft');
   await tap(page, 'Open the vote');
   await tap(dialog(page), 'Open the vote');

@@ -32,7 +32,7 @@ let estate, manager, voters;
 beforeAll(async () => {
   estate = await newEstate();
   manager = estate.manager;
-  voters = await addVoters(estate, 21);
+  voters = await addVoters(estate, 16);
 });
 
 const voteOf = ({ voteId }) => stored(`votes/${voteId}`);
@@ -59,6 +59,12 @@ describe('drafts', () => {
       'closesBeforeOpening',
     ],
     ['a close in the past', { closesAt: Date.now() - 1 }, 'closesInPast'],
+    ['a close in a mistyped year', { closesAt: tomorrow + 365 * dayMs }, 'voteTooLong'],
+    [
+      'a far close behind an opening time that is not used',
+      { opensAt: tomorrow + 364 * dayMs, closesAt: tomorrow + 365 * dayMs },
+      'voteTooLong',
+    ],
     ['no buildings', { buildings: [] }, 'noBuildings'],
     ['a building that is not there', { buildings: ['99'] }, 'unknownBuilding'],
   ])('%s is refused', async (_, terms, code) => {
@@ -92,7 +98,7 @@ describe('drafts', () => {
     expect(await tryEverything()).toMatchObject({
       status: 'open',
       showResults: 'afterClose',
-      households: 21,
+      households: 16,
     });
     await closeOnTime(vote);
     expect(await tryEverything()).toMatchObject({
@@ -140,10 +146,10 @@ describe('times', () => {
 });
 
 describe('ballots', () => {
-  test.each([3, -1, 0.5, '0'])('option %j is refused', async (optionIndex) => {
-    expect(await casting(voters[0], await openVote(estate), undefined, optionIndex)).toBe(
-      'noSuchOption',
-    );
+  test('an option out of range is refused', async () => {
+    const vote = await openVote(estate);
+    for (const option of [3, -1, 0.5, '0'])
+      expect(await casting(voters[0], vote, undefined, option), `${option}`).toBe('noSuchOption');
   });
 
   test('a repeat gets the same receipt, even after the close; any other attempt is refused with it', async () => {

@@ -1,5 +1,6 @@
+import { dayMs } from '../../../domain/dates';
 import { refuse } from '../../../domain/errors';
-import { isPublic, type Vote } from '../../../domain/votes';
+import { isPublic, longestVoteDays, waitsToOpen, type Vote } from '../../../domain/votes';
 import { checkBuildings } from '../notices/audience';
 import { retryOnConflict, writeIfUnchanged } from '../shared/conflicts';
 import { foundIn } from '../shared/documents';
@@ -16,6 +17,10 @@ export const saveDraft: Votes['saveDraft'] = ({ voteId: id, ...fields }, { now, 
     const [stored] = await Promise.all([votes.doc(id).get(), checkBuildings(estateId, buildings)]);
     if (stored.exists && isPublic(foundIn(estateId, stored))) refuse('voteFrozen');
     if (closesAt <= now) refuse('closesInPast', { field: 'closesAt' });
+    const earliestOpening = waitsToOpen(fields, now) ? fields.opensAt : now;
+    if (closesAt - earliestOpening > longestVoteDays * dayMs) {
+      refuse('voteTooLong', { field: 'closesAt', days: longestVoteDays });
+    }
 
     const draft: Vote = {
       ...fields,
