@@ -64,7 +64,7 @@ export async function castBallot(vote: Vote, householdId: string, optionIndex: n
 const countOf = ({ result }: Vote) => (result?.state === 'counted' ? result : null);
 
 /** The published record, refused unless it is the one whose hash was posted. */
-export async function downloadRecord({ record, recordHash }: Count) {
+async function downloadRecord({ record, recordHash }: Count) {
   const text = await downloadText(record.id);
   return (await sha256(text)) === recordHash ? text : refuse('chainBroken');
 }

@@ -14,6 +14,6 @@ const nameOf = ({ voteId, householdId }: BallotKey) => `${voteId}:${householdId}
 export const keptBallot = (key: BallotKey) => useBallots.getState()[nameOf(key)];
 export const useKeptBallot = (key: BallotKey) => useBallots((ballots) => ballots[nameOf(key)]);
 
-/** Resolves once the change is in the phone's storage. Undefined forgets the ballot. */
-export const keepBallot = async (key: BallotKey, ballot: Evidence | undefined) =>
+/** Resolves once the change is in the phone's storage. */
+export const keepBallot = async (key: BallotKey, ballot: Evidence) =>
   useBallots.setState({ [nameOf(key)]: ballot });
