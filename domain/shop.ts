@@ -1,5 +1,5 @@
 import { dayMs, minuteMs } from './dates';
-import { Refusal } from './errors';
+import { refuse, Refusal } from './errors';
 import { formatYuan } from './money';
 import type { StatusTable } from './status';
 
@@ -62,7 +62,7 @@ export interface Product extends Seller {
   /** Whether buyers see it: see `isListed`. */
   listed: boolean;
   keywords: string[];
-  lastEdit: StockEdit;
+  recentEdits: StockEdit[];
   createdAt: number;
 }
 
@@ -77,10 +77,21 @@ export interface StockEdit {
   stockChange: number;
 }
 
-/** An edit that is sent again counts once. */
-export function stockAfter(edit: StockEdit, before?: Pick<Product, 'stock' | 'lastEdit'>) {
-  const counted = before?.lastEdit.editId === edit.editId ? before.lastEdit.stockChange : 0;
-  return Math.max((before?.stock ?? 0) + edit.stockChange - counted, 0);
+type Stocked = Pick<Product, 'stock' | 'recentEdits'>;
+
+const editsRemembered = 10;
+
+/** An edit that is sent again counts once, even if others came between. */
+export function restocked(
+  edit: StockEdit,
+  before: Stocked = { stock: 0, recentEdits: [] },
+): Stocked {
+  const counted = before.recentEdits.find(({ editId }) => editId === edit.editId);
+  const stock = Math.max(before.stock + edit.stockChange - (counted?.stockChange ?? 0), 0);
+  // Cancelled orders may have taken it past the limit, which must not block other edits.
+  if (stock > Math.max(before.stock, shopLimits.stock)) refuse('badStock');
+  const others = before.recentEdits.filter((each) => each !== counted);
+  return { stock, recentEdits: [...others, edit].slice(-editsRemembered) };
 }
 
 export function parseCount(text: string): number | null {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { typedStock } from '../../domain/contracts/shop';
-import { objectionTo, shopLimits, stockAfter } from '../../domain/shop';
+import { objectionTo, restocked, shopLimits } from '../../domain/shop';
 import { keywordFor, keywordsOf, matches } from '../../domain/shopSearch';
 
 describe('search', () => {
@@ -49,16 +49,28 @@ describe('stock', () => {
     fc.assert(
       fc.property(fc.nat(100), fc.integer({ min: -100, max: 100 }), (stock, stockChange) => {
         const edit = { editId: 'new', stockChange };
-        const after = stockAfter(edit, { stock, lastEdit: { editId: 'old', stockChange: 7 } });
-        expect(after).toBe(Math.max(stock + stockChange, 0));
-        expect(stockAfter(edit, { stock: after, lastEdit: edit })).toBe(after);
+        const after = restocked(edit, { stock, recentEdits: [{ editId: 'old', stockChange: 7 }] });
+        expect(after.stock).toBe(Math.max(stock + stockChange, 0));
+        expect(restocked(edit, after)).toEqual(after);
       }),
     );
   });
 
   test('an edit that is corrected and sent again adds only the correction', () => {
-    const saved = { stock: 15, lastEdit: { editId: 'a', stockChange: 5 } };
-    expect(stockAfter({ editId: 'a', stockChange: 8 }, saved)).toBe(18);
+    const saved = restocked({ editId: 'a', stockChange: 5 });
+    expect(restocked({ editId: 'a', stockChange: 8 }, saved).stock).toBe(8);
+  });
+
+  test('an edit that is sent again after another counts once', () => {
+    const first = { editId: 'a', stockChange: 5 };
+    const saved = restocked({ editId: 'b', stockChange: 1 }, restocked(first));
+    expect(restocked(first, saved).stock).toBe(6);
+  });
+
+  test('edits cannot add up to more than the limit', () => {
+    const brimming = { stock: shopLimits.stock + 2, recentEdits: [] };
+    expect(() => restocked({ editId: 'a', stockChange: 1 }, brimming)).toThrow('badStock');
+    expect(restocked({ editId: 'a', stockChange: 0 }, brimming).stock).toBe(brimming.stock);
   });
 });
 

@@ -1,6 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { refuse } from '../../../domain/errors';
-import { isListed, shopLimits, stockAfter, type Product } from '../../../domain/shop';
+import { isListed, restocked, shopLimits, type Product } from '../../../domain/shop';
 import { keywordsOf } from '../../../domain/shopSearch';
 import { claimFiles, prepareWithdrawal } from '../files/attach';
 import { raiseNotice } from '../notices/raise';
@@ -36,13 +36,11 @@ export const saveProduct: Shop['saveProduct'] = (input, { uid, now }) =>
     added.keep();
     withdrawDropped();
 
-    const lastEdit = { editId, stockChange };
     const edited = { id: productId, takenDown: null, createdAt: now, ...before, ...fields };
     transaction.set(snapshot.ref, {
       ...edited,
       ...seller,
-      lastEdit,
-      stock: stockAfter(lastEdit, before),
+      ...restocked({ editId, stockChange }, before),
       listed: isListed(edited, merchant),
       keywords: keywordsOf(edited),
     });
