@@ -117,21 +117,25 @@ export const orderById = (orderId: string, uid: string) =>
   liveDoc<Order>(`orders/${orderId}`, { listedIn: [ordersOf(uid, 'all'), ordersAwaiting(uid)] });
 
 // The rules show a merchant only the orders that were paid.
-const soldBy = (seller: Seller, status: OrderStatus) =>
+const soldBy = (seller: Seller, status: OrderStatus, latest: keyof Order = 'paidAt') =>
   query(
     ofSeller('orders', seller),
     where('status', '==', status),
     where('paidAt', '>', 0),
-    orderBy('paidAt', 'desc'),
+    orderBy(latest, 'desc'),
   );
 
 export const ordersFor = (seller: Seller, status: OrderStatus) =>
   livePages<Order>(`ordersFor:${sellerIdOf(seller)}:${status}`, () => soldBy(seller, status));
 
+/** An order joins the count with a sale, and leaves it with a refund or a shipment. */
 export const unshippedCount = (seller: Seller) =>
   refetched(
     `unshippedCount:${sellerIdOf(seller)}`,
-    () => [query(soldBy(seller, 'paid'), limit(10))],
+    () => [
+      query(ofSeller('sales', seller), orderBy('at', 'desc'), limit(3)),
+      query(soldBy(seller, 'shipped', 'shippedAt'), limit(3)),
+    ],
     () => countOf(soldBy(seller, 'paid')),
   );
 
