@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Product } from '../../../domain/shop';
 import { matches } from '../../../domain/shopSearch';
@@ -6,6 +6,9 @@ import { SearchBox } from '../../components/forms/TextBox';
 import type { MessageProps } from '../../components/Message';
 import { useLive } from '../../hooks/useLive';
 import type { Source } from '../../services/live/sources';
+
+// How many products a search reads unasked while none matches.
+const readAhead = 160;
 
 /** A list of products with its search box. `bare` is what it says when nothing is typed or there. */
 export function useProductSearch(
@@ -16,6 +19,14 @@ export function useProductSearch(
   const [typed, setTyped] = useState('');
   const search = typed.trim();
   const found = useLive(source(search));
+  const { data: read = [], hasMore, loadMore } = found;
+  const matching = found.data?.filter(({ name }) => matches(name, search));
+  // The server narrows by one word only, so a page without a match proves nothing.
+  const looking = matching?.length === 0 && hasMore && read.length < readAhead;
+  useEffect(() => {
+    if (looking) loadMore();
+  }, [looking, loadMore]);
+
   const noMatch: MessageProps = {
     icon: 'search-off',
     title: t('common.noMatch.title'),
@@ -24,7 +35,7 @@ export function useProductSearch(
   return {
     searching: search !== '',
     searchBox: <SearchBox label={t('shop.search')} value={typed} onChangeText={setTyped} />,
-    live: { ...found, data: found.data?.filter(({ name }) => matches(name, search)) },
+    live: { ...found, data: looking ? undefined : matching },
     empty: search ? noMatch : bare,
   };
 }
