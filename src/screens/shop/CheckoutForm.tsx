@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { deliveryFields } from '../../../domain/contracts/shop';
 import { formatYuan } from '../../../domain/money';
+import { parsePhone } from '../../../domain/phone';
 import { shopLimits, totalFenOf, type SavedAddress, type Seller } from '../../../domain/shop';
 import { Button } from '../../components/Button';
 import { FormError } from '../../components/forms/FormError';
@@ -53,7 +54,10 @@ export function CheckoutForm({ seller, lines, saved }: Props) {
   });
   const leave = useLeaveGuard(control);
   const [address, phone] = useWatch({ control, name: ['address', 'phone'] });
-  const chosen = known.find((each) => each.address === address && each.phone === phone);
+  // Compared as stored, or each refused try at ordering would save the address once more.
+  const chosen = known.find(
+    (each) => each.address === address.trim() && parsePhone(each.phone) === parsePhone(phone),
+  );
   const worthSaving = !chosen && saved.length < shopLimits.addresses;
   const totalFen = totalFenOf(lines);
   // This screen is gone by the time paying can fail, so that failure is a toast.
