@@ -7,7 +7,14 @@ import { storedWhere } from '../support/estate';
 import { samplePicture } from '../support/files';
 import { newPerson } from '../support/people';
 import { provider } from '../support/provider';
-import { addProduct, editOf, paidOrder, stockOf } from '../support/shop';
+import {
+  addProduct,
+  editOf,
+  paidOrder,
+  stockOf,
+  storedOrder,
+  storedProduct,
+} from '../support/shop';
 import { steer } from '../support/stack';
 import {
   atCashier,
@@ -29,6 +36,16 @@ async function tapAndConfirm(page, name) {
   await tap(dialog(page), name);
 }
 
+/** Stores copies of a document, so that those before it are no longer on a list's first page. */
+async function crowd(collection, doc, count) {
+  const batch = db.batch();
+  for (let copy = 0; copy < count; copy++) {
+    const ref = db.collection(collection).doc();
+    batch.create(ref, { ...doc, id: ref.id });
+  }
+  await batch.commit();
+}
+
 // The tour finds the cart empty, so its full states are checked here.
 async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
@@ -37,7 +54,7 @@ async function expectAccessible(page) {
 
 test('a whole purchase, from listing to receipt', async ({ estate, open }) => {
   const [merchant, resident] = await Promise.all([estate.addMerchant(), estate.addResident()]);
-  await addProduct(merchant, { name: 'Jasmine tea', category: 'drinks' });
+  const tea = await addProduct(merchant, { name: 'Jasmine tea', category: 'drinks' });
   const [counter, page] = await Promise.all([open(merchant), open(resident)]);
 
   await tap(counter, 'Merchant console');
@@ -62,6 +79,7 @@ test('a whole purchase, from listing to receipt', async ({ estate, open }) => {
   await choose(page, 'Drinks');
   await see(page, 'Jasmine tea');
   await expect(shown(page, 'Honey peaches')).toBeHidden();
+  await crowd('products', await storedProduct(await addProduct(merchant, { name: 'Peas' })), 16);
   await page.getByRole('searchbox').fill('PEA hon');
   await tap(page, /^Honey peaches/);
   await see(page, '138 0013 8000');
@@ -90,6 +108,15 @@ test('a whole purchase, from listing to receipt', async ({ estate, open }) => {
   await see(counter, 'Nothing is left to do');
   await tap(page, 'Back');
   await see(page, 'Your cart is empty');
+
+  const oldest = await paidOrder(resident, tea);
+  await crowd('orders', { ...(await storedOrder(oldest)), paidAt: Date.now() }, 11);
+  await tap(counter, /^Back$/);
+  await see(counter, 'To ship');
+  await tap(counter, /^Back$/);
+  await expect(button(counter, /Orders.*12 waiting/)).toBeVisible();
+  await merchant.at()('shop', 'shipOrder', oldest);
+  await expect(button(counter, /Orders.*11 waiting/)).toBeVisible();
 });
 
 test('acceptance 12: an order left unpaid for 15 minutes is cancelled, and its stock restored', async ({
@@ -169,6 +196,8 @@ test('the cart groups by merchant, and checkout names each line that changed', a
   await grocer.at()('shop', 'showProduct', { ...plums, visible: false });
   await see(page, '“Red apples” now costs ¥25.00, not ¥19.90');
   await see(page, '“Pears” has only 1 left');
+  await type(page, 'Contact number', '13800138000');
+  await page.getByRole('switch', { name: 'Save for next time' }).click();
   await tap(page, 'Order and pay');
   await expect(page.getByRole('alert').filter({ hasText: '“Plums” is no longer' })).toHaveCount(2);
   await expectAccessible(page);
@@ -180,9 +209,10 @@ test('the cart groups by merchant, and checkout names each line that changed', a
   await tapAndConfirm(page, 'Cancel order');
   await see(page, 'You cancelled it');
   expect(await stockOf(pears)).toBe(1);
+  expect((await db.collection(`users/${resident.uid}/addresses`).get()).size).toBe(1);
 });
 
-test('a manager appoints a merchant, reads their statement, and removes them', async ({
+test('a manager appoints a merchant, refunds from their statement, and removes them', async ({
   estate,
   open,
 }) => {
@@ -221,6 +251,14 @@ test('a manager appoints a merchant, reads their statement, and removes them', a
   expect(await readFile(await file.path(), 'utf8')).toMatch(
     /Sale,59.70.*Sale,19.90.*Refund,-19.90$/s,
   );
+  await tap(office, /¥59\.70/);
+  await tap(office, 'Refund this payment');
+  await type(office, 'Reason', 'Spoilt');
+  await tap(dialog(office), /^Refund$/);
+  await expect(button(office, 'Refund this payment')).toBeHidden();
+  await tap(office, /^Back$/);
+  await see(office, '2 refunds');
+  expect(await stockOf(product)).toBe(15);
   await tap(office, /^Back$/);
   await tap(office, /Red apples.*Hidden/);
   await tap(dialog(office), 'Take down');
