@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import { addDoor } from '../support/doors';
 import { storedWhere } from '../support/estate';
 import { local } from '../support/stack';
+import { accessFaults } from './access';
 import { showToCamera } from './camera';
 import { button, dialog, expect, restartOffline, see, tap, test, type } from './fixtures';
 
@@ -80,9 +80,7 @@ test("a pass goes from a resident to a visitor's browser and the guard's camera"
 
   const visitor = await open(null, await host.evaluate(() => navigator.clipboard.readText()));
   await see(visitor, 'Opens: East gate');
-  expect((await new AxeBuilder({ page: visitor }).setLegacyMode().analyze()).violations).toEqual(
-    [],
-  );
+  expect(await accessFaults(visitor)).toEqual([]);
 
   await showToCamera(guard, await visitor.getByRole('img').screenshot());
   await tap(guard, 'Staff console');

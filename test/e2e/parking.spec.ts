@@ -1,10 +1,10 @@
-import AxeBuilder from '@axe-core/playwright';
 import { hourMs, minuteMs, startOf } from '../../domain/dates';
 import { exitLink } from '../../domain/parking';
 import { inDays } from '../support/bills';
 import { deskSize } from '../support/browser';
 import { newCarPark } from '../support/parking';
 import { local, steer } from '../support/stack';
+import { accessFaults } from './access';
 import { atCashier, button, dialog, expect, see, tap, test, type } from './fixtures';
 
 const drive = ({ estateId, gateId }, direction, plate) =>
@@ -132,9 +132,7 @@ test('the guard mends a misread plate, the visitor pays at the exit, and another
   await type(visitor, 'Plate number', 'e88761');
   await tap(visitor, 'Show the fee');
   await see(visitor, 'No car with this plate is waiting');
-  expect((await new AxeBuilder({ page: visitor }).setLegacyMode().analyze()).violations).toEqual(
-    [],
-  );
+  expect(await accessFaults(visitor)).toEqual([]);
   await type(visitor, 'Plate number', 'e88762');
   await tap(visitor, 'Show the fee');
   await see(visitor, '¥10.00');

@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises';
-import AxeBuilder from '@axe-core/playwright';
 import { minuteMs } from '../../domain/dates';
 import { db } from '../../functions/src/shared/firebase';
 import { deskSize } from '../support/browser';
@@ -16,6 +15,7 @@ import {
   storedProduct,
 } from '../support/shop';
 import { steer } from '../support/stack';
+import { accessFaults } from './access';
 import {
   atCashier,
   button,
@@ -48,8 +48,7 @@ async function crowd(collection, doc, count) {
 
 // The tour finds the cart empty, so its full states are checked here.
 async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+  expect(await accessFaults(page)).toEqual([]);
 }
 
 test('a whole purchase, from listing to receipt', async ({ estate, open }) => {

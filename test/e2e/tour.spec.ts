@@ -1,6 +1,6 @@
-import axe from 'axe-core';
 import { deskSize, settled } from '../support/browser';
 import { resolveStops, stopsByArea } from '../support/tour';
+import { accessFaults } from './access';
 import { expect, test } from './fixtures';
 
 const narrowAndLarge = { viewport: { width: 360, height: 740 }, largeText: true };
@@ -40,14 +40,6 @@ async function follow(page, path) {
     dispatchEvent(new PopStateEvent('popstate'));
   }, path);
   await title.and(page.locator(':not([data-left])')).waitFor();
-}
-
-async function accessFaults(page) {
-  if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(axe.source);
-  return page.evaluate(async () => {
-    const { violations } = await globalThis.axe.run({ resultTypes: ['violations'] });
-    return violations.map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`);
-  });
 }
 
 for (const [area, stops] of stopsByArea) {
