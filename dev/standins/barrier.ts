@@ -37,7 +37,7 @@ async function ask(display: Display) {
   display.answer = await sendReport(report);
   const held = report.direction === 'exit' && !report.backfill && !display.answer.lift;
   if (held && Date.now() < report.at + driversPatienceMs)
-    setTimeout(() => ask(display).catch(console.error), secondMs).unref();
+    setTimeout(() => ask(display).catch(() => displays.delete(report.gateId)), secondMs).unref();
 }
 
 export const barrier = new Hono()

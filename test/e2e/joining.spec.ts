@@ -81,7 +81,8 @@ test('a newcomer signs in, joins, is approved, is billed and pays', async ({ est
   await see(page, 'Nothing is owed');
 
   await tap(office, /^Bills$/);
-  await tap(office, 'Issue a bill');
+  await tap(office, 'Issue bills');
+  await tap(office, 'One bill');
   await tap(office, 'Household:');
   await tap(dialog(office), 'Building 3, 1202');
   await type(office, 'Title', 'Service fee');

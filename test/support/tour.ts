@@ -1,4 +1,5 @@
 import './stack';
+import { isDeepStrictEqual } from 'node:util';
 import { demoEstateNames, demoPhone } from '../../dev/demo/people';
 import { auth, db } from '../../functions/src/shared/firebase';
 import { eachFileIn } from './eachFile';
@@ -19,7 +20,7 @@ async function demoIn(language) {
   async function first(collection, fields = {}) {
     const { docs } = await db.collection(collection).where('estateId', '==', estateId).get();
     const doc = docs.find((each) =>
-      Object.entries(fields).every(([field, value]) => each.get(field) === value),
+      Object.entries(fields).every(([field, value]) => isDeepStrictEqual(each.get(field), value)),
     );
     if (!doc) throw new Error(`The demo has no ${collection} with ${JSON.stringify(fields)}.`);
     return { id: doc.id, ...doc.data() };

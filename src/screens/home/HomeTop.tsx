@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/modals/Sheet';
 import { Text } from '../../components/Text';
+import { useLook } from '../../context/look';
 import { useLive } from '../../hooks/useLive';
 import { useNow } from '../../hooks/useNow';
 import { formatAddress } from '../../i18n/format';
@@ -35,6 +36,10 @@ export function HomeTop() {
   const place = home
     ? `${estate?.name ?? ''} ${formatAddress(home).replaceAll(' ', '\u00a0')}`.trim()
     : t('common.appName');
+  const greeting = user && t(`home.greeting.${partOfDay(now)}`, { name: user.nickname });
+  // Large text leaves no room for a greeting.
+  const [caption, title] =
+    useLook().largeText && home ? [estate?.name, formatAddress(home)] : [greeting, place];
 
   return (
     <View className="flex-row items-center gap-2">
@@ -45,14 +50,14 @@ export function HomeTop() {
           onPress={() => setSwitching(true)}
           className="min-h-11 justify-center active:opacity-70"
         >
-          {user && (
+          {caption ? (
             <Text variant="caption" numberOfLines={2}>
-              {t(`home.greeting.${partOfDay(now)}`, { name: user.nickname })}
+              {caption}
             </Text>
-          )}
+          ) : null}
           <View className="flex-row items-center gap-1">
             <Text variant="title" className="shrink">
-              {place}
+              {title}
             </Text>
             <Icon name="expand-more" />
           </View>
