@@ -1,5 +1,5 @@
 import { afterAll, afterEach, beforeAll, expect, jest, test } from '@jest/globals';
-import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { deleteApp, getApp } from 'firebase/app';
 import { Linking } from 'react-native';
 import { App } from '../../App';
@@ -38,6 +38,26 @@ function launchAt(path) {
   render(<App gateways={gateways} />);
 }
 
+async function expectLoaded() {
+  await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0), patiently);
+  expect(
+    screen.queryAllByText(/^(This did not load|Nothing here|This is not part of your work)$/)
+      .length,
+  ).toBe(0);
+}
+
+/** Each filter of a console's list is another query, which the rules and the index check must see. */
+async function tryEveryFilter() {
+  for (let index = 0; index < screen.queryAllByRole('radio').length; index++) {
+    fireEvent.press(screen.queryAllByRole('radio')[index]);
+    await expectLoaded();
+  }
+  for (const box of screen.queryAllByRole('searchbox').slice(0, 1)) {
+    fireEvent.changeText(box, '120');
+    await expectLoaded();
+  }
+}
+
 test('every route has a stop', () => {
   expect(stops.map(({ route }) => route).sort()).toEqual(
     Object.keys({ ...tabs, ...routes }).sort(),
@@ -56,11 +76,8 @@ test.each(stops)('$route shows the demo', async ({ phone, path }) => {
   launchAt(path);
 
   await screen.findAllByText(/\w/, {}, patiently);
-  await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0), patiently);
-  expect(
-    screen.queryAllByText(/^(This did not load|Nothing here|This is not part of your work)$/)
-      .length,
-  ).toBe(0);
+  await expectLoaded();
   // Home is what shows when a link leads nowhere.
   expect(screen.queryAllByLabelText(/Switch household$/).length).toBe(path === '/' ? 1 : 0);
+  if (/^\/(office|merchant)/.test(path)) await tryEveryFilter();
 });

@@ -16,7 +16,7 @@ const env = {
 
 // Source maps name every file that went into a bundle.
 beforeAll(async () => {
-  await run('npm', ['run', 'build:app', '--', '--source-maps'], { env });
+  await run('npm', ['run', 'build:app', '--', '--source-maps', '--no-minify'], { env });
   await run('npm', ['run', 'build', '--workspace', 'functions', '--', '--sourcemap']);
 });
 

@@ -48,8 +48,8 @@ for (const [area, stops] of stopsByArea) {
       const pages = {};
       for (const { route, phone, path } of await resolveStops(stops, name.slice(0, 2))) {
         if (!pages[phone]) pages[phone] = await open({ phone }, path, look);
-        // One look starts the app afresh on every screen. The others save that time.
-        else await (name === 'en-large' ? pages[phone].goto(path) : follow(pages[phone], path));
+        // Starting the app afresh on every screen takes twice as long.
+        else await (process.env.ALL_LOOKS ? pages[phone].goto(path) : follow(pages[phone], path));
         const page = pages[phone];
         await settled(page);
 
@@ -61,7 +61,8 @@ for (const [area, stops] of stopsByArea) {
             route,
           )
           .toBe(0);
-        await page.screenshot({ path: `test-results/screens/${route}-${name}.png` });
+        if (process.env.ALL_LOOKS)
+          await page.screenshot({ path: `test-results/screens/${route}-${name}.png` });
       }
     });
   }

@@ -15,6 +15,7 @@ export async function openApp(
     baseURL: local.appUrl,
     viewport: phoneSize,
     locale: 'en-GB',
+    reducedMotion: 'reduce',
     storageState: phone ? await storageOf(phone) : undefined,
     ...options,
   });

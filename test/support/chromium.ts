@@ -3,7 +3,8 @@ import which from 'which';
 function findChromium() {
   const found =
     process.env.CHROMIUM_PATH ??
-    ['chromium', 'chromium-browser', 'google-chrome']
+    // The headless shell draws no browser window, and so takes far less time.
+    ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
       .map((name) => which.sync(name, { nothrow: true }))
       .find(Boolean);
   if (!found) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
