@@ -81,7 +81,8 @@ test('a newcomer signs in, joins, is approved, is billed and pays', async ({ est
   await see(page, 'Nothing is owed');
 
   await tap(office, /^Bills$/);
-  await tap(office, 'Issue a bill');
+  await tap(office, 'Issue bills');
+  await tap(office, 'One bill');
   await tap(office, 'Household:');
   await tap(dialog(office), 'Building 3, 1202');
   await type(office, 'Title', 'Service fee');
@@ -146,8 +147,8 @@ test("the first screen follows the device's language, and switches language and 
 }) => {
   const page = await open(null, '/', { locale: 'zh-CN' });
   await see(page, '隐私声明');
-  await page.getByRole('radio', { name: 'English' }).click();
-  await page.getByRole('switch', { name: 'Large text' }).click();
+  await page.getByRole('radio', { name: 'English' }).press('Space');
+  await page.getByRole('switch', { name: 'Large text' }).press('Space');
   await page.reload();
   await expect(page.getByText('Accept and continue')).toHaveCSS('font-size', '19px');
   expect((await button(page, 'Accept and continue').boundingBox()).height).toBeGreaterThanOrEqual(

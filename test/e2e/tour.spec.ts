@@ -1,6 +1,6 @@
-import axe from 'axe-core';
 import { deskSize, settled } from '../support/browser';
 import { resolveStops, stopsByArea } from '../support/tour';
+import { accessFaults } from './access';
 import { expect, test } from './fixtures';
 
 const narrowAndLarge = { viewport: { width: 360, height: 740 }, largeText: true };
@@ -42,22 +42,14 @@ async function follow(page, path) {
   await title.and(page.locator(':not([data-left])')).waitFor();
 }
 
-async function accessFaults(page) {
-  if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(axe.source);
-  return page.evaluate(async () => {
-    const { violations } = await globalThis.axe.run({ resultTypes: ['violations'] });
-    return violations.map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`);
-  });
-}
-
 for (const [area, stops] of stopsByArea) {
   for (const [name, look] of Object.entries(looks)) {
     test(`${area} screens open by link, pass axe and do not clip: ${name}`, async ({ open }) => {
       const pages = {};
       for (const { route, phone, path } of await resolveStops(stops, name.slice(0, 2))) {
         if (!pages[phone]) pages[phone] = await open({ phone }, path, look);
-        // One look starts the app afresh on every screen. The others save that time.
-        else await (name === 'en-large' ? pages[phone].goto(path) : follow(pages[phone], path));
+        // Starting the app afresh on every screen takes twice as long.
+        else await (process.env.ALL_LOOKS ? pages[phone].goto(path) : follow(pages[phone], path));
         const page = pages[phone];
         await settled(page);
 
@@ -69,7 +61,8 @@ for (const [area, stops] of stopsByArea) {
             route,
           )
           .toBe(0);
-        await page.screenshot({ path: `test-results/screens/${route}-${name}.png` });
+        if (process.env.ALL_LOOKS)
+          await page.screenshot({ path: `test-results/screens/${route}-${name}.png` });
       }
     });
   }

@@ -17,7 +17,6 @@ export type StoredMessage = Omit<ChatMessage, 'id' | 'sentAt'> & { sentAt: Times
 export const rooms = collectionOf<DirectRoom>('rooms');
 export const knocks = collectionOf<Knock>('knocks');
 export const chatMarks = collectionOf<ChatMarks>('chatMarks');
-export const sendRates = collectionOf('sendRates');
 export const blocks = collectionOf<Blocks>('blocks');
 export const reports = collectionOf<Report>('reports');
 export const mutes = collectionOf<Mute>('mutes');
@@ -25,8 +24,11 @@ export const mutes = collectionOf<Mute>('mutes');
 export const messagesIn = (roomId: string) =>
   collectionOf<StoredMessage>(`rooms/${roomId}/messages`);
 
-export const messagesFrom = (uid: string) =>
-  db.collectionGroup('messages').where('senderId', '==', uid) as Query<
-    StoredMessage,
-    StoredMessage
-  >;
+const messagesWith = (field: string, value: string) =>
+  db.collectionGroup('messages').where(field, '==', value) as Query<StoredMessage, StoredMessage>;
+
+export const messagesFrom = (uid: string) => messagesWith('senderId', uid);
+
+// The order makes its index a composite one, whose absence the tests notice.
+export const messagesShowing = (pictureId: string) =>
+  messagesWith('picture.id', pictureId).orderBy('sentAt');

@@ -3,16 +3,15 @@ import { withoutHome, type Access } from '../../../domain/access';
 import { refuse } from '../../../domain/errors';
 import { membershipIdOf, membershipStatuses, type Membership } from '../../../domain/households';
 import { move } from '../../../domain/status';
-import { accessOf } from '../accounts/store';
+import { accesses, accessOf } from '../accounts/store';
 import { raiseNotice } from '../notices/raise';
 import type { Context } from '../shared/area';
 import { retryOnConflict, writeIfUnchanged } from '../shared/conflicts';
-import { found, foundIn } from '../shared/documents';
+import { existingOf, found, foundIn } from '../shared/documents';
 import { db } from '../shared/firebase';
 import { randomId } from '../shared/ids';
 import type { Handlers } from '../shared/operations';
 import { commitDeparture } from './departures';
-import { readAll } from './readAll';
 import { newInvite } from './register';
 import { households, invites, memberships } from './store';
 
@@ -84,8 +83,15 @@ export const leave: Households['leave'] = ({ householdId }, caller) =>
       memberships.doc(membershipIdOf(householdId, caller.uid)).get(),
       accessOf(caller.uid).get(),
     ]);
-    if (found(snapshot).status === 'removed') return;
-    const batch = end(db.batch(), snapshot, account, { how: 'left', reason: '', at: caller.now });
+    const { status, ended } = found(snapshot);
+    if (status === 'removed') return;
+    // Withdrawing a new application does not wipe out how the last one ended.
+    const batch = end(
+      db.batch(),
+      snapshot,
+      account,
+      ended ?? { how: 'left', reason: '', at: caller.now },
+    );
     await commitEnding(batch, found(snapshot), caller);
   });
 
@@ -95,8 +101,11 @@ export const moveOut: Households['moveOut'] = (input, caller) =>
     const { now, audit } = caller;
     const [snapshot, named, accounts] = await Promise.all([
       households.doc(householdId).get(),
-      readAll(input.userIds.map((userId) => memberships.doc(membershipIdOf(householdId, userId)))),
-      readAll(input.userIds.map(accessOf)),
+      existingOf(
+        memberships,
+        input.userIds.map((userId) => membershipIdOf(householdId, userId)),
+      ),
+      existingOf(accesses, input.userIds),
     ]);
     const household = foundIn(estateId, snapshot);
     const leaving = [...named.values()].filter((each) => found(each).status !== 'removed');

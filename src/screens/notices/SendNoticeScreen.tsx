@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { noticeFields } from '../../../domain/contracts/notices';
 import { audienceKinds } from '../../../domain/notices';
 import { Button } from '../../components/Button';
+import { CheckChipsField } from '../../components/forms/CheckChipsField';
 import { ChipsField } from '../../components/forms/Chips';
 import { FormError } from '../../components/forms/FormError';
 import { HouseholdField } from '../../components/forms/HouseholdField';
@@ -12,32 +13,42 @@ import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
 import { useFeedback } from '../../context/feedback';
 import { useWorkplace } from '../../context/place';
+import { useBuildingOptions } from '../../hooks/useBuildingOptions';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useLive } from '../../hooks/useLive';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { formatAddress } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { call, newId } from '../../services/call';
-import { BuildingChoice } from './BuildingChoice';
+import { householdById } from '../../services/households';
+import { formatBuildings } from './audience';
 
-export function SendNoticeScreen({ navigation, route }: ScreenProps<'SendNotice'>) {
+export function SendNoticeScreen({ navigation }: ScreenProps<'SendNotice'>) {
   const { t } = useTranslation();
   const { confirm, toast } = useFeedback();
   const { estateId } = useWorkplace();
+  const buildings = useBuildingOptions(estateId);
   const [noticeId] = useState(newId);
-  const householdId = route.params?.householdId ?? null;
   const { control, submit } = useSchemaForm(noticeFields, {
-    to: householdId ? 'household' : 'estate',
+    to: 'estate',
     buildings: [],
-    householdId,
+    householdId: null,
     title: '',
     body: '',
   });
   const leave = useLeaveGuard(control);
-  const to = useWatch({ control, name: 'to' });
+  const [to, householdId] = useWatch({ control, name: ['to', 'householdId'] });
+  const household = useLive(householdId ? householdById(householdId) : null).data;
 
   const send = submit(async (notice) => {
+    const audience = {
+      estate: t('notices.audiences.estate'),
+      buildings: formatBuildings(notice.buildings),
+      household: household ? formatAddress(household) : t('notices.audiences.household'),
+    }[notice.to];
     const question = {
       title: t('notices.send.confirmTitle'),
-      body: `${t(`notices.audiences.${notice.to}`)} · ${notice.title}\n\n${t('notices.send.confirmBody')}`,
+      body: t('notices.send.confirmBody', { title: notice.title, audience }),
       action: t('notices.send.submit'),
     };
     if (!(await confirm(question))) return;
@@ -67,10 +78,11 @@ export function SendNoticeScreen({ navigation, route }: ScreenProps<'SendNotice'
           }))}
         />
         {to === 'buildings' && (
-          <BuildingChoice
+          <CheckChipsField
             control={control}
             name="buildings"
             label={t('notices.fields.buildings')}
+            options={buildings}
           />
         )}
         {to === 'household' && (
