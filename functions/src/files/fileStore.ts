@@ -1,10 +1,12 @@
+import { deleteAll } from '../shared/bulk';
 import { collectionOf, docsOf } from '../shared/documents';
 
 /** Where files' bytes live. */
 export interface FileStore {
   put(key: string, content: Buffer): Promise<void>;
   get(key: string): Promise<Buffer>;
-  remove(key: string): Promise<void>;
+  /** Removes whatever was stored of each. Without `bytes`, it is taken to be under a megabyte. */
+  remove(contents: { key: string; bytes?: number }[]): Promise<void>;
 }
 
 // A document holds 1 MiB, its name and field names included.
@@ -12,19 +14,20 @@ const chunkBytes = 1_000_000;
 
 const chunksOf = (key: string) => collectionOf<{ bytes: Buffer }>(`fileContents/${key}/chunks`);
 
+const chunksFor = (key: string, bytes = chunkBytes) =>
+  Array.from({ length: Math.ceil(bytes / chunkBytes) }, (_, index) =>
+    chunksOf(key).doc(String(index).padStart(3, '0')),
+  );
+
 export const fileStore: FileStore = {
   async put(key, content) {
-    const writes = Array.from({ length: Math.ceil(content.length / chunkBytes) }, (_, index) =>
-      chunksOf(key)
-        .doc(String(index).padStart(3, '0'))
-        .set({ bytes: content.subarray(index * chunkBytes, (index + 1) * chunkBytes) }),
+    const writes = chunksFor(key, content.length).map((chunk, index) =>
+      chunk.set({ bytes: content.subarray(index * chunkBytes, (index + 1) * chunkBytes) }),
     );
     await Promise.all(writes);
   },
 
   get: async (key) => Buffer.concat(docsOf(await chunksOf(key).get()).map(({ bytes }) => bytes)),
 
-  async remove(key) {
-    await Promise.all((await chunksOf(key).listDocuments()).map((chunk) => chunk.delete()));
-  },
+  remove: (contents) => deleteAll(contents.flatMap(({ key, bytes }) => chunksFor(key, bytes))),
 };

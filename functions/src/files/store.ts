@@ -3,6 +3,7 @@ import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { refuse } from '../../../domain/errors';
 import type { FileSize, StoredFile, UploadPurpose } from '../../../domain/files';
+import { deleteAll } from '../shared/bulk';
 import { retryOnConflict } from '../shared/conflicts';
 import { collectionOf, pagesOf } from '../shared/documents';
 import { idFrom } from '../shared/ids';
@@ -71,11 +72,16 @@ export async function deleteFiles(
   query: Query<FileEntry, FileEntry>,
   spare?: (entry: Entry) => Promise<boolean>,
 ) {
-  async function remove(entry: Entry) {
-    if (await spare?.(entry)) return;
-    const { id, ref } = entry;
-    await Promise.all([fileStore.remove(`${id}-full`), fileStore.remove(`${id}-thumbnail`)]);
-    await ref.delete();
+  for await (const page of pagesOf(query, 200)) {
+    const spared = await pMap(page, (entry) => spare?.(entry), { concurrency: 20 });
+    const doomed = page.filter((_, index) => !spared[index]);
+    await fileStore.remove(
+      doomed.flatMap((entry) => [
+        { key: `${entry.id}-full`, bytes: entry.data().bytes },
+        { key: `${entry.id}-thumbnail` },
+      ]),
+    );
+    // Entries go last, so that the bytes of a deletion that is cut off can still be found.
+    await deleteAll(doomed.map(({ ref }) => ref));
   }
-  for await (const page of pagesOf(query, 200)) await pMap(page, remove, { concurrency: 20 });
 }

@@ -1,6 +1,7 @@
 import type {
   BulkWriter,
   DocumentData,
+  DocumentReference,
   Query,
   QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
@@ -39,3 +40,8 @@ export async function writeEach<Doc extends DocumentData>(
 
 export const deleteEach = <Doc extends DocumentData>(query: Query<Doc, Doc>) =>
   writeEach(query, (writer, doc) => writer.delete(doc.ref, { lastUpdateTime: doc.updateTime }));
+
+export async function deleteAll(refs: DocumentReference[]) {
+  const writer = db.bulkWriter();
+  await Promise.all([...refs.map((ref) => writer.delete(ref)), writer.close()]);
+}
