@@ -4,9 +4,10 @@ import { hourMs } from '../../../domain/dates';
 import { refuse } from '../../../domain/errors';
 import { estates, households } from '../households/store';
 import { startPayment } from '../payments/start';
-import { spendAllowance } from '../shared/allowances';
+import { checkAllowance } from '../shared/allowances';
 import type { Context } from '../shared/area';
 import { docsOf, found } from '../shared/documents';
+import { db } from '../shared/firebase';
 import { idFrom } from '../shared/ids';
 import { quoteOutstanding } from './pay';
 import { outstandingOf } from './store';
@@ -33,10 +34,12 @@ export async function payQr(
   input: Attempt & { token: string },
   context: Context & { uid?: string },
 ) {
-  const { id } = await householdOf(input.token);
   async function quote() {
-    const allowed = spendAllowance(`qr-${idFrom(input.token)}`, startsPerCode, context.now);
-    const [outstanding] = await Promise.all([quoteOutstanding(id), allowed]);
+    const [{ id }, spend] = await Promise.all([
+      householdOf(input.token),
+      checkAllowance(`qr-${idFrom(input.token)}`, startsPerCode, context.now),
+    ]);
+    const [outstanding] = await Promise.all([quoteOutstanding(id), spend(db.batch()).commit()]);
     return outstanding;
   }
   return startPayment(input, context.uid ?? null, quote, context);
