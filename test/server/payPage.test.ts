@@ -54,6 +54,20 @@ test('rotating the token kills the old code at once', async () => {
     expect(await response.text()).toContain('no longer in use');
 });
 
+test("a household's id with any other secret shows nothing", async () => {
+  const { resident } = await owingHousehold();
+  for (const token of [resident.householdId, resident.householdId + randomId()])
+    await expect(resident.call('bills', 'readQr', { token })).rejects.toThrow('qrRetired');
+});
+
+test('a code that was printed under release 0.1.0 still pays', async () => {
+  const { resident } = await owingHousehold();
+  const token = randomId();
+  await db.doc(`households/${resident.householdId}`).update({ payQrToken: token });
+  const attempt = { token, paymentId: randomId(), shownFen: 123_450 };
+  expect((await resident.call('bills', 'payQr', attempt)).cashierUrl).toContain('/cashier/');
+});
+
 test('one code starts at most thirty payments an hour', async () => {
   const { pay } = await owingHousehold();
   for (let started = 0; started < 30; started++) expect((await pay('123450')).status).toBe(303);

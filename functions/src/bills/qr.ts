@@ -1,8 +1,8 @@
 import { totalOwedFen, type QrBalance } from '../../../domain/bills';
 import type { Attempt } from '../../../domain/contracts/payments';
 import { hourMs } from '../../../domain/dates';
-import { refuse } from '../../../domain/errors';
-import { estates, households } from '../households/store';
+import { householdByPayToken } from '../households/payToken';
+import { estates } from '../households/store';
 import { startPayment } from '../payments/start';
 import { checkAllowance } from '../shared/allowances';
 import type { Context } from '../shared/area';
@@ -15,13 +15,8 @@ import { outstandingOf } from './store';
 // Anyone who has seen the code can start a payment, and each start closes the one before.
 const startsPerCode = [{ max: 30, perMs: hourMs }];
 
-async function householdOf(token: string) {
-  const matches = await households.where('payQrToken', '==', token).limit(1).get();
-  return docsOf(matches)[0] ?? refuse('qrRetired');
-}
-
 export async function readQr({ token }: { token: string }): Promise<QrBalance> {
-  const { id, estateId, building, unit } = await householdOf(token);
+  const { id, estateId, building, unit } = await householdByPayToken(token);
   const [estate, owed] = await Promise.all([
     estates.doc(estateId).get().then(found),
     outstandingOf(id).get().then(docsOf),
@@ -36,7 +31,7 @@ export async function payQr(
 ) {
   async function quote() {
     const [{ id }, spend] = await Promise.all([
-      householdOf(input.token),
+      householdByPayToken(input.token),
       checkAllowance(`qr-${idFrom(input.token)}`, startsPerCode, context.now),
     ]);
     const [outstanding] = await Promise.all([quoteOutstanding(id), spend(db.batch()).commit()]);

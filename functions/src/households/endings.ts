@@ -9,9 +9,9 @@ import type { Context } from '../shared/area';
 import { retryOnConflict, writeIfUnchanged } from '../shared/conflicts';
 import { existingOf, found, foundIn } from '../shared/documents';
 import { db } from '../shared/firebase';
-import { randomId } from '../shared/ids';
 import type { Handlers } from '../shared/operations';
 import { commitDeparture } from './departures';
+import { newPayToken } from './payToken';
 import { newInvite } from './register';
 import { households, invites, memberships } from './store';
 
@@ -115,7 +115,7 @@ export const moveOut: Households['moveOut'] = (input, caller) =>
 
     const values = { building: household.building, unit: household.unit };
     const batch = db.batch().set(invites.doc(householdId), newInvite(household));
-    writeIfUnchanged(batch, snapshot, { payQrToken: randomId(), historyFrom: now });
+    writeIfUnchanged(batch, snapshot, { payQrToken: newPayToken(householdId), historyFrom: now });
     for (const membership of leaving) {
       const { userId } = found(membership);
       end(batch, membership, accounts.get(userId), { how: 'movedOut', reason: '', at: now });

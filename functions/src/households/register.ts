@@ -3,21 +3,18 @@ import { addressKey, inviteCode, type Address, type Household } from '../../../d
 import { retryOnConflict } from '../shared/conflicts';
 import { foundIn } from '../shared/documents';
 import { db } from '../shared/firebase';
-import { randomCode, randomId } from '../shared/ids';
+import { randomCode } from '../shared/ids';
 import type { Handlers } from '../shared/operations';
+import { newPayToken } from './payToken';
 import { buildingsOf, estates, householdIdOf, households, invites } from './store';
 
 type Households = Handlers<'households'>;
 
-export const newHousehold = (estateId: string, { building, unit }: Address): Household => ({
-  id: householdIdOf(estateId, { building, unit }),
-  estateId,
-  building,
-  unit,
-  sortKey: addressKey({ building, unit }),
-  payQrToken: randomId(),
-  historyFrom: 0,
-});
+export function newHousehold(estateId: string, { building, unit }: Address): Household {
+  const id = householdIdOf(estateId, { building, unit });
+  const sortKey = addressKey({ building, unit });
+  return { id, estateId, building, unit, sortKey, payQrToken: newPayToken(id), historyFrom: 0 };
+}
 
 export const newInvite = ({ id, estateId }: Household) => ({
   id,
@@ -67,7 +64,9 @@ export const renewInvite: Households['renewInvite'] = async (input, { audit }) =
 
 export const rotatePayQr: Households['rotatePayQr'] = async (input, { audit }) => {
   const household = foundIn(input.estateId, await households.doc(input.householdId).get());
-  const batch = db.batch().update(households.doc(household.id), { payQrToken: randomId() });
+  const batch = db
+    .batch()
+    .update(households.doc(household.id), { payQrToken: newPayToken(household.id) });
   audit(batch, { building: household.building, unit: household.unit });
   await batch.commit();
 };
