@@ -1,16 +1,27 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
-import type { FileEntry } from '../files/store';
+import { files } from '../files/store';
+import { inChunks } from '../shared/chunks';
+import { docsOf, snapshotsOf } from '../shared/documents';
+import { mostValuesInAFilter } from '../shared/filters';
 import { db } from '../shared/firebase';
 import { messagesShowing } from './store';
 
-/**
- * A phone writes its own messages, so no server step claims their pictures. One that is due to be
- * forgotten is kept here if a message shows it, and is otherwise withdrawn, so that none still can.
- */
-export const keepIfShown = (ref: DocumentReference<FileEntry, FileEntry>) =>
+const keepOrWithdraw = (ids: string[]) =>
   db.runTransaction(async (transaction) => {
-    if ((await transaction.get(ref)).data()?.state !== 'ready') return false;
-    const shown = !(await transaction.get(messagesShowing(ref.id).limit(1))).empty;
-    transaction.update(ref, shown ? { forgetAt: null } : { state: 'withdrawn' });
-    return shown;
+    const entries = await snapshotsOf(files, ids, transaction);
+    const messages = docsOf(await transaction.get(messagesShowing(ids).select('picture')));
+    const shown = new Set(messages.map(({ picture }) => picture?.id));
+    const ready = entries.filter((entry) => entry.data()?.state === 'ready');
+    for (const { id, ref } of ready)
+      transaction.update(ref, shown.has(id) ? { forgetAt: null } : { state: 'withdrawn' });
+    return ready.map(({ id }) => id).filter((id) => shown.has(id));
   });
+
+/**
+ * A phone writes its own messages, so no server step claims their pictures. Of those that are due
+ * to be forgotten, this keeps the ones that a message shows and gives their ids. The others are
+ * withdrawn, so that no message still can.
+ */
+export async function keepThoseShown(ids: string[]) {
+  const kept = await Promise.all(inChunks(ids, mostValuesInAFilter).map(keepOrWithdraw));
+  return kept.flat();
+}

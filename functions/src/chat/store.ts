@@ -24,11 +24,10 @@ export const mutes = collectionOf<Mute>('mutes');
 export const messagesIn = (roomId: string) =>
   collectionOf<StoredMessage>(`rooms/${roomId}/messages`);
 
-const messagesWith = (field: string, value: string) =>
-  db.collectionGroup('messages').where(field, '==', value) as Query<StoredMessage, StoredMessage>;
+const allMessages = db.collectionGroup('messages') as Query<StoredMessage, StoredMessage>;
 
-export const messagesFrom = (uid: string) => messagesWith('senderId', uid);
+export const messagesFrom = (uid: string) => allMessages.where('senderId', '==', uid);
 
 // The order makes its index a composite one, whose absence the tests notice.
-export const messagesShowing = (pictureId: string) =>
-  messagesWith('picture.id', pictureId).orderBy('sentAt');
+export const messagesShowing = (pictureIds: string[]) =>
+  allMessages.where('picture.id', 'in', pictureIds).orderBy('sentAt');

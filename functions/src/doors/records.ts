@@ -3,10 +3,9 @@ import { notices } from '../notices/raise';
 import type { Context, Departure } from '../shared/area';
 import { deleteEach, writeEach } from '../shared/bulk';
 import { docsOf, pagesOf } from '../shared/documents';
+import { mostValuesInAFilter } from '../shared/filters';
 import { db } from '../shared/firebase';
 import { doorEvents, passes } from './store';
-
-const mostValuesInAFilter = 30;
 
 const passesBy = (uid: string) => passes.where('issuerId', '==', uid);
 const openingsBy = (uid: string) => doorEvents.where('userId', '==', uid);

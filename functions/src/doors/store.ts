@@ -1,6 +1,6 @@
 import type { Door, DoorEvent } from '../../../domain/doors';
 import type { VisitorPass } from '../../../domain/passes';
-import { collectionOf, docsOf } from '../shared/documents';
+import { collectionOf, existingOf, found } from '../shared/documents';
 
 export const doors = collectionOf<Door>('doors');
 export const doorEvents = collectionOf<DoorEvent>('doorEvents');
@@ -8,5 +8,7 @@ export const passes = collectionOf<VisitorPass>('passes');
 
 export const doorsOf = (estateId: string) => doors.where('estateId', '==', estateId);
 
-export const doorsAmong = (estateId: string, doorIds: string[]) =>
-  doorsOf(estateId).where('id', 'in', doorIds).get().then(docsOf);
+export const doorsAmong = async (estateId: string, doorIds: string[]) =>
+  [...(await existingOf(doors, doorIds)).values()]
+    .map(found)
+    .filter((door) => door.estateId === estateId);

@@ -1,4 +1,4 @@
-import { keepIfShown } from '../chat/pictures';
+import { keepThoseShown } from '../chat/pictures';
 import type { Area } from '../shared/area';
 import { docsOf } from '../shared/documents';
 import { routes } from './routes';
@@ -13,9 +13,8 @@ export const files: Area = {
     forgetFiles: {
       schedule: 'every 60 minutes',
       run: ({ now }) =>
-        deleteFiles(
-          entries.where('forgetAt', '<=', now),
-          async (entry) => entry.data().purpose === 'chat' && keepIfShown(entry.ref),
+        deleteFiles(entries.where('forgetAt', '<=', now), (due) =>
+          keepThoseShown(due.filter(({ purpose }) => purpose === 'chat').map(({ id }) => id)),
         ),
     },
   },

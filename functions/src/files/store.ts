@@ -1,6 +1,5 @@
 import { hash } from 'node:crypto';
-import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import pMap from 'p-map';
+import type { Query } from 'firebase-admin/firestore';
 import { refuse } from '../../../domain/errors';
 import type { FileSize, StoredFile, UploadPurpose } from '../../../domain/files';
 import { deleteAll } from '../shared/bulk';
@@ -66,15 +65,14 @@ export async function readFile(id: string, size: FileSize = 'full') {
   return file?.state === 'ready' && content.length > 0 ? { file, content } : refuse('notFound');
 }
 
-type Entry = QueryDocumentSnapshot<FileEntry, FileEntry>;
-
+/** `spare` gives the ids of those of a page that are to stay. */
 export async function deleteFiles(
   query: Query<FileEntry, FileEntry>,
-  spare?: (entry: Entry) => Promise<boolean>,
+  spare?: (entries: FileEntry[]) => Promise<string[]>,
 ) {
   for await (const page of pagesOf(query, 200)) {
-    const spared = await pMap(page, (entry) => spare?.(entry), { concurrency: 20 });
-    const doomed = page.filter((_, index) => !spared[index]);
+    const spared = new Set(await spare?.(page.map((entry) => entry.data())));
+    const doomed = page.filter(({ id }) => !spared.has(id));
     await fileStore.remove(
       doomed.flatMap((entry) => [
         { key: `${entry.id}-full`, bytes: entry.data().bytes },

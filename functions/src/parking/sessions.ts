@@ -29,6 +29,8 @@ import {
   type HandledReport,
 } from './store';
 
+type SessionQuery = Query<ParkingSession, ParkingSession>;
+
 const lateMs = parkingLimits.lateDays * dayMs;
 export const clockSlackMs = 5 * minuteMs;
 
@@ -64,10 +66,7 @@ export function saveSession(
 }
 
 /** Changes each session that a query finds. The change must take a session out of that query. */
-export const changeSessions = (
-  query: Query<ParkingSession, ParkingSession>,
-  change: Partial<ParkingSession>,
-) =>
+export const changeSessions = (query: SessionQuery, change: Partial<ParkingSession>) =>
   retryOnConflict(async () => {
     for await (const page of pagesOf(query, 100)) {
       const batch = db.batch();
@@ -77,31 +76,40 @@ export const changeSessions = (
     }
   });
 
+/** A car's last stay that began by then, and its first that began after. */
+async function staysAround(car: Car, at: number) {
+  const firstOf = async (query: SessionQuery) => (await query.limit(1).get()).docs[0];
+  const newestFirst = sessionsOf(car).orderBy('entryAt', 'desc');
+  const newest = await firstOf(newestFirst);
+  // Only a report that comes late has a stay after it.
+  if (!newest || newest.data().entryAt <= at) return [newest];
+  return Promise.all([
+    firstOf(newestFirst.where('entryAt', '<=', at)),
+    firstOf(sessionsOf(car).where('entryAt', '>', at).orderBy('entryAt')),
+  ]);
+}
+
 /** All that bears on a car at one instant. Cars without a plate are never taken for one another. */
 export async function readSituation(car: Car, at: number) {
   const { estateId, plate } = car;
-  const [carPark, approved, before, after] = await Promise.all([
+  const [carPark, approved, [before, after]] = await Promise.all([
     carParks.doc(estateId).get(),
     plate ? approvedVehicleOf(car).get() : null,
-    plate
-      ? sessionsOf(car).where('entryAt', '<=', at).orderBy('entryAt', 'desc').limit(1).get()
-      : null,
-    plate ? sessionsOf(car).where('entryAt', '>', at).orderBy('entryAt').limit(1).get() : null,
+    plate ? staysAround(car, at) : [],
   ]);
   const { tariff, free } = carParkOf(carPark.data());
   const vehicle = approved?.docs[0]?.data();
-  const read = [...(before?.docs ?? []), ...(after?.docs ?? [])];
 
   return {
     vehicle,
     full: free === 0,
-    earlier: before?.docs[0]?.data(),
-    later: after?.docs[0]?.data(),
+    earlier: before?.data(),
+    later: after?.data(),
     fresh: newSession({ id: randomId(), estateId, plate, entryAt: at, tariff }, vehicle),
 
     write(batch: WriteBatch, { save, drop }: Changes, alsoRead?: DocumentSnapshot<ParkingSession>) {
       const asRead = (session: ParkingSession) =>
-        [...read, alsoRead].find((snapshot) => snapshot?.id === session.id);
+        [before, after, alsoRead].find((snapshot) => snapshot?.id === session.id);
       for (const session of save) saveSession(batch, session, asRead(session));
       if (drop) batch.delete(sessions.doc(drop.id));
     },

@@ -51,10 +51,13 @@ export async function erase(uid: string, context: Context) {
   for (const merchant of docsOf(await shopsOf(uid).get())) await eraseShop(merchant, context);
 }
 
-export const exportData = async (uid: string) => ({
-  orders: docsOf(await ordersOf(uid).get()),
-  deliveryAddresses: docsOf(await addressesOf(uid).get()),
-  shops: docsOf(await shopsOf(uid).get()),
-  products: docsOf(await products.where('merchantId', '==', uid).get()),
-  sales: docsOf(await sales.where('merchantId', '==', uid).get()),
-});
+export async function exportData(uid: string) {
+  const [bought, deliveryAddresses, shops, offered, sold] = await Promise.all([
+    ordersOf(uid).get().then(docsOf),
+    addressesOf(uid).get().then(docsOf),
+    shopsOf(uid).get().then(docsOf),
+    products.where('merchantId', '==', uid).get().then(docsOf),
+    sales.where('merchantId', '==', uid).get().then(docsOf),
+  ]);
+  return { orders: bought, deliveryAddresses, shops, products: offered, sales: sold };
+}

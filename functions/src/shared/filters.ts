@@ -1,0 +1,2 @@
+/** Firestore's limit for an `in` filter. */
+export const mostValuesInAFilter = 30;
