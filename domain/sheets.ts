@@ -5,6 +5,7 @@ import { megabyte } from './files';
 export const sheetLimits = {
   bytes: 5 * megabyte,
   rows: 50_000,
+  tabs: 600,
   /** Columns further right are not looked at. */
   columns: 200,
   /** An xlsx file is a zip archive. Reading one takes about nine times its unpacked size. */
@@ -22,6 +23,7 @@ export type SheetRefusal =
   | 'sheetTooLong'
   | 'sheetUnpacksTooLarge'
   | 'sheetUnreadable'
+  | 'sheetEncodingUnclear'
   | 'sheetOldFormat'
   | 'sheetEmpty'
   | 'sheetLacksColumn'

@@ -38,7 +38,7 @@ function problemText(problem: RowProblem) {
   return `${problem.heading}${value} ${faults[problem.kind]}`;
 }
 
-function refusalText({ code, values: { heading, row } }: Refusal) {
+function refusalText({ code, values: { heading, row, one, other } }: Refusal) {
   const texts: Partial<Record<string, string>> = {
     sheetTooLarge: 'the file is over 5 MB; split it',
     sheetTooLong: 'the file has more than 50,000 rows; split it',
@@ -46,6 +46,7 @@ function refusalText({ code, values: { heading, row } }: Refusal) {
       'the file unpacks to more than 30 MB or 3 million cells; save the list alone, or as CSV',
     sheetUnreadable:
       'the file cannot be read as a spreadsheet; save it as xlsx, or as CSV in UTF-8',
+    sheetEncodingUnclear: `the encoding is unclear: "${one}" can also be read as "${other}"; save it as xlsx, or as CSV in UTF-8`,
     sheetOldFormat: 'this is an old xls file, or it has a password; save it as xlsx or CSV',
     sheetEmpty: 'the file has no rows of households',
     sheetLacksColumn: `no column is headed "${heading}"`,

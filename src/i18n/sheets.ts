@@ -36,6 +36,8 @@ export const sheets = defineStrings(
       sheetUnpacksTooLarge:
         'This file unpacks to far more than a list needs. Copy the list into a new workbook, or save it as CSV.',
       sheetUnreadable: 'This file cannot be read as a spreadsheet. Save it again as xlsx or CSV.',
+      sheetEncodingUnclear:
+        'This file does not say how its text is encoded, and “{{one}}” in it can also be read as “{{other}}”. Save it as xlsx, or as CSV UTF-8.',
       sheetOldFormat:
         'This is an old xls file, or it has a password. Save it as xlsx or CSV, without a password.',
       sheetEmpty: 'This file has no rows to read. Fill it in below the headings.',
@@ -77,6 +79,8 @@ export const sheets = defineStrings(
       sheetTooLong: '文件超过 50,000 行，请拆分后再上传。',
       sheetUnpacksTooLarge: '文件解压后过大，请把名单复制到新的工作簿，或另存为 CSV。',
       sheetUnreadable: '无法把这个文件当作表格读取，请另存为 xlsx 或 CSV。',
+      sheetEncodingUnclear:
+        '无法确定这个文件的文字编码，其中的“{{one}}”也可能是“{{other}}”。请另存为 xlsx 或 CSV UTF-8。',
       sheetOldFormat: '这是旧版 xls 文件或已加密，请另存为不带密码的 xlsx 或 CSV。',
       sheetEmpty: '文件里没有可读取的行，请在表头下方填写。',
       sheetLacksColumn: '找不到“{{heading}}”这一列，请补上表头或使用模板。',

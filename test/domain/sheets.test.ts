@@ -40,6 +40,9 @@ function edited(workbook, change, path = 'xl/worksheets/sheet1.xml') {
   return zipSync({ ...parts, [path]: strToU8(change(strFromU8(parts[path]))) }, { level: 1 });
 }
 
+const withRows = (rows) =>
+  edited(sample('office.xlsx'), (xml) => xml.replace('</sheetData>', `${rows}</sheetData>`));
+
 describe('a roster reads the same', () => {
   test.each(['clean.csv', 'excel-gbk.csv', 'office.xlsx', 'title-and-blank-rows.csv'])(
     'from %s',
@@ -95,6 +98,27 @@ test('a list in Big5 is read', async () => {
   expect(await addresses(Buffer.from('bcd3b4c92ca9d0b8b90aaa46b0cf2c313031', 'hex'))).toEqual([
     '東區 101',
   ]);
+});
+
+const underEnglishHeadings = (row) => Buffer.from(`building,unit,owner\n${row}`, 'latin1');
+
+test.each([
+  ['A\xb4\xc9,101,', { building: 'A棟' }],
+  ['A\xae\x79,101\xab\xc7,', { building: 'A', unit: '101' }],
+  ['1,101,\xb3\xaf\xa4\x6a\xa4\xe5', { ownerName: '陳大文' }],
+  ['1,101,\xa4\x42\xa4\x40', { ownerName: '丁一' }],
+  ['1,101,\xd5\xc5\xce\xb0', { ownerName: '张伟' }],
+  ['1,101,\xea\x90\xb4\xf3\xce\xc4', { ownerName: '陳大文' }],
+  ['1,101,S\xf8ren', { ownerName: 'Søren' }],
+])('Big5 is told from GBK by one word: %j', async (row, cells) => {
+  expect((await readRoster(underEnglishHeadings(row))).rows).toMatchObject([{ cells }]);
+});
+
+test('a word that is everyday text in both Big5 and GBK is not guessed at', async () => {
+  await expect(readRoster(underEnglishHeadings('1,101,\xb3\xaf'))).rejects.toMatchObject({
+    code: 'sheetEncodingUnclear',
+    values: { one: '朝', other: '陳' },
+  });
 });
 
 test('each problem is named by the row that the spreadsheet shows', async () => {
@@ -241,6 +265,21 @@ test.each([
       'xl/styles.xml',
     ),
   ],
+  ...[
+    `<x${' a="1"'.repeat(101)}/>`,
+    `${'<x>'.repeat(100)}${'</x>'.repeat(100)}`,
+    '<x/>'.repeat(3e6),
+  ].map((markup) => ['sheetUnpacksTooLarge', withRows(markup)]),
+  [
+    'sheetUnpacksTooLarge',
+    edited(
+      sample('office.xlsx'),
+      (xml) => xml.replace('</sheets>', `${'<sheet name="More"/>'.repeat(600)}</sheets>`),
+      'xl/workbook.xml',
+    ),
+  ],
+  ['sheetTooLong', withRows('<row><c><v>1</v></c></row>'.repeat(55_001))],
+  ['sheetUnreadable', withRows('<x a="<x/>"/>')],
   ['sheetUnreadable', sample('office.xlsx').subarray(0, 3000)],
 ])('a whole file is refused: %s', async (code, bytes) => {
   await expect(readRoster(bytes)).rejects.toMatchObject({ code });
@@ -309,8 +348,6 @@ describe('npm run ops -- roster', { timeout: 60_000 }, () => {
     expect(Number(/peak (\d+)/.exec(result.stderr)[1]) / 1024, 'peak MB').toBeLessThan(512);
     return result;
   }
-  const withRows = (rows) =>
-    edited(sample('office.xlsx'), (xml) => xml.replace('</sheetData>', `${rows}</sheetData>`));
 
   test('prints the households, with absent fields left out', async () => {
     expect(JSON.parse((await ops(sample('office.xlsx'))).stdout)).toEqual(expected);

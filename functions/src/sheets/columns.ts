@@ -1,5 +1,5 @@
 import { readBuilding, readUnit, type CellReader } from './cells';
-import { headingRows, textOf, type Line } from './grid';
+import { headingRows, textOf, type Cell, type Line } from './grid';
 
 export interface Column<Value = unknown> {
   /**
@@ -51,6 +51,18 @@ const keyOf = (heading: string) =>
     .replace(/[([【].*?[)\]】]|[^\p{L}\p{N}]/gu, '')
     .replace(/(?<=.)((in)?(m2|sqm|squaremet(er|re)s)|平方米|平米|number|no)$/, '');
 
+export const mayBeHeading = (cell: Cell | null) =>
+  typeof cell === 'string' && /\p{L}|㎡/u.test(cell);
+
+const wantedKeys = new WeakMap<readonly string[], string[]>();
+
+/** Remembered, since each of the first rows of every tab is held against them. */
+function wantedKeysOf(headings: readonly string[]) {
+  const keys = wantedKeys.get(headings) ?? headings.map(keyOf);
+  wantedKeys.set(headings, keys);
+  return keys;
+}
+
 /** A heading in two languages, such as `楼栋 Building`, counts as either, and `Unit/Flat` as `Unit`. */
 const keysOf = (heading: string) =>
   [
@@ -95,12 +107,14 @@ function stacked(upper: string[], lower: string[]) {
 
 function placesIn(readings: Readings[], columns: Columns): Place[] {
   const keys = readings.map((each) =>
-    foreignMeasure.test(each.join()) ? [] : each.flatMap(keysOf),
+    each.some(mayBeHeading) && !foreignMeasure.test(each.join()) ? each.flatMap(keysOf) : [],
   );
+  const positions = new Map<string, number[]>();
+  keys.forEach((own, at) => {
+    for (const key of new Set(own)) positions.set(key, [...(positions.get(key) ?? []), at]);
+  });
   const matching = (headings: readonly string[] = []) =>
-    headings
-      .map(keyOf)
-      .flatMap((key) => keys.flatMap((own, at) => (own.includes(key) ? [at] : [])));
+    wantedKeysOf(headings).flatMap((key) => positions.get(key) ?? []);
 
   return Object.entries(columns).map(([name, column]) => {
     const [prefixAt = -1] = matching(column.prefixHeadings);

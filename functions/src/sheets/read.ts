@@ -1,9 +1,9 @@
 import { refuse, Refusal } from '../../../domain/errors';
 import { sheetLimits, type RowPlace, type RowProblem } from '../../../domain/sheets';
 import { Unread } from './cells';
-import { findHeadings, type Columns, type Place } from './columns';
+import { findHeadings, mayBeHeading, type Columns, type Place } from './columns';
 import { readCsv } from './csv';
-import { textOf, type Cell } from './grid';
+import { headingRows, textOf, type Cell } from './grid';
 import { entriesOf, type Entry } from './table';
 import { readXlsx } from './xlsx';
 
@@ -25,6 +25,8 @@ export interface Sheet<Cells> {
 }
 
 const signatures = { zip: '504b0304', oldOffice: 'd0cf11e0' };
+// Each is held against every known heading, which is slow.
+const maxHeadingCandidates = 100_000;
 const maxCellLength = 500;
 const quotedLength = 40;
 
@@ -43,10 +45,11 @@ async function gridsOf(bytes: Uint8Array, columns: Columns) {
 
 /** Every tab that has the required headings, since some offices keep one for each building. */
 async function tablesOf(bytes: Uint8Array, columns: Columns) {
-  const all = (await gridsOf(bytes, columns)).map((grid) => ({
-    grid,
-    ...findHeadings(grid.rows, columns),
-  }));
+  const grids = await gridsOf(bytes, columns);
+  const candidates = grids.flatMap(({ rows }) => rows.slice(0, headingRows).flat());
+  if (candidates.filter(mayBeHeading).length > maxHeadingCandidates) refuse('sheetUnpacksTooLarge');
+
+  const all = grids.map((grid) => ({ grid, ...findHeadings(grid.rows, columns) }));
   const lacking = all.toSorted((a, b) => b.score - a.score)[0]?.lacking;
   if (lacking) refuse('sheetLacksColumn', { heading: lacking.headings.slice(0, 2).join(' / ') });
 

@@ -15,6 +15,7 @@ const pageNumber = /^(page \d+|第\s*\d+\s*页|\(\d+ rows\)$)/i;
 const ditto = /^(同上|〃|ditto)$/i;
 const remark =
   /^((备注|備註|注|说明|制表|填表|填报|审核|打印|导出|日期).{0,4}[:：]|(notes?|source|exported|prepared by)\b.{0,12}:|# |```)/i;
+const yuan = /^[(（]?(元|[¥￥]|RMB|CNY|yuan)[)）]?$/i;
 const nothing = /^([-—–－/\\]+|无|暂无|n\/?a|null|none)$/i;
 
 const says = (pattern: RegExp, cell: Cell | null | undefined) =>
@@ -39,7 +40,11 @@ function isDecoration(line: Line, index: number, { places, index: headingIndex }
   if (required.every(({ at, heading }) => textOf(line[at] ?? '').replace(/\s+/g, ' ') === heading))
     return true;
   const hasFigure = line.some((cell) => /^\d/.test(textOf(cell ?? '')));
-  return index === headingIndex + 1 && !hasFigure && cells.every((cell) => cell === null);
+  return (
+    index === headingIndex + 1 &&
+    !hasFigure &&
+    cells.every((cell) => cell === null || says(yuan, cell))
+  );
 }
 
 type Numbered = { line: Line; index: number };

@@ -1,6 +1,7 @@
 import { refuse } from '../../../domain/errors';
 import { sheetLimits } from '../../../domain/sheets';
 import { maxLines, tidy, type Grid } from './grid';
+import { checkMarkup } from './markup';
 import { unpack } from './unpack';
 
 const emptyTab = Buffer.from('<worksheet><sheetData/></worksheet>');
@@ -14,14 +15,21 @@ const tagsIn = (part: Buffer | undefined, name: string) =>
 const attributeOf = (tag: string | undefined, name: string) =>
   new RegExp(`[\\s:]${name}=["']([^"']*)`).exec(tag ?? '')?.[1] ?? '';
 
+// Leaves room for titles, headings and totals beside the longest list.
+const maxFilledRows = 1.1 * sheetLimits.rows;
+
 /** The library fills every gap, so one cell in a far corner would take gigabytes. */
 function checkExtent(tabs: (Buffer | undefined)[]) {
-  const total = { cells: 0, rows: 0 };
+  const total = { cells: 0, rows: 0, filledRows: 0 };
   for (const tab of tabs) {
+    const xml = tab?.toString('latin1') ?? '';
+    total.filledRows += xml
+      .split(/<\/(?:\w+:)?row>/, maxLines)
+      .filter((row) => /[<:][vt]>[^<]/.test(row)).length;
+    if (total.filledRows > maxFilledRows) refuse('sheetTooLong');
+
     let [rows, columns] = [0, 0];
-    for (const [, place] of tab
-      ?.toString('latin1')
-      .matchAll(/[<:]row\b|\sr\s*=\s*["']([^"']{0,12})/g) ?? []) {
+    for (const [, place] of xml.matchAll(/[<:]row\b|\sr\s*=\s*["']([^"']{0,12})/g)) {
       if (place === undefined) {
         rows++;
         continue;
@@ -34,25 +42,6 @@ function checkExtent(tabs: (Buffer | undefined)[]) {
     total.cells += rows * columns;
     if (total.rows > maxLines) refuse('sheetTooLong');
     if (total.cells > sheetLimits.cells) refuse('sheetUnpacksTooLarge');
-  }
-}
-
-// The library keeps an object for each style and shared text, and slows to a halt on one long text.
-const maxTagsBesideTabs = 1_000_000;
-// A cell holds 32,767 characters, each of which may be written as an entity.
-const maxTextBytes = 300_000;
-
-function checkMarkup(parts: Map<string, Buffer>, tabPaths: Set<string>) {
-  const [open, slash] = Buffer.from('</');
-  let tags = 0;
-  for (const [path, part] of parts) {
-    const counted = !tabPaths.has(path);
-    for (let at = 0, last = 0; at < part.length; at++) {
-      if (at - last > maxTextBytes || tags > maxTagsBesideTabs) refuse('sheetUnpacksTooLarge');
-      if (part[at] !== open) continue;
-      last = at;
-      if (counted && part[at + 1] !== slash) tags++;
-    }
   }
 }
 
@@ -96,6 +85,7 @@ async function vet(bytes: Uint8Array) {
   const [{ zipSync }, parts] = await Promise.all([import('fflate'), unpack(bytes)]);
   const tabs = tabsOf(parts);
   const paths = new Set(tabs.map(({ path }) => path));
+  if (tabs.length > sheetLimits.tabs) refuse('sheetUnpacksTooLarge');
   if (paths.size < tabs.length) refuse('sheetUnreadable');
   checkMarkup(parts, paths);
   for (const { path, hidden } of tabs)
