@@ -7,4 +7,9 @@ import { localSettings } from './settings';
 const setting = settingsFrom(localSettings);
 
 /** The production connectors, talking to the stand-ins. */
-export const runtime: Runtime = { areas, setting, gateways: createConnectors(setting) };
+export const runtime: Runtime = {
+  areas,
+  setting,
+  gateways: createConnectors(setting),
+  clock: Date.now,
+};

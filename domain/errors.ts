@@ -38,5 +38,8 @@ export function refuse(code: RefusalCode, values?: RefusalValues): never {
   throw new Refusal(code, values);
 }
 
+export const isRefusal = (error: unknown, code: RefusalCode) =>
+  error instanceof Refusal && error.code === code;
+
 /** Names the refusal that a failed zod check stands for. */
 export const because = (code: RefusalCode) => ({ error: () => code });

@@ -25,8 +25,11 @@ export interface PaymentLine {
 }
 
 export interface Refund {
-  /** `notPayable`: the money came when what it was for had been paid, voided or cancelled. */
-  cause: 'notPayable' | 'requested';
+  /**
+   * `notPayable`: the money came when what it was for had been paid, voided or cancelled.
+   * `wrongAmount`: the provider took more or less than was asked.
+   */
+  cause: 'notPayable' | 'wrongAmount' | 'requested';
   reason: string;
   status: 'processing' | 'done' | 'failed';
   requestedAt: number;
@@ -46,6 +49,7 @@ export interface Payment {
   /** Whose payment it is, in no language: a unit, a plate or an order number. */
   reference: string;
   lines: PaymentLine[];
+  /** The sum of its lines until it is paid, and from then on what the provider took. */
   amountFen: number;
   status: PaymentStatus;
   /** True while the money stands against its lines. A paid payment is applied or has a refund. */
@@ -54,7 +58,7 @@ export interface Payment {
   /** Kept only while the payment is open, since a provider may spell out a plate in it. */
   cashierUrl: string | null;
   providerTradeNo: string | null;
-  /** What the provider says it took, when that is not `amountFen`. Nothing is applied then. */
+  /** Another amount that the provider named and has not borne out, for the office to look into. */
   reportedFen: number | null;
   createdAt: number;
   expiresAt: number;

@@ -6,6 +6,6 @@ import { secretNames, settingsFrom } from './src/shared/settings';
 const setting = settingsFrom(process.env);
 
 export const tongyuan = createServer(
-  { areas, setting, gateways: createConnectors(setting) },
+  { areas, setting, gateways: createConnectors(setting), clock: Date.now },
   secretNames,
 );

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { scannedCode } from '../../domain/contracts/doors';
 import { secondMs } from '../../domain/dates';
-import { Refusal, refuse } from '../../domain/errors';
+import { isRefusal, refuse } from '../../domain/errors';
 import { id } from '../../domain/fields';
 import type { DoorGateway } from '../src/doors/gateway';
 import type { Setting } from '../src/shared/settings';
@@ -30,7 +30,7 @@ export function doorConnector(setting: Setting): DoorGateway {
         const { outcome } = await ask('door.open', { ...command, expiresAt }, replies.open);
         return outcome === 'opened';
       } catch (error) {
-        if (error instanceof Refusal && error.code === 'providerUnavailable') return false;
+        if (isRefusal(error, 'providerUnavailable')) return false;
         throw error;
       }
     },

@@ -20,8 +20,11 @@ export function sign(secret: string, id: string, payload: unknown, at = new Date
 export function verify(secret: string, { body, headers }: SignedRequest): unknown {
   try {
     return new Webhook(secret).verify(body, headers);
-  } catch {
-    return refuse('badSignature');
+  } catch (error) {
+    // The body is parsed only once its signature holds.
+    return error instanceof SyntaxError
+      ? refuse('invalidInput', { field: 'body' })
+      : refuse('badSignature');
   }
 }
 

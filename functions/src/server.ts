@@ -3,7 +3,7 @@ import { onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { estateTimeZone } from '../../domain/dates';
 import { functionsRegion } from '../../domain/deployment';
-import type { Runtime } from './shared/area';
+import { contextOf, type Runtime } from './shared/area';
 import { answerCall } from './shared/callable';
 import { createWebApp } from './shared/web';
 
@@ -22,7 +22,7 @@ export function createServer(runtime: Runtime, secrets: string[] = []) {
     .flatMap((area) => Object.entries(area.jobs ?? {}))
     .map(([name, { schedule, run }]) => {
       const timing = { schedule, timeZone: estateTimeZone, timeoutSeconds: 540, retryCount: 3 };
-      const job = onSchedule({ ...options, ...timing }, () => run({ ...runtime, now: Date.now() }));
+      const job = onSchedule({ ...options, ...timing }, () => run(contextOf(runtime)));
       return [name, job] as const;
     });
 

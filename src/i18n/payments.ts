@@ -30,6 +30,8 @@ export const payments = defineStrings(
     },
     notPayable:
       'When the money arrived, what it was for had already been paid, voided or cancelled.',
+    wrongAmount:
+      'The payment service took another amount than was asked, so nothing counts as paid.',
     refundStuck: 'Refund failed; retrying',
     toCashier: 'Go to the cashier',
     checkNow: 'I have paid or given up',
@@ -97,6 +99,7 @@ export const payments = defineStrings(
       refunded: '款项已原路退回。',
     },
     notPayable: '款项到账时，对应的费用已经缴清、作废或取消。',
+    wrongAmount: '支付平台实扣金额与应付金额不符，因此未入账。',
     refundStuck: '退款失败，正在重试',
     toCashier: '前往收银台',
     checkNow: '我已支付或不付了',

@@ -41,6 +41,18 @@ const withAt = (value, [key, ...deeper], replacement) =>
     ? replacement
     : Object.assign(structuredClone(value), { [key]: withAt(value[key], deeper, replacement) });
 
+const runs = Number(process.env.MALFORMED_RUNS ?? 12);
+
+/** Copies of a valid input, each with an awkward value in one place. */
+export const spoilingsOf = (valid) =>
+  fc
+    .sample(fc.tuple(fc.constantFrom(...placesIn(valid)), awkwardValue), runs)
+    .map(([place, value]) => ({
+      place,
+      spoilt: withAt(valid, place, value),
+      about: `${place.join('.')} = ${JSON.stringify(value)?.slice(0, 40)}`,
+    }));
+
 const worded = Object.keys(stringsIn('en').refusals).filter((code) => code !== 'unexpected');
 export const expectClear = (code, about) => expect(worded, about).toContain(code);
 
@@ -49,16 +61,13 @@ export const expectClear = (code, about) => expect(worded, about).toContain(code
  * before any write; what it lets through must not end in an internal error.
  */
 export async function expectNoHarmFrom(person, area, operation, valid) {
-  const spoilings = fc.tuple(fc.constantFrom(...placesIn(valid)), awkwardValue);
   const writes = [
     vi.spyOn(WriteBatch.prototype, 'commit'),
     vi.spyOn(db, 'runTransaction'),
     vi.spyOn(db, 'bulkWriter'),
   ];
   try {
-    for (const [place, value] of fc.sample(spoilings, Number(process.env.MALFORMED_RUNS ?? 12))) {
-      const input = withAt(valid, place, value);
-      const about = `${place.join('.')} = ${JSON.stringify(value)?.slice(0, 40)}`;
+    for (const { spoilt: input, about } of spoilingsOf(valid)) {
       writes.forEach((spy) => spy.mockClear());
       const failure = await person
         .at()(area, operation, input)

@@ -1,5 +1,5 @@
 import { isOutstanding, oldestFirst, paymentLineOf } from '../../../domain/bills';
-import { refuse, Refusal } from '../../../domain/errors';
+import { isRefusal, refuse } from '../../../domain/errors';
 import { sumFen } from '../../../domain/money';
 import { receiptNumberOf, settledAtTheOffice, type Settlement } from '../../../domain/settlements';
 import { raiseNotice } from '../notices/raise';
@@ -41,7 +41,7 @@ export const settle: Bills['settle'] = (input, caller) =>
     // Someone may be paying these online. If they have, the commit fails and the next try refuses.
     await closeOpenAttempts(snapshots, caller).catch((error: unknown) => {
       // A provider that is down must not shut the desk. Money that still comes is refunded.
-      if (!(error instanceof Refusal && error.code === 'providerUnavailable')) throw error;
+      if (!isRefusal(error, 'providerUnavailable')) throw error;
     });
 
     const { building, unit } = covered[0] ?? refuse('noBillsChosen');

@@ -35,6 +35,7 @@ const en = {
     reversed: 'Receipt reversed',
   },
   notPayable: 'It had already been paid, voided or cancelled',
+  wrongAmount: 'The payment service took another amount than was asked',
 };
 
 const zh: typeof en = {
@@ -74,6 +75,7 @@ const zh: typeof en = {
     reversed: '收据已冲销',
   },
   notPayable: '对应的费用已经缴清、作废或取消',
+  wrongAmount: '支付平台实扣金额与应付金额不符',
 };
 
 export const reportWords = { en, zh };

@@ -110,7 +110,7 @@ const paymentRow = ({ refund, amountFen, ...payment }: Payment, say: ReportWords
   receiptNo: payment.providerTradeNo,
   requestedAt: momentOf(refund?.requestedAt),
   doneAt: momentOf(refund?.doneAt),
-  reason: refund?.cause === 'notPayable' ? say.notPayable : refund?.reason,
+  reason: refund && (refund.cause === 'requested' ? refund.reason : say[refund.cause]),
 });
 
 const settlementRow = (

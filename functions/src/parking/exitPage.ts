@@ -3,7 +3,6 @@ import { html } from 'hono/html';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import { hourMs, minuteMs } from '../../../domain/dates';
 import { refuse } from '../../../domain/errors';
-import { freshId } from '../../../domain/fields';
 import { dueAt, exitLink, waitingAt, type ParkingGate } from '../../../domain/parking';
 import { formatPlate, parsePlate, provinces, withProvince } from '../../../domain/plate';
 import { attemptOf, payForm, refusalPage, toCashier } from '../payments/pages';
@@ -13,6 +12,7 @@ import type { WebEnv } from '../shared/area';
 import { idFrom } from '../shared/ids';
 import { originOf } from '../shared/origin';
 import { languageOf, page } from '../shared/page';
+import { formOf, idIn } from '../shared/web';
 import { exitWords } from './exitWords';
 import { quoteFor } from './pay';
 import { gates, openSessionOf, sessions } from './store';
@@ -20,9 +20,6 @@ import { gates, openSessionOf, sessions } from './store';
 // Enough for a driver's typing mistakes, and too few to watch an exit for a neighbour's car.
 const lookUpsPerVisitor = [{ max: 20, perMs: hourMs }];
 const startsPerStay = [{ max: 10, perMs: hourMs }];
-
-const idIn = (c: WebContext, name: string) =>
-  freshId.safeParse(c.req.param(name)).data ?? refuse('notFound');
 
 const gateOf = async (c: WebContext) =>
   (await gates.doc(idIn(c, 'gateId')).get()).data() ?? refuse('notFound');
@@ -87,8 +84,8 @@ export const exitPage = new Hono<WebEnv>()
   .post('/exit/:gateId', async (c) => {
     const { now, setting } = c.var.context;
     const say = exitWords[languageOf(c)];
-    const form = new URLSearchParams(await c.req.text());
-    const [province, typed] = [form.get('province') ?? '', form.get('plate')?.slice(0, 40) ?? ''];
+    const form = await formOf(c);
+    const [province = '', typed = ''] = [form.province?.slice(0, 40), form.plate?.slice(0, 40)];
     const plate = parsePlate(typed) ?? parsePlate(withProvince(province, typed));
     const visitor = idFrom(idIn(c, 'gateId'), originOf(c.req.header('x-forwarded-for')));
     const gate = await gateOf(c);

@@ -2,16 +2,16 @@ import { Hono } from 'hono';
 import type { Area, WebEnv } from '../shared/area';
 import { serve } from '../shared/operations';
 import { signedRequestOf } from '../shared/web';
-import { returnPages } from './pages';
 import { erase, exportData } from './personal';
-import { checkReturn } from './reconcile';
+import { checkReturn, takeNotification } from './reconcile';
 import { refund } from './requestedRefund';
-import { settle } from './settle';
+import { returnPages } from './returnPages';
 import { sweepPayments } from './sweep';
 
 const routes = new Hono<WebEnv>().route('/', returnPages).post('/hooks/payment', async (c) => {
   const { context } = c.var;
-  await settle(context.gateways.payment.readNotification(await signedRequestOf(c)), context);
+  const trade = context.gateways.payment.readNotification(await signedRequestOf(c));
+  await takeNotification(trade, context);
   return c.body(null, 204);
 });
 

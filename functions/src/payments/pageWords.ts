@@ -6,6 +6,8 @@ const en = {
   checkAgain: 'Check again',
   receiptNo: 'Receipt no.',
   cannotPay: 'This cannot be paid now',
+  tookAnotherAmount:
+    'The payment service took another amount than was asked. Scan the code again to pay.',
   outcomes: {
     created: ['Waiting for confirmation', 'The payment service has not confirmed it yet.'],
     paid: ['Paid', 'The payment service has confirmed it. Thank you.'],
@@ -21,7 +23,12 @@ const en = {
     wrongAmount: 'The payment service reports another amount. Contact the office.',
     tooOften: 'There were too many tries. Wait a while.',
     notFound: 'There is no such payment.',
-    unexpected: 'The payment service cannot be reached. Try again in a moment.',
+    invalidInput: 'The form did not arrive whole. Open the page again.',
+    alreadySaved: 'This form has been used already. Open the page again.',
+    tooManyLines: 'There are too many bills for one payment. Pay some in the app or at the office.',
+    providerUnavailable: 'The payment service cannot be reached. Try again in a moment.',
+    notConfigured: 'Online payment is not set up. Contact the office.',
+    unexpected: 'Something went wrong. Try again in a moment.',
   },
 };
 
@@ -33,6 +40,7 @@ const zh: typeof en = {
   checkAgain: '再查一次',
   receiptNo: '收据号',
   cannotPay: '暂时无法支付',
+  tookAnotherAmount: '支付平台实扣金额与应付金额不符。如需支付，请重新扫码。',
   outcomes: {
     created: ['等待确认', '支付平台尚未确认这笔支付。'],
     paid: ['支付成功', '支付平台已确认，谢谢。'],
@@ -48,7 +56,12 @@ const zh: typeof en = {
     wrongAmount: '支付平台返回的金额不符，请联系物业。',
     tooOften: '尝试次数过多，请稍后再试。',
     notFound: '找不到这笔支付。',
-    unexpected: '暂时连不上支付平台，请稍后重试。',
+    invalidInput: '提交的内容不完整，请重新打开页面。',
+    alreadySaved: '这个页面已经提交过，请重新打开。',
+    tooManyLines: '账单太多，无法一次付清。请先在应用内或到物业前台缴一部分。',
+    providerUnavailable: '暂时连不上支付平台，请稍后重试。',
+    notConfigured: '尚未开通线上支付，请联系物业。',
+    unexpected: '出了点问题，请稍后重试。',
   },
 };
 

@@ -1,5 +1,5 @@
 import { hourMs } from '../../../domain/dates';
-import { Refusal, refuse } from '../../../domain/errors';
+import { isRefusal, refuse } from '../../../domain/errors';
 import { paymentStatuses, type Payment } from '../../../domain/payments';
 import { canMove } from '../../../domain/status';
 import type { Context } from '../shared/area';
@@ -7,6 +7,7 @@ import { retryOnConflict, writeIfUnchanged } from '../shared/conflicts';
 import { found } from '../shared/documents';
 import { db } from '../shared/firebase';
 import { nextCheckAt } from './backoff';
+import type { PaidTrade } from './gateway';
 import { settle } from './settle';
 import { payments } from './store';
 
@@ -30,17 +31,24 @@ export async function queryTrade(paymentId: string, context: Context) {
   const trade = await context.gateways.payment.query(paymentId);
   if (trade.state === 'paid') {
     if (trade.tradeNo !== paymentId) refuse('providerUnavailable');
-    await settle(trade, context);
+    await settle(trade, 'query', context);
   }
   return trade.state;
 }
+
+/** Settles a trade on the provider's notification. If that names another amount, it is asked. */
+export const takeNotification = (trade: PaidTrade, context: Context) =>
+  settle(trade, 'notification', context).catch(async (error: unknown) => {
+    if (!isRefusal(error, 'wrongAmount')) throw error;
+    if ((await queryTrade(trade.tradeNo, context)) !== 'paid') throw error;
+  });
 
 /** Settles a trade that was paid and closes one that was not. A payer in mid-payment is left be. */
 export async function concludeTrade(payment: Payment, ending: Ending, context: Context) {
   const { now, gateways } = context;
   const state = await queryTrade(payment.id, context).catch(async (error: unknown) => {
     // The office must look into this one. Left open, it would bar its items from ever being paid.
-    if (error instanceof Refusal && error.code === 'wrongAmount')
+    if (isRefusal(error, 'wrongAmount'))
       await giveUp(payment.id, 'closed', nextCheckAt(payment.createdAt, now));
     throw error;
   });

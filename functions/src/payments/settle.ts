@@ -12,24 +12,34 @@ import { payments } from './store';
 
 /**
  * The only place where anything becomes paid. Notifications and query replies both end here, any
- * number of times: the money is applied whole, once, or else refunded whole.
+ * number of times: the money is applied whole, once, or else refunded whole. A payment has only one
+ * refund, so an amount that was not asked for is taken only from a query.
  */
-export async function settle(trade: PaidTrade, context: Context) {
+export async function settle(
+  trade: PaidTrade,
+  heardBy: 'notification' | 'query',
+  context: Context,
+) {
   const { now } = context;
+  const { providerTradeNo, amountFen } = trade;
   const outcome = await db.runTransaction(async (transaction) => {
     const ref = payments.doc(trade.tradeNo);
     const payment = found(await transaction.get(ref));
-    if (trade.amountFen !== payment.amountFen) {
+    const unsettled = canMove(paymentStatuses, payment.status, 'paid');
+    const asAsked = amountFen === payment.amountFen;
+    if (!asAsked) {
       logger.error('The provider reports another amount', { paymentId: payment.id });
-      transaction.update(ref, { reportedFen: trade.amountFen });
-      return 'wrongAmount';
+      if (!unsettled || heardBy !== 'query' || amountFen < 1) {
+        transaction.update(ref, { reportedFen: amountFen });
+        return 'wrongAmount';
+      }
     }
-    if (!canMove(paymentStatuses, payment.status, 'paid')) return null;
+    if (!unsettled) return null;
 
-    const applied = await payables[payment.purpose].apply(transaction, payment, now);
-    const { providerTradeNo } = trade;
+    const applied = asAsked && (await payables[payment.purpose].apply(transaction, payment, now));
     transaction.update(ref, {
       status: 'paid',
+      amountFen,
       applied,
       cashierUrl: null,
       providerTradeNo,
@@ -37,9 +47,9 @@ export async function settle(trade: PaidTrade, context: Context) {
       paidAt: now,
       checkAt: null,
     });
-    return applied
-      ? null
-      : recordRefund(transaction, payment, { cause: 'notPayable', reason: '' }, now);
+    if (applied) return null;
+    const cause = asAsked ? 'notPayable' : 'wrongAmount';
+    return recordRefund(transaction, { ...payment, amountFen }, { cause, reason: '' }, now);
   });
   if (outcome === 'wrongAmount') refuse(outcome);
   if (outcome) await sendRefund(outcome, context);

@@ -110,7 +110,8 @@ export async function startPayment(
     ]);
     return stored.data() ?? recordIntent(attempt, payerId, await quoting, context);
   });
-  if (payment.payerId !== payerId || payment.amountFen !== attempt.shownFen) refuse('alreadySaved');
+  if (payment.payerId !== payerId || sumFen(payment.lines) !== attempt.shownFen)
+    refuse('alreadySaved');
   if (payment.status !== 'created') return { paymentId: payment.id, cashierUrl: null };
   const cashierUrl = payment.cashierUrl ?? (await openTrade(payment, context));
   return { paymentId: payment.id, cashierUrl };

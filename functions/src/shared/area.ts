@@ -6,6 +6,7 @@ import type { Setting } from './settings';
 export interface Runtime {
   gateways: Gateways;
   setting: Setting;
+  clock: () => number;
   /** For the steps that run through every area: move-out, erasure and export. */
   areas: Area[];
 }
@@ -14,6 +15,8 @@ export interface Runtime {
 export interface Context extends Runtime {
   now: number;
 }
+
+export const contextOf = (runtime: Runtime): Context => ({ ...runtime, now: runtime.clock() });
 
 export interface Call extends Context {
   operation: string;

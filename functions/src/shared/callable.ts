@@ -1,6 +1,6 @@
 import type { CallableRequest } from 'firebase-functions/https';
 import { z } from 'zod';
-import type { Call, Runtime } from './area';
+import { contextOf, type Call, type Runtime } from './area';
 import { parseInput } from './input';
 import { originOf } from './origin';
 import { toHttpsError } from './refusals';
@@ -15,11 +15,10 @@ export async function answerCall(
 ) {
   try {
     return await operations({
-      ...runtime,
+      ...contextOf(runtime),
       ...parseInput(envelope, data),
       uid: auth?.uid,
       origin: originOf(rawRequest.header('x-forwarded-for')),
-      now: Date.now(),
     });
   } catch (error) {
     throw toHttpsError(error);

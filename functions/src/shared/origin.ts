@@ -10,5 +10,5 @@ function subscriberOf(ipv6: string) {
 /** Google's front end appends the address that it saw. Earlier entries are the caller's own word. */
 export function originOf(forwardedFor: string | undefined) {
   const address = forwardedFor?.split(',').at(-1)?.trim() ?? 'direct';
-  return isIPv6(address) && !address.includes('.') ? subscriberOf(address) : address;
+  return isIPv6(address) && !/[.%]/.test(address) ? subscriberOf(address) : address;
 }

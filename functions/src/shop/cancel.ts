@@ -23,7 +23,9 @@ async function paidAfterAll({ attemptId }: Order, context: Context) {
   const payment = found(await payments.doc(attemptId).get());
   if (payment.status !== 'created') return false;
   try {
-    return (await concludeTrade(payment, 'closed', context)) === 'paid';
+    const state = await concludeTrade(payment, 'closed', context);
+    // Another amount than the order's goes back, and pays for nothing.
+    return state === 'paid' && found(await payments.doc(attemptId).get()).applied;
   } catch (error) {
     // A provider that is down must not hold the stock. Money that shows up later is refunded.
     if (error instanceof Refusal) return false;

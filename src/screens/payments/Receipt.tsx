@@ -37,7 +37,8 @@ export function Receipt({ payment }: { payment: Payment }) {
           [t('payments.fields.receiptNo'), payment.providerTradeNo],
           [
             t('payments.fields.refundReason'),
-            refund?.cause === 'notPayable' ? t('payments.notPayable') : refund?.reason,
+            refund &&
+              (refund.cause === 'requested' ? refund.reason : t(`payments.${refund.cause}`)),
           ],
           [t('payments.fields.refunded'), refund?.doneAt && formatFullMoment(refund.doneAt)],
         ]}
