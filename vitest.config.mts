@@ -3,6 +3,11 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     silent: 'passed-only',
+    // The simulated month would log one of these for each call.
+    onConsoleLog: (log) =>
+      !/callable-request-verification|Failed to validate auth token|simulation cut this call off/.test(
+        log,
+      ),
     projects: [
       {
         test: {

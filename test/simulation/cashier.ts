@@ -14,6 +14,9 @@ const providerFaults = [
 const cashierLifeMs = paymentLifeMs + 5 * minuteMs;
 
 async function pay({ server, clock }, dice, tradeNo) {
+  const trade = await provider.trade(tradeNo);
+  if (trade.state === 'unpaid' && dice.percent(4))
+    await provider.alter(tradeNo, { amountFen: trade.amountFen + 1 });
   const { paid } = await provider.pay(tradeNo, { times: 0 });
   if (!paid || server.happens(20, 'notification dropped')) return;
 

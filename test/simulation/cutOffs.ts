@@ -1,6 +1,12 @@
 import '../support/stack';
 import { AsyncLocalStorage } from 'node:async_hooks';
-import { BulkWriter, Firestore, Transaction, WriteBatch } from 'firebase-admin/firestore';
+import {
+  BulkWriter,
+  Firestore,
+  GrpcStatus,
+  Transaction,
+  WriteBatch,
+} from 'firebase-admin/firestore';
 import { newQueues } from './turns';
 
 const calls = new AsyncLocalStorage();
@@ -33,6 +39,13 @@ export async function runUntil(stopsNow, work) {
 
 const committing = (write, ...given) => stoppable('a commit', () => write(...given));
 
+/** The emulator has words of its own for a transaction that lost its locks. */
+function asInProduction(error) {
+  throw /invalid or closed/.test(error.details)
+    ? Object.assign(error, { code: GrpcStatus.ABORTED })
+    : error;
+}
+
 /**
  * The emulator breaks a deadlock only by timing out, so a few twins can block each other for a
  * minute. Transactions that begin with the same document therefore take turns.
@@ -47,7 +60,9 @@ async function transacting(run, update, options) {
     const updated = await update(transaction);
     mayStop('before a commit');
     return updated;
-  }, options).finally(() => turn?.then((endTurn) => endTurn()));
+  }, options)
+    .catch(asInProduction)
+    .finally(() => turn?.then((endTurn) => endTurn()));
   mayStop('after a commit');
   return result;
 }

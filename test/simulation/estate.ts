@@ -2,14 +2,17 @@ import '../support/stack';
 import pMap from 'p-map';
 import { performAs } from '../../dev/perform';
 import { noAccess, withHome } from '../../domain/access';
+import { privacyVersion } from '../../domain/accounts';
 import { addDays, dayOf } from '../../domain/dates';
 import { membershipIdOf } from '../../domain/households';
 import { defaultTariff } from '../../domain/parking';
-import { accessOf } from '../../functions/src/accounts/store';
+import { accessOf, users } from '../../functions/src/accounts/store';
 import { register } from '../../functions/src/households/register';
 import { householdIdOf, memberships } from '../../functions/src/households/store';
-import { db } from '../../functions/src/shared/firebase';
+import { inChunks } from '../../functions/src/shared/chunks';
+import { auth, db } from '../../functions/src/shared/firebase';
 import { randomId } from '../../functions/src/shared/ids';
+import { savedPlan } from '../support/billing';
 import { billInput } from '../support/bills';
 import { newEstate } from '../support/estate';
 import { newPlate } from '../support/parking';
@@ -20,9 +23,18 @@ import { voteInput } from '../support/votes';
 const times = (length, make) => Array.from({ length }, (_, index) => make(index));
 const each = (all, work) => pMap(all, work, { concurrency: 20 });
 
+const profile = {
+  nickname: 'Resident',
+  avatarId: null,
+  privacyVersion,
+  privacyAcceptedAt: 0,
+  createdAt: 0,
+};
+
 /** Two residents to a flat, all stored in one commit, since signing them up would take longest. */
 async function addHomes(estateId, count) {
   const batch = db.batch();
+  const identities = [];
   const homes = times(count, (index) => {
     const address = { building: String(1 + (index % 4)), unit: String(101 + index) };
     const home = { estateId, householdId: householdIdOf(estateId, address), ...address };
@@ -30,8 +42,11 @@ async function addHomes(estateId, count) {
     for (const userId of userIds) {
       const id = membershipIdOf(home.householdId, userId);
       const owned = { ...home, relation: 'owner' };
-      const applicant = { id, userId, applicantName: 'Resident', phone: newPhone(), createdAt: 0 };
+      const phone = newPhone();
+      const applicant = { id, userId, applicantName: 'Resident', phone, createdAt: 0 };
+      identities.push({ uid: userId, phoneNumber: phone });
       batch
+        .create(users.doc(userId), { ...profile, id: userId, phone })
         .create(accessOf(userId), withHome(noAccess, { ...owned, since: 0, historyFrom: 0 }))
         .create(memberships.doc(id), { ...owned, ...applicant, status: 'active', ended: null });
     }
@@ -39,6 +54,7 @@ async function addHomes(estateId, count) {
   });
   register(batch, estateId, homes);
   await batch.commit();
+  for (const some of inChunks(identities, 1000)) await auth.importUsers(some);
   return homes;
 }
 
@@ -47,6 +63,7 @@ async function addCarPark(estateId, office, homes, now) {
   const cars = times(homes.length / 2, (index) => ({
     plate: newPlate(),
     home: index % 3 === 0 ? homes[index] : null,
+    ownerId: index % 3 === 0 ? homes[index].userIds[0] : null,
     inside: false,
     restsUntil: 0,
   }));
@@ -88,11 +105,13 @@ export async function foundSimulatedEstate({ households, voteTerms, now }) {
   const office = manager.at(now);
   const homes = await addHomes(estateId, households);
   const dueDate = addDays(dayOf(now), 10);
-  const [carPark, shops, votes] = await Promise.all([
+  const [carPark, shops, votes, plans] = await Promise.all([
     addCarPark(estateId, office, homes, now),
     Promise.all(times(3, () => addShop(estate))),
     each(voteTerms, (terms) => addVote(estate, office, terms, now)),
+    each(['1', '2'], (building) => savedPlan(estate, { basis: 'fixed', buildings: [building] })),
     each(homes, (home) => office('bills', 'issue', billInput(home, 23_456, { dueDate }))),
   ]);
-  return { estateId, managerId: manager.uid, homes, shops, votes, ...carPark };
+  const planIds = plans.map(({ planId }) => planId);
+  return { estateId, managerId: manager.uid, homes, shops, votes, planIds, ...carPark };
 }

@@ -4,6 +4,8 @@ import { addMonths, dayMs, hourMs, minuteMs, secondMs, startOf } from '../../dom
 import { newClock } from './clock';
 import { withStoppableWrites } from './cutOffs';
 import { diceFor } from './dice';
+import accounts from './errands/accounts';
+import billRuns from './errands/billRuns';
 import bills from './errands/bills';
 import households from './errands/households';
 import parking from './errands/parking';
@@ -24,14 +26,16 @@ const jobNames = [
   'completeOrders',
   'expireOrders',
   'finishDepartures',
+  'finishErasures',
   'followMerchants',
   'markOverdue',
+  'resumeBillRuns',
   'sweepPayments',
 ];
 
-const errands = [bills, households, parking, shop, votes]
+const errands = [accounts, billRuns, bills, households, parking, shop, votes]
   .flat()
-  .flatMap(([percent, errand]) => Array(percent).fill(errand));
+  .flatMap(([share, errand]) => Array(share).fill(errand));
 
 /** Errands crowd into a few evenings, since only those within minutes of each other can collide. */
 function timesOf(operations) {
@@ -66,7 +70,16 @@ export async function simulateMonth({ operations, seed }) {
   const { estateId, managerId } = estate;
   const office = (area, operation, input, options?) =>
     server.call(managerId, area, operation, { estateId, ...input }, options);
-  const world = { ...estate, period, clock, server, office, orders: [], paymentIds: [] };
+  const world = {
+    ...estate,
+    period,
+    clock,
+    server,
+    office,
+    orders: [],
+    paymentIds: [],
+    leavers: new Set(),
+  };
 
   times.forEach((time, index) => {
     const dice = diceFor(seed, index);
@@ -76,7 +89,7 @@ export async function simulateMonth({ operations, seed }) {
   });
   const errors = await withStoppableWrites(clock.runOut);
 
-  for (const now of [monthEnd, monthEnd + 7 * dayMs]) {
+  for (const now of [monthEnd, monthEnd + dayMs, monthEnd + 7 * dayMs]) {
     for (const name of jobNames) await runJob(name, now);
   }
   return { ...world, errors };
