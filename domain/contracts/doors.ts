@@ -51,7 +51,7 @@ export const passFields = z.object({
   uses: wholeNumber(1, passLimits.uses, 'badPassUses'),
 });
 
-export const doorReason = text(doorLimits.reason);
+const doorReason = text(doorLimits.reason);
 
 /** Whatever a QR held. The longest that one can hold is 7,089 digits. */
 export const scannedCode = z.string().max(7089, because('passUnknown'));

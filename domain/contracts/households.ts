@@ -34,7 +34,7 @@ export type HouseholdRefusal =
   | 'lastManager'
   | 'teamFull';
 
-export const typedBuilding = typed(parseBuilding, 'badBuilding');
+const typedBuilding = typed(parseBuilding, 'badBuilding');
 export const address = z.object({ building: typedBuilding, unit: typed(parseUnit, 'badUnit') });
 export const endReason = optionalText(200);
 

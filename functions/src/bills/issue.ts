@@ -1,6 +1,4 @@
-import { isDeepStrictEqual } from 'node:util';
 import { bookingMonth, openState, type Bill } from '../../../domain/bills';
-import { refuse } from '../../../domain/errors';
 import type { Household } from '../../../domain/households';
 import { sumFen } from '../../../domain/money';
 import { households } from '../households/store';
@@ -9,6 +7,7 @@ import { isConflict } from '../shared/conflicts';
 import { foundIn, type Writer } from '../shared/documents';
 import { db } from '../shared/firebase';
 import type { Handlers } from '../shared/operations';
+import { refuseIfEdited } from '../shared/repeats';
 import { enterArrears } from './arrears';
 import { bills } from './store';
 
@@ -60,7 +59,6 @@ export const issue: Handlers<'bills'>['issue'] = async (input, { now, audit }) =
   } catch (error) {
     const stored = isConflict(error) && (await bills.doc(billId).get()).data();
     if (!stored) throw error;
-    // A repeat is harmless, but a repeat with edits must not pass for saved.
-    if (!isDeepStrictEqual({ ...stored, ...terms, householdId }, stored)) refuse('alreadySaved');
+    refuseIfEdited(stored, { ...terms, householdId });
   }
 };

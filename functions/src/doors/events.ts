@@ -1,9 +1,9 @@
-import { FieldPath, FieldValue } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 import { doorRecordLifeMs, withoutName, type RevealedPerson } from '../../../domain/doors';
 import { refuse } from '../../../domain/errors';
 import { users } from '../accounts/store';
 import { memberships } from '../households/store';
-import { docsOf, foundIn } from '../shared/documents';
+import { docsOf, foundIn, logPage } from '../shared/documents';
 import { db } from '../shared/firebase';
 import type { Handlers } from '../shared/operations';
 import { doorEvents } from './store';
@@ -17,16 +17,9 @@ export const listEvents: Doors['listEvents'] = async ({ estateId, doorId, after 
   if (after && after.at < keptFrom) return { events: [], hasMore: false };
 
   const ofEstate = doorEvents.where('estateId', '==', estateId);
-  const newestFirst = (doorId ? ofEstate.where('doorId', '==', doorId) : ofEstate)
-    .where('at', '>=', keptFrom)
-    .orderBy('at', 'desc')
-    .orderBy(FieldPath.documentId(), 'desc')
-    .limit(pageSize + 1);
-  const page = await (after ? newestFirst.startAfter(after.at, after.id) : newestFirst).get();
-  return {
-    events: docsOf(page).slice(0, pageSize).map(withoutName),
-    hasMore: page.size > pageSize,
-  };
+  const ofDoor = doorId ? ofEstate.where('doorId', '==', doorId) : ofEstate;
+  const { entries, hasMore } = await logPage(ofDoor.where('at', '>=', keptFrom), pageSize, after);
+  return { events: entries.map(withoutName), hasMore };
 };
 
 /** Someone as the office knew them at the time. A guard who lives elsewhere has only a nickname. */

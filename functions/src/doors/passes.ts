@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { homeIn, noAccess } from '../../../domain/access';
 import { dayMs, hourMs } from '../../../domain/dates';
 import { opensFor } from '../../../domain/doors';
@@ -11,6 +10,7 @@ import { found } from '../shared/documents';
 import { db } from '../shared/firebase';
 import { randomId } from '../shared/ids';
 import type { Handlers } from '../shared/operations';
+import { refuseIfEdited } from '../shared/repeats';
 import { doorsAmong, passes } from './store';
 
 type Doors = Handlers<'doors'>;
@@ -35,10 +35,7 @@ export const issuePass: Doors['issuePass'] = (input, { uid, access, now }) =>
       doorsAmong(estateId, doorIds),
       checkAllowance(`passes-${householdId}`, passesPerHousehold, now),
     ]);
-    if (stored.exists) {
-      // A repeat is harmless, but a repeat with edits must not pass for saved.
-      return isDeepStrictEqual(termsOf(found(stored)), input) ? undefined : refuse('alreadySaved');
-    }
+    if (stored.exists) return refuseIfEdited(termsOf(found(stored)), input);
     if (chosen.filter((door) => opensFor(door, [building])).length < doorIds.length)
       refuse('doorNotYours', { field: 'doorIds' });
 

@@ -19,7 +19,7 @@ import type { Caller, Handlers } from '../shared/operations';
 type Households = Handlers<'households'>;
 
 // `access` is the only record of a duty, so the list cannot disagree with what people may do.
-const staffOf = (estateId: string, among: readonly Duty[] = duties) =>
+export const staffOf = (estateId: string, among: readonly Duty[] = duties) =>
   accesses.where(new FieldPath('estates', estateId, 'duty'), 'in', among).get();
 
 /** An estate is never left without a manager, not even by a deleted account. */

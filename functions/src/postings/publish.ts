@@ -1,21 +1,16 @@
-import { isDeepStrictEqual } from 'node:util';
 import { hourMs } from '../../../domain/dates';
 import { refuse } from '../../../domain/errors';
-import { barToCorrecting, type Posting } from '../../../domain/postings';
+import { barToCorrecting } from '../../../domain/postings';
 import type { Vote, VoteResult } from '../../../domain/votes';
 import { claimFiles } from '../files/attach';
 import { spendAllowance } from '../shared/allowances';
 import { foundIn, type Writer } from '../shared/documents';
 import { db } from '../shared/firebase';
 import type { Handlers } from '../shared/operations';
+import { refuseIfEdited } from '../shared/repeats';
 import { postings } from './store';
 
 const postingsPerPerson = [{ max: 60, perMs: hourMs }];
-
-function saysTheSame(stored: Posting, content: Partial<Posting>, fileIds: string[]) {
-  const storedIds = stored.attachments.map(({ id }) => id);
-  return isDeepStrictEqual([{ ...stored, ...content }, fileIds], [stored, storedIds]);
-}
 
 export const publish: Handlers<'postings'>['publish'] = async (input, { uid, now, audit }) => {
   const { postingId: id, fileIds, ...content } = input;
@@ -24,7 +19,10 @@ export const publish: Handlers<'postings'>['publish'] = async (input, { uid, now
 
   await db.runTransaction(async (transaction) => {
     const stored = (await transaction.get(postings.doc(id))).data();
-    if (stored) return saysTheSame(stored, content, fileIds) || refuse('alreadySaved');
+    if (stored) {
+      const saved = { ...stored, fileIds: stored.attachments.map((file) => file.id) };
+      return refuseIfEdited(saved, { ...content, fileIds });
+    }
 
     const [{ files, keep }, original] = await Promise.all([
       claimFiles(transaction, fileIds, { uid, purpose: 'posting' }),

@@ -1,11 +1,12 @@
-import type {
-  CollectionReference,
-  DocumentData,
-  DocumentReference,
-  DocumentSnapshot,
-  Query,
-  QuerySnapshot,
-  Transaction,
+import {
+  FieldPath,
+  type CollectionReference,
+  type DocumentData,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Query,
+  type QuerySnapshot,
+  type Transaction,
 } from 'firebase-admin/firestore';
 import { refuse } from '../../../domain/errors';
 import { db } from './firebase';
@@ -41,6 +42,22 @@ export async function* pagesOf<Doc extends DocumentData>(query: Query<Doc, Doc>,
     if (page.size < size) return;
     page = await query.startAfter(page.docs.at(-1)).limit(size).get();
   }
+}
+
+/** One page of a log, newest first, from behind the last entry of the page before. */
+export async function logPage<Entry extends { id: string; at: number }>(
+  log: Query<Entry, Entry>,
+  size: number,
+  after?: Pick<Entry, 'id' | 'at'> | null,
+) {
+  const newestFirst = log
+    .orderBy('at', 'desc')
+    .orderBy(FieldPath.documentId(), 'desc')
+    .limit(size + 1);
+  const read = docsOf(
+    await (after ? newestFirst.startAfter(after.at, after.id) : newestFirst).get(),
+  );
+  return { entries: read.slice(0, size), hasMore: read.length > size };
 }
 
 /** A few fields of every document that a query finds. They must include any that it is ordered by. */

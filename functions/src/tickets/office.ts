@@ -1,9 +1,10 @@
-import { FieldPath, type DocumentSnapshot, type WriteBatch } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 import { hasRole, noAccess } from '../../../domain/access';
 import { refuse } from '../../../domain/errors';
 import type { Ticket, TicketNotice } from '../../../domain/tickets';
 import { accessOf, users } from '../accounts/store';
 import { households } from '../households/store';
+import { staffOf } from '../households/team';
 import { raiseNotice } from '../notices/raise';
 import { writeIfUnchanged } from '../shared/conflicts';
 import { found, foundIn, snapshotsOf } from '../shared/documents';
@@ -12,8 +13,6 @@ import { tickets } from './store';
 import { addMessage, closeTicket, commitChange, createTicket, readTicketWith } from './thread';
 
 type Tickets = Handlers<'tickets'>;
-
-const maxColleagues = 200;
 
 const authorOf = ({ uid, now }: Caller) => ({ uid, now, side: 'office' as const });
 const within = (estateId: string) => (snapshot: DocumentSnapshot<Ticket>) =>
@@ -78,11 +77,8 @@ export const assign: Tickets['assign'] = async (
   });
 };
 
-export const colleagues: Tickets['colleagues'] = async ({ estateId }, { uid }) => {
-  const office = await accessOf(uid)
-    .parent.where(new FieldPath('estates', estateId, 'duty'), 'in', ['clerk', 'manager'])
-    .limit(maxColleagues)
-    .get();
+export const colleagues: Tickets['colleagues'] = async ({ estateId }) => {
+  const office = await staffOf(estateId, ['clerk', 'manager']);
   const profiles = await snapshotsOf(
     users,
     office.docs.map(({ id }) => id),

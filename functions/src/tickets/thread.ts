@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { DocumentReference, DocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 import type { Contracts } from '../../../domain/contracts';
 import type { ParsedInputOf } from '../../../domain/contracts/operation';
@@ -17,6 +16,7 @@ import { retryOnConflict, writeIfUnchanged } from '../shared/conflicts';
 import { found } from '../shared/documents';
 import { db } from '../shared/firebase';
 import { randomId } from '../shared/ids';
+import { refuseIfEdited } from '../shared/repeats';
 import { ticketMessages, tickets } from './store';
 
 // What the household and the office both do to a ticket. Each step adds its writes to a batch and
@@ -48,11 +48,9 @@ export async function createTicket(
   const asked = { householdId, category, text, authorId: uid };
   const earlier = snapshot.data();
   if (earlier) {
-    // A repeat with edits must not pass for saved.
     const saved = { ...earlier, photoIds: earlier.photos.map(({ id }) => id) };
-    return isDeepStrictEqual({ ...saved, ...asked, photoIds }, saved)
-      ? null
-      : refuse('alreadySaved');
+    refuseIfEdited(saved, { ...asked, photoIds });
+    return null;
   }
   const { files, keep } = await claimFilesInBatch(photoIds, { uid, purpose: 'ticket' });
   const ticket: Ticket = {
@@ -108,7 +106,8 @@ export async function addMessage(
   const ticket = admit(snapshot);
   const earlier = sent.data();
   if (earlier) {
-    return earlier.ticketId === ticketId && earlier.text === text ? null : refuse('alreadySaved');
+    refuseIfEdited(earlier, { ticketId, text });
+    return null;
   }
   if (ticket.status === 'closed') refuse('ticketClosed');
   const change = afterMessage(ticket, author.side, author.now);
