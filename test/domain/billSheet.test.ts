@@ -24,6 +24,12 @@ test('a list of arrears is billed by what is still owed', async () => {
   expect(rows).toMatchObject([{ amountFen: 12_000 }]);
 });
 
+test('a row of units below the headings is passed over, unless its money is not yuan', async () => {
+  const withUnits = (currency) => read('楼栋,房号,金额', `,,${currency}`, '1,101,8');
+  expect(await withUnits('（元）')).toMatchObject({ rows: [{ amountFen: 800 }], problems: [] });
+  expect((await withUnits('$')).problems).toContainEqual(expect.objectContaining({ value: '$' }));
+});
+
 test('each problem is named by its row', async () => {
   const { problems } = await read(
     'Building,Unit,Amount,Title,Period',

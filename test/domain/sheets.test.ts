@@ -285,6 +285,14 @@ test.each([
   await expect(readRoster(bytes)).rejects.toMatchObject({ code });
 });
 
+test('a workbook with too many texts to search for its headings is refused', async () => {
+  const words = Array(200).fill('word');
+  const tabs = [...'abcdefghijk'].map((name) => tab(name, words, ...Array(49).fill(words)));
+  await expect(readRoster(await writeSheet(...tabs))).rejects.toMatchObject({
+    code: 'sheetUnpacksTooLarge',
+  });
+}, 60_000);
+
 test('sheets that arrive together are unpacked one at a time', async () => {
   const ended = [];
   await Promise.all(

@@ -260,15 +260,14 @@ describe.each(endpoints.map(named))('%s', (endpoint) => {
     });
 
     test('the deployed function refuses a body of any type that is not what it takes', async () => {
-      const sent = await Promise.all(
-        contentTypes.map(async (type) => {
-          const headers = { ...request.headers, 'content-type': type };
-          const [path, init] = requestFor(endpoint, { ...request, headers, body: '{"a":1}' });
-          const response = await fetch(local.serverUrl + path, init);
-          return { type, status: response.status, text: await response.text(), written: [] };
-        }),
-      );
-      for (const reply of sent) expectRefused(reply, reply.type);
+      for (const type of contentTypes) {
+        const headers = { ...request.headers, 'content-type': type };
+        const [path, init] = requestFor(endpoint, { ...request, headers, body: '{"a":1}' });
+        const response = await fetch(local.serverUrl + path, init);
+        const reply = { status: response.status, text: await response.text() };
+        expectInWords(reply, type);
+        expect(reply.status, type).toBeGreaterThanOrEqual(400);
+      }
     });
   }
 

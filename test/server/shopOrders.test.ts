@@ -171,6 +171,16 @@ describe('an unpaid order', () => {
     expect(await stockOf(product)).toBe(10);
   });
 
+  test('can be cancelled after the provider took another amount, which goes back', async () => {
+    const order = await placeOrder(buyer, product);
+    await buyer.at()('shop', 'payOrder', order);
+    await provider.alter(order.paymentId, { amountFen: 7 });
+    await provider.pay(order.paymentId, { times: 0 });
+    expect(await tries(buyer, 'cancelOrder', order)).toBe('ok');
+    expect(await provider.refundsOf(order.paymentId)).toEqual([7]);
+    expect(await stockOf(product)).toBe(10);
+  });
+
   test('cannot be underpaid, shipped, received or refunded', async () => {
     const order = { ...(await placeOrder(buyer, product)), cause: 'outOfStock' };
     expect(await tries(buyer, 'payOrder', { ...order, shownFen: 1 })).toBe('totalChanged');
