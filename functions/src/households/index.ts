@@ -5,8 +5,9 @@ import { readAuditLog } from './auditLog';
 import { finishDepartures } from './departures';
 import { decline, leave, moveOut, removeMember } from './endings';
 import { editEstate } from './estates';
+import { housemates } from './housemates';
 import { join } from './join';
-import { endMemberships, exportData, housemates } from './people';
+import { erase, exportData } from './personalData';
 import { add, renewInvite, rotatePayQr } from './register';
 import { editRoster, rosterTemplate } from './roster';
 import { importRoster, previewRoster } from './rosterImport';
@@ -41,6 +42,6 @@ export const households: Area = {
     auditLog: readAuditLog,
   }),
   jobs: { finishDepartures: { schedule: 'every 5 minutes', run: finishDepartures } },
-  erase: endMemberships,
+  erase,
   exportData,
 };

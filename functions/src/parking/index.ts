@@ -8,8 +8,8 @@ import { exitPage } from './exitPage';
 import * as guard from './guard';
 import { forgetParking, releaseUnseenCars } from './jobs';
 import { pay } from './pay';
-import { depart, erase, exportData } from './people';
 import { endPermit, grantPermit } from './permits';
+import { depart, erase, exportData } from './personalData';
 import {
   addVehicle,
   approveVehicle,

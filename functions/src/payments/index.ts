@@ -2,7 +2,7 @@ import { Hono } from 'hono';
 import type { Area, WebEnv } from '../shared/area';
 import { serve } from '../shared/operations';
 import { signedRequestOf } from '../shared/web';
-import { erase, exportData } from './personal';
+import { erase, exportData } from './personalData';
 import { checkReturn, takeNotification } from './reconcile';
 import { refund } from './requestedRefund';
 import { returnPages } from './returnPages';

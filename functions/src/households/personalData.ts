@@ -1,31 +1,15 @@
-import { maxMembers } from '../../../domain/households';
-import { accessOf, users } from '../accounts/store';
+import { accessOf } from '../accounts/store';
 import type { Context } from '../shared/area';
 import { docsOf, existingOf } from '../shared/documents';
 import { db } from '../shared/firebase';
-import type { Handlers } from '../shared/operations';
 import { commitEnding } from './endings';
-import { memberships, peopleOf, roster } from './store';
+import { memberships, roster } from './store';
 
 const membershipsOf = async (uid: string) =>
   docsOf(await memberships.where('userId', '==', uid).get());
 
-export const housemates: Handlers<'households'>['housemates'] = async ({ householdId }) => {
-  const members = docsOf(await peopleOf(householdId).limit(maxMembers).get())
-    .filter(({ status }) => status === 'active')
-    .sort((a, b) => a.createdAt - b.createdAt);
-  const profiles = await existingOf(
-    users,
-    members.map(({ userId }) => userId),
-  );
-  return members.flatMap(({ userId: id, relation }) => {
-    const user = profiles.get(id)?.data();
-    return user ? [{ id, nickname: user.nickname, avatarId: user.avatarId, relation }] : [];
-  });
-};
-
-/** For a deleted account. Its duties went with `access/{uid}`, which is their only record. */
-export async function endMemberships(uid: string, context: Context) {
+/** Ends a deleted account's memberships. Its duties went with `access/{uid}`, which is their only record. */
+export async function erase(uid: string, context: Context) {
   for (const membership of await membershipsOf(uid)) {
     await commitEnding(db.batch().delete(memberships.doc(membership.id)), membership, context);
   }
