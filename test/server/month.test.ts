@@ -163,11 +163,13 @@ describe(`after a month of ${operations} operations with seed ${seed}`, () => {
   });
 
   test("the overview's sums equal the bills, the payments and the receipts", async () => {
+    // A bill may be due before the month, and a run that was cut off may end after it.
+    const months = [-1, 0, 1].map((offset) => addMonths(month.period, offset));
     async function sumWhere(...filter) {
       const counted = bills
         .where('estateId', '==', month.estateId)
         .where(...filter)
-        .where('bookedIn', 'in', [addMonths(month.period, -1), month.period]);
+        .where('bookedIn', 'in', months);
       return (await counted.aggregate({ fen: AggregateField.sum('totalFen') }).get()).data().fen;
     }
     const [issued, receipts, arrears] = await Promise.all(
