@@ -3,9 +3,11 @@ import type { Language } from '../../domain/fields';
 import { accounts } from './accounts';
 import { alerts } from './alerts';
 import { auditLog } from './auditLog';
+import { barrier } from './barrier';
 import { billRuns } from './billRuns';
 import { bills } from './bills';
 import { books } from './books';
+import { carPark } from './carPark';
 import { chat } from './chat';
 import { common } from './common';
 import { consoleStrings } from './console';
@@ -14,26 +16,31 @@ import { doors } from './doors';
 import { files } from './files';
 import { home } from './home';
 import { households } from './households';
+import { merchants } from './merchants';
 import { notices } from './notices';
 import { parking } from './parking';
 import { payments } from './payments';
 import { postings } from './postings';
 import { privacy } from './privacy';
 import { roster } from './roster';
+import { selling } from './selling';
 import { sheets } from './sheets';
 import { shop } from './shop';
 import { slips } from './slips';
 import { team } from './team';
 import { tickets } from './tickets';
+import { vehicles } from './vehicles';
 import { votes } from './votes';
 
 const areas = {
   accounts,
   alerts,
   auditLog,
+  barrier,
   billRuns,
   bills,
   books,
+  carPark,
   chat,
   common,
   console: consoleStrings,
@@ -42,17 +49,20 @@ const areas = {
   files,
   home,
   households,
+  merchants,
   notices,
   parking,
   payments,
   postings,
   privacy,
   roster,
+  selling,
   sheets,
   shop,
   slips,
   team,
   tickets,
+  vehicles,
   votes,
 };
 

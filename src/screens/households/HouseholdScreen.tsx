@@ -10,7 +10,7 @@ import { formatAddress } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { householdById, inviteOf, membersOf } from '../../services/households';
 import { HouseholdBills } from '../bills/HouseholdBills';
-import { HouseholdVehicles } from '../parking/HouseholdVehicles';
+import { HouseholdVehicles } from '../parking/vehicles/HouseholdVehicles';
 import { HouseholdTickets } from '../tickets/HouseholdTickets';
 import { InvitePanel } from './InvitePanel';
 import { MemberRow } from './MemberRow';

@@ -8,9 +8,9 @@ import { Row } from '../../components/Row';
 import { useWorkplace } from '../../context/place';
 import { useLive } from '../../hooks/useLive';
 import { gatesIn } from '../../services/parking';
-import { ExitLane } from './ExitLane';
-import { PassageSheet } from './PassageSheet';
-import { PlateFinder } from './PlateFinder';
+import { ExitLane } from './barrier/ExitLane';
+import { PassageSheet } from './barrier/PassageSheet';
+import { PlateFinder } from './barrier/PlateFinder';
 
 /** The barrier's work, for any member of staff: held cars, finding a plate, and missed passages. */
 export function GuardParking() {
@@ -20,7 +20,7 @@ export function GuardParking() {
 
   return (
     <View className="gap-3">
-      <SectionTitle>{t('parking.guard.exits')}</SectionTitle>
+      <SectionTitle>{t('barrier.exits')}</SectionTitle>
       <Loaded live={gates} rows={1}>
         {(list) =>
           list.length ? (
@@ -29,18 +29,18 @@ export function GuardParking() {
             <Row
               icon="traffic"
               tone="muted"
-              title={t('parking.guard.noGates')}
-              detail={t('parking.guard.noGatesBody')}
+              title={t('barrier.noGates')}
+              detail={t('barrier.noGatesBody')}
             />
           )
         }
       </Loaded>
-      <SectionTitle>{t('parking.guard.find')}</SectionTitle>
+      <SectionTitle>{t('barrier.find')}</SectionTitle>
       <PlateFinder />
       <Button
         kind="soft"
         icon="edit-note"
-        label={t('parking.guard.record')}
+        label={t('barrier.record')}
         onPress={() => setRecording(true)}
       />
       {recording && <PassageSheet onClose={() => setRecording(false)} />}

@@ -7,7 +7,7 @@ import { useNow } from '../../hooks/useNow';
 import { formatMoment } from '../../i18n/format';
 import { estateSessions } from '../../services/parking';
 import { lengthText, ownerText, sessionRow, staffSessionRow } from './sessionRow';
-import { SessionSheet } from './SessionSheet';
+import { SessionSheet } from './barrier/SessionSheet';
 import { useChosen } from './useChosen';
 import { usePlateFilter } from './usePlateFilter';
 import { plateText } from './wording';

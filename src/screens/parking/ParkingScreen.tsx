@@ -10,7 +10,7 @@ import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { pastSessions, unsettledSessions } from '../../services/parking';
 import { CurrentStay } from './CurrentStay';
-import { MyVehicles } from './MyVehicles';
+import { MyVehicles } from './vehicles/MyVehicles';
 import { feeTickMs } from './PayButton';
 import { sessionRow } from './sessionRow';
 import { SpacesPanel } from './SpacesPanel';

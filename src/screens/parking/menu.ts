@@ -6,7 +6,7 @@ export const parkingMenu: MenuEntry[] = [
     route: 'OfficeVehicles',
     group: 'gates',
     icon: 'directions-car',
-    label: 'parking.vehicles.title',
+    label: 'vehicles.title',
     needs: 'office',
     badge: pendingVehicleCount,
   },
@@ -21,7 +21,7 @@ export const parkingMenu: MenuEntry[] = [
     route: 'CarPark',
     group: 'gates',
     icon: 'tune',
-    label: 'parking.carPark.title',
+    label: 'carPark.title',
     needs: 'office',
   },
 ];

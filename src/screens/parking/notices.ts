@@ -20,7 +20,7 @@ export const parkingNotices: NoticeWording<ParkingNotice> = {
   vehicleApproved: ({ plate }) => ({
     icon: 'directions-car',
     tone: 'good',
-    title: t('parking.vehicles.approved', { plate: formatPlate(plate) }),
+    title: t('vehicles.approved', { plate: formatPlate(plate) }),
     body: t('parking.notices.approvedBody'),
     link: link(),
   }),

@@ -1,7 +1,7 @@
 import type { RouteTable } from '../../navigation/routeTable';
-import { CarParkScreen } from './CarParkScreen';
+import { CarParkScreen } from './barrier/CarParkScreen';
 import { OfficeSessionsScreen } from './OfficeSessionsScreen';
-import { OfficeVehiclesScreen } from './OfficeVehiclesScreen';
+import { OfficeVehiclesScreen } from './vehicles/OfficeVehiclesScreen';
 import { ParkingScreen } from './ParkingScreen';
 import { ParkingSessionScreen } from './ParkingSessionScreen';
 

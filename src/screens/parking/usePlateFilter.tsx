@@ -29,7 +29,7 @@ export function usePlateFilter<Status extends string>(
       <>
         <SearchBox
           label={t('parking.plate.search')}
-          placeholder={t('parking.guard.find')}
+          placeholder={t('barrier.find')}
           autoCapitalize="characters"
           value={typed}
           onChangeText={setTyped}

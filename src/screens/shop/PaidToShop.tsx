@@ -17,7 +17,7 @@ export function PaidToShop({ payment: { estateId, payee, payerId, lines } }: { p
       icon="storefront"
       tone="warning"
       title={useShopName({ estateId, merchantId })}
-      detail={t(mine ? 'shop.order.open' : 'shop.merchants.open')}
+      detail={t(mine ? 'shop.order.open' : 'merchants.open')}
       onPress={() =>
         mine
           ? navigation.navigate('Order', { orderId }, { pop: true })

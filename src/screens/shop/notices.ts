@@ -43,8 +43,8 @@ export const shopNotices: NoticeWording<ShopNotice> = {
     icon: 'gavel',
     tone: 'bad',
     title: t('shop.notices.takenDown', { name }),
-    body: t('shop.products.takenDownBecause', { reason }),
-    link: { path: `/merchant/products/${productId}`, label: t('shop.products.edit') },
+    body: t('selling.products.takenDownBecause', { reason }),
+    link: { path: `/merchant/products/${productId}`, label: t('selling.products.edit') },
   }),
   merchantRole: ({ active }) => ({
     icon: 'storefront',

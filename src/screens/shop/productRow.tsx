@@ -17,9 +17,9 @@ export function scarcityTag({ stock }: Product): TagProps | null {
 }
 
 function listingTag(product: Product): TagProps {
-  if (product.takenDown) return { label: t('shop.products.takenDown'), tone: 'bad' };
-  if (!product.listed) return { label: t('shop.products.hidden'), tone: 'muted' };
-  return scarcityTag(product) ?? { label: t('shop.products.onSale'), tone: 'good' };
+  if (product.takenDown) return { label: t('selling.products.takenDown'), tone: 'bad' };
+  if (!product.listed) return { label: t('selling.products.hidden'), tone: 'muted' };
+  return scarcityTag(product) ?? { label: t('selling.products.onSale'), tone: 'good' };
 }
 
 /** A product as the consoles list it. */

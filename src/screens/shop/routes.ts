@@ -2,17 +2,17 @@ import type { RouteTable } from '../../navigation/routeTable';
 import { AddressesScreen } from './AddressesScreen';
 import { CartScreen } from './CartScreen';
 import { CheckoutScreen } from './CheckoutScreen';
-import { EditProductScreen, NewProductScreen } from './EditProductScreen';
-import { MerchantHomeScreen } from './MerchantHomeScreen';
-import { MerchantOrderScreen } from './MerchantOrderScreen';
-import { MerchantOrdersScreen } from './MerchantOrdersScreen';
-import { MerchantProductsScreen } from './MerchantProductsScreen';
-import { OfficeMerchantScreen } from './OfficeMerchantScreen';
-import { OfficeMerchantsScreen } from './OfficeMerchantsScreen';
+import { EditProductScreen, NewProductScreen } from './selling/EditProductScreen';
+import { MerchantHomeScreen } from './selling/MerchantHomeScreen';
+import { MerchantOrderScreen } from './selling/MerchantOrderScreen';
+import { MerchantOrdersScreen } from './selling/MerchantOrdersScreen';
+import { MerchantProductsScreen } from './selling/MerchantProductsScreen';
+import { OfficeMerchantScreen } from './merchants/OfficeMerchantScreen';
+import { OfficeMerchantsScreen } from './merchants/OfficeMerchantsScreen';
 import { OrderScreen } from './OrderScreen';
 import { OrdersScreen } from './OrdersScreen';
 import { ProductScreen } from './ProductScreen';
-import { MerchantStatementScreen, OfficeMerchantStatementScreen } from './StatementScreen';
+import { MerchantStatementScreen, OfficeMerchantStatementScreen } from './selling/StatementScreen';
 
 export type ShopRoutes = {
   Product: { productId: string };

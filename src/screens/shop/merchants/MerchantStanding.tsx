@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { dayOf } from '../../../../domain/dates';
+import { formatPhone } from '../../../../domain/phone';
+import type { Merchant } from '../../../../domain/shop';
+import { Button } from '../../../components/Button';
+import { Facts } from '../../../components/Facts';
+import { useFeedback } from '../../../context/feedback';
+import { useWorkplace } from '../../../context/place';
+import { formatDay } from '../../../i18n/format';
+import { call } from '../../../services/call';
+import { AppointMerchantSheet } from './AppointMerchantSheet';
+
+/** What the office knows of a merchant, and what it can do about them. */
+export function MerchantStanding({ merchant, phone }: { merchant: Merchant; phone: string }) {
+  const { t } = useTranslation();
+  const { confirm, toast } = useFeedback();
+  const navigation = useNavigation();
+  const { duty } = useWorkplace();
+  const [appointing, setAppointing] = useState(false);
+  const { estateId, merchantId, active, name } = merchant;
+  const question = t('merchants.remove', { returnObjects: true });
+
+  async function remove() {
+    if (!(await confirm({ ...question, danger: true }))) return;
+    await call('shop', 'removeMerchant', { estateId, merchantId });
+    toast(question.done);
+  }
+
+  return (
+    <>
+      <Facts
+        facts={[
+          [t('common.status'), t(active ? 'merchants.trading' : 'merchants.removed')],
+          [t('merchants.since'), formatDay(dayOf(merchant.appointedAt))],
+          [t('shop.fields.signInPhone'), formatPhone(phone)],
+          [t('shop.fields.servicePhone'), formatPhone(merchant.servicePhone)],
+        ]}
+      />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          className="grow"
+          icon="summarize"
+          label={t('selling.statement.title')}
+          onPress={() => navigation.navigate('OfficeMerchantStatement', { merchantId })}
+        />
+        {duty === 'manager' && (active || phone !== '') && (
+          <Button
+            kind={active ? 'softDanger' : 'soft'}
+            className="grow"
+            needsNetwork
+            label={active ? question.action : t('merchants.appointAgain')}
+            onPress={active ? remove : () => setAppointing(true)}
+          />
+        )}
+      </View>
+      {appointing && (
+        <AppointMerchantSheet
+          name={name}
+          phone={formatPhone(phone)}
+          onClose={() => setAppointing(false)}
+        />
+      )}
+    </>
+  );
+}
