@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { i18n } from '../i18n';
 import { Button, type ButtonProps } from './Button';
 import { Icon, TintedIcon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -13,6 +14,13 @@ export interface MessageProps {
   body: string;
   action?: ButtonProps;
 }
+
+/** What a list says when a search finds nothing. */
+export const noMatch = (): MessageProps => ({
+  icon: 'search-off',
+  title: i18n.t('common.noMatch.title'),
+  body: i18n.t('common.noMatch.body'),
+});
 
 /** Fills the place of content that is empty, missing or locked. */
 export function Message({

@@ -80,7 +80,7 @@ export const auditLog = defineStrings(
       plate: '车牌',
       rateFen: '单价',
       reason: '原因',
-      receiptNo: '收据编号',
+      receiptNo: '收据号',
       rows: '行号',
       spaces: '车位数',
       title: '标题',

@@ -67,6 +67,10 @@ export const billRuns = defineStrings(
       title: 'Check before issuing',
       sample: 'The first bills',
       nobody: 'Nobody to bill',
+      noAreas: {
+        title: 'Floor areas are missing',
+        body: 'This plan charges by area. Import the areas, or edit the entry on each household’s page, then preview again.',
+      },
       twin: 'These very households and amounts were billed as “{{title}}” ({{moment}}).',
       despiteTwin: 'This is a new charge; bill them again',
       start_one: 'Issue {{count}} bill',
@@ -176,7 +180,7 @@ export const billRuns = defineStrings(
     itemsForEach: '每户的费用明细',
     notBilled: '未出账',
     skips: {
-      noArea: '名册中没有面积：{{households, number}} 户',
+      noArea: '清册中没有面积：{{households, number}} 户',
       tooLarge: '单项超过 ¥100,000.00：{{households, number}} 户',
       billedOtherwise: '已按其他金额出过账：{{households, number}} 笔',
       alreadyBilled: '已出过账：{{households, number}} 笔',
@@ -188,6 +192,10 @@ export const billRuns = defineStrings(
       title: '出账前请核对',
       sample: '前几笔账单',
       nobody: '没有需要出账的住户',
+      noAreas: {
+        title: '缺少建筑面积',
+        body: '本方案按面积计费。请先导入面积，或在住户页面修改清册信息，再重新预览。',
+      },
       twin: '完全相同的住户和金额已按“{{title}}”出过账（{{moment}}）。',
       despiteTwin: '这是一笔新费用，再次出账',
       start_other: '开出 {{count, number}} 笔账单',
@@ -204,7 +212,7 @@ export const billRuns = defineStrings(
       rates: { area: '{{amount}}/㎡/月', fixed: '每期 {{amount}}' },
       cycle: '出账周期',
       cycles: { monthly: '每月', quarterly: '每季度', yearly: '每年' },
-      followsRoster: '采用名册中的个别约定',
+      followsRoster: '采用清册中的个别约定',
       rosterHints: {
         area: '有单独单价的住户按其单价计费；“已缴至”日期之前的部分不再收费。',
         fixed: '住户“已缴至”日期之前的部分不再收费。',

@@ -5,6 +5,7 @@ export const books = defineStrings(
     collectedOf: 'collected of {{amount}}',
     overdueIn_one: 'overdue, {{count}} household',
     overdueIn_other: 'overdue, {{count, number}} households',
+    collectedOfMonth: 'collected of {{amount}} for {{month}}',
     collectionRate: 'Collection rate',
     nothingBilled: 'nothing billed',
     shortMonth: 'MMM',
@@ -71,6 +72,7 @@ export const books = defineStrings(
   {
     collectedOf: '已收，应收 {{amount}}',
     overdueIn_other: '已逾期，共 {{count, number}} 户',
+    collectedOfMonth: '{{month}}已收，应收 {{amount}}',
     collectionRate: '收缴率',
     nothingBilled: '未出账',
     shortMonth: 'M月',

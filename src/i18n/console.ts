@@ -8,8 +8,23 @@ export const consoleStrings = defineStrings(
     openTickets: 'open tickets',
     menu: 'Console menu',
     backToApp: 'Back to Home',
-    waiting_one: '{{count}} waiting',
-    waiting_other: '{{count}} waiting',
+    waiting: '{{label}}, {{count}} waiting',
+    firstSteps: {
+      title: 'First steps',
+      done: 'Done',
+      households: {
+        title: 'Add the households',
+        detail: 'Import the office’s spreadsheet, or add them one by one.',
+      },
+      residents: {
+        title: 'Invite the residents',
+        detail: 'Print each household’s code, then approve who applies.',
+      },
+      bills: {
+        title: 'Issue the first bills',
+        detail: 'Set up a fee plan and run it for this month.',
+      },
+    },
     groups: {
       today: 'Today',
       residents: 'Residents',
@@ -31,7 +46,14 @@ export const consoleStrings = defineStrings(
     openTickets: '个工单待处理',
     menu: '工作台菜单',
     backToApp: '回到首页',
-    waiting_other: '{{count}} 项待办',
+    waiting: '{{label}}，{{count}} 项待办',
+    firstSteps: {
+      title: '开始使用',
+      done: '已完成',
+      households: { title: '添加住户', detail: '导入物业现有的表格，或逐户添加。' },
+      residents: { title: '邀请住户加入', detail: '打印每户的邀请码，再审核他们的申请。' },
+      bills: { title: '开出第一批账单', detail: '新建收费方案，为本月出账。' },
+    },
     groups: {
       today: '今日',
       residents: '住户事务',

@@ -67,6 +67,7 @@ export const roster = defineStrings(
       body: 'Each applied with the phone number that the roster has for that household’s owner.',
       approve_one: 'Approve as the owner',
       approve_other: 'Approve all {{count}} as owners',
+      approved_zero: 'None of these is waiting any more',
       approved_one: '{{count}} application approved',
       approved_other: '{{count}} applications approved',
     },
@@ -134,6 +135,7 @@ export const roster = defineStrings(
       review: '查看并批量通过',
       body: '这些申请人的手机号与清册中该户业主的手机号一致。',
       approve_other: '以业主身份通过这 {{count}} 份申请',
+      approved_zero: '这些申请都已处理',
       approved_other: '已通过 {{count}} 份申请',
     },
     refusals: {

@@ -31,8 +31,11 @@ export interface MenuEntry {
   badge?: (estateId: string) => Source<number>;
 }
 
+const rankOf = ({ group, needs }: MenuEntry) =>
+  groups.indexOf(group) * 2 + Number(needs === 'manager');
+
 const menu: MenuEntry[] = [
-  // Within a group, entries keep this order.
+  // Within a group, entries keep this order, with the manager's own last.
   ...consoleMenu,
   ...householdMenu,
   ...billMenu,
@@ -45,7 +48,7 @@ const menu: MenuEntry[] = [
   ...shopMenu,
   ...ticketMenu,
   ...chatMenu,
-].sort((a, b) => groups.indexOf(a.group) - groups.indexOf(b.group));
+].sort((a, b) => rankOf(a) - rankOf(b));
 
 /** The console screens that this person may open in an estate. */
 export function useConsoleMenu(estateId: string) {

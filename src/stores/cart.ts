@@ -1,5 +1,11 @@
 import { refuse } from '../../domain/errors';
-import { shopLimits, type OrderLine, type Product, type Seller } from '../../domain/shop';
+import {
+  shopLimits,
+  type Order,
+  type OrderLine,
+  type Product,
+  type Seller,
+} from '../../domain/shop';
 import { createUserStore } from './persisted';
 
 /** It keeps the price that the buyer saw, so that a change can be pointed out. */
@@ -42,6 +48,16 @@ export function addOne(product: Product) {
   if (qty > 1) changeLine(product.id, { qty });
   else if (lines.length >= shopLimits.lines) refuse('cartFull');
   else useCart.setState({ lines: [...lines, lineOf(product, 1)] });
+}
+
+/** Adds what the cart lacks of an earlier order, at its old prices, so that any change shows. */
+export function addLinesOf({ estateId, merchantId, lines: ordered }: Order) {
+  const { lines } = useCart.getState();
+  const added = ordered
+    .filter(({ productId }) => !lines.some((line) => line.productId === productId))
+    .map((line) => ({ ...line, estateId, merchantId }));
+  if (lines.length + added.length > shopLimits.lines) refuse('cartFull');
+  useCart.setState({ lines: [...lines, ...added] });
 }
 
 /** Takes a line at today's price and at what is left of it, which may be nothing. */

@@ -6,6 +6,7 @@ import { newCarPark } from '../support/parking';
 import { local, steer } from '../support/stack';
 import { accessFaults } from './access';
 import { atCashier, button, dialog, expect, see, tap, test, type } from './fixtures';
+import { printed } from './paperwork';
 
 const drive = ({ estateId, gateId }, direction, plate) =>
   steer('/barrier/drive', { estateId, gateId, direction, plate });
@@ -77,6 +78,9 @@ test('a resident’s car is added, approved, given a permit, paid for and remove
   await tap(dialog(office), 'Save');
   await tap(office, 'West drive');
   await expect(office.getByRole('img', { name: 'Payment QR of West drive' })).toBeVisible();
+  const sign = await printed(office, 'Print the exit’s sign');
+  await expect(sign.locator('main')).toHaveText(/West drive.*First 30 min free/s);
+  await expect(sign.locator('svg')).toBeVisible();
 
   const { plate } = await carPark.register(resident, '京B54321');
   await carPark.park(100, plate);

@@ -45,6 +45,9 @@ test('owners are approved together, slips scan, and a tenant moves out', async (
   );
 
   await page.goto('/office/approvals');
+  await tap(page, 'Applicant Lin');
+  await expect(dialog(page)).toContainText(/The roster says.*Owner’s phone139/);
+  await tap(dialog(page), 'Close');
   await tap(page, '2 applications match the roster');
   await tap(dialog(page), 'Approve all 2 as owners');
   await see(page, 'Nobody is waiting');

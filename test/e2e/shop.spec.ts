@@ -98,7 +98,7 @@ test('a whole purchase, from listing to receipt', async ({ estate, open }) => {
   await see(page, 'is getting it ready');
 
   await see(counter, '1 sale');
-  await tap(counter, /Orders.*1 waiting/);
+  await expect(button(counter, 'Orders, 1 waiting')).toBeVisible();
   await tap(counter, address);
   await expect(button(counter, /^Call 139/)).toBeVisible();
   await tapAndConfirm(counter, 'Mark shipped');
@@ -110,8 +110,6 @@ test('a whole purchase, from listing to receipt', async ({ estate, open }) => {
 
   const oldest = await paidOrder(resident, tea);
   await crowd('orders', { ...(await storedOrder(oldest)), paidAt: Date.now() }, 11);
-  await tap(counter, /^Back$/);
-  await see(counter, 'To ship');
   await tap(counter, /^Back$/);
   await expect(button(counter, /Orders.*12 waiting/)).toBeVisible();
   await merchant.at()('shop', 'shipOrder', oldest);
@@ -148,6 +146,8 @@ test('acceptance 12: an order left unpaid for 15 minutes is cancelled, and its s
   await steer('/jobs/expireOrders', {});
   await see(page, 'It was not paid within 15 minutes');
   await expect(button(page, 'Pay ¥19.90')).toBeHidden();
+  await tap(page, 'Order again');
+  await expect(button(page, 'Check out · ¥19.90')).toBeVisible();
   await page.goto('/shop');
   await see(page, 'Only 1 left');
 

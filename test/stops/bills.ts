@@ -17,6 +17,7 @@ export default {
   Settlement: { as: 'resident', path: async (demo) => `/receipts/${await ownReceipt(demo)}` },
   OfficeBills: { as: 'clerk', path: '/office/bills' },
   OfficeBill: { as: 'clerk', path: async (demo) => `/office/bills/${await ownBill(demo)}` },
+  PastBills: { as: 'clerk', path: ({ householdId }) => `/office/households/${householdId}/bills` },
   IssueBill: { as: 'clerk', path: '/office/new-bill' },
   Arrears: { as: 'clerk', path: '/office/arrears' },
   FrontDesk: { as: 'clerk', path: '/office/desk' },

@@ -6,6 +6,7 @@ import { useLive } from '../../hooks/useLive';
 import { formatAddress } from '../../i18n/format';
 import { householdById, householdsIn } from '../../services/households';
 import { LiveList } from '../LiveList';
+import { noMatch } from '../Message';
 import { Sheet } from '../modals/Sheet';
 import { Row } from '../Row';
 import { CheckRow } from './CheckRow';
@@ -37,11 +38,15 @@ export function HouseholdChoices({ onChoose, ticked }: ChoicesProps) {
             <Row {...row} />
           );
         }}
-        empty={{
-          icon: 'search-off',
-          title: t('common.noMatch.title'),
-          body: t('common.noMatch.body'),
-        }}
+        empty={
+          filter.unit
+            ? noMatch()
+            : {
+                icon: 'groups',
+                title: t('households.list.emptyTitle'),
+                body: t('households.list.emptyBody'),
+              }
+        }
       />
     </>
   );

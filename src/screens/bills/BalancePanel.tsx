@@ -12,6 +12,7 @@ interface Props {
   home: Home;
   /** All that are outstanding. */
   bills: Bill[];
+  /** Offers the QR beside Pay all, in place of the payment history. */
   withQr?: boolean;
 }
 
@@ -21,31 +22,36 @@ export function BalancePanel({ home: { householdId }, bills, withQr }: Props) {
   const navigation = useNavigation();
   const checkout = useCheckout();
   const now = useNow();
-  if (bills.length === 0) return <OwedPanel bills={bills} now={now} />;
 
   const payAll = () =>
     checkout((paymentId) =>
       call('bills', 'payAll', { paymentId, householdId, shownFen: totalOwedFen(bills) }),
     );
+  const qr = {
+    icon: 'qr-code-2',
+    label: t('bills.qr.show'),
+    onPress: () => navigation.navigate('PayQr'),
+  } as const;
+  const history = {
+    icon: 'history',
+    label: t('bills.history'),
+    spokenLabel: t('payments.history'),
+    onPress: () => navigation.navigate('PaymentHistory'),
+  } as const;
 
+  if (withQr && bills.length === 0) return <OwedPanel bills={bills} now={now} />;
   return (
     <OwedPanel bills={bills} now={now}>
-      <Button
-        kind={countOverdue(bills, now) ? 'whiteDanger' : 'white'}
-        className="grow-[3]"
-        needsNetwork
-        label={t('bills.payAll')}
-        onPress={payAll}
-      />
-      {withQr && (
+      {bills.length > 0 && (
         <Button
-          kind="veil"
-          className="grow"
-          icon="qr-code-2"
-          label={t('bills.qr.show')}
-          onPress={() => navigation.navigate('PayQr')}
+          kind={countOverdue(bills, now) ? 'whiteDanger' : 'white'}
+          className="grow-[3]"
+          needsNetwork
+          label={t('bills.payAll')}
+          onPress={payAll}
         />
       )}
+      <Button kind="veil" className="grow" {...(withQr ? qr : history)} />
     </OwedPanel>
   );
 }

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { ListPage } from '../../components/ListPage';
 import { useHome } from '../../context/place';
 import { useLive } from '../../hooks/useLive';
@@ -28,19 +27,7 @@ export function BillsScreen({ navigation }: ScreenProps<'Bills'>) {
           onPress: () => navigation.navigate('PayQr'),
         },
       ]}
-      header={
-        owed.data && (
-          <>
-            <BalancePanel home={home} bills={owed.data} />
-            <Button
-              kind="soft"
-              icon="history"
-              label={t('payments.history')}
-              onPress={() => navigation.navigate('PaymentHistory')}
-            />
-          </>
-        )
-      }
+      header={owed.data && <BalancePanel home={home} bills={owed.data} />}
     />
   );
 }

@@ -6,12 +6,11 @@ import { billFields } from '../../../domain/contracts/billFields';
 import { addDays, dayOf, monthOf } from '../../../domain/dates';
 import { typedYuan } from '../../../domain/fields';
 import { formatYuan, sumFen } from '../../../domain/money';
-import { Button } from '../../components/Button';
 import { ChipsField } from '../../components/forms/Chips';
 import { DayField } from '../../components/forms/DateFields';
-import { FormError } from '../../components/forms/FormError';
 import { HouseholdField } from '../../components/forms/HouseholdField';
 import { SelectField } from '../../components/forms/Select';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { TextField } from '../../components/forms/TextField';
 import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
@@ -22,10 +21,10 @@ import { useNow } from '../../hooks/useNow';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { call, newId } from '../../services/call';
-import { blankItem, ItemsField } from './ItemsField';
+import { blankItem, ItemsField, namingSoleItem } from './ItemsField';
 import { periodsAround } from './periods';
 
-const schema = billFields(typedYuan);
+const schema = namingSoleItem(billFields(typedYuan));
 
 export function IssueBillScreen({ navigation, route }: ScreenProps<'IssueBill'>) {
   const { t } = useTranslation();
@@ -67,12 +66,7 @@ export function IssueBillScreen({ navigation, route }: ScreenProps<'IssueBill'>)
   return (
     <Page
       title={t('bills.issue.title')}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button needsNetwork label={t('bills.issue.submit')} onPress={issue} />
-        </>
-      }
+      footer={<SubmitBar control={control} label={t('bills.issue.submit')} onPress={issue} />}
     >
       <Panel>
         <HouseholdField control={control} name="householdId" label={t('households.household')} />

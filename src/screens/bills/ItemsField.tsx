@@ -1,6 +1,7 @@
-import { useFieldArray, type Control, type FieldValues } from 'react-hook-form';
+import { useFieldArray, useWatch, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { z } from 'zod';
 import { billLimits } from '../../../domain/bills';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/forms/TextField';
@@ -8,9 +9,17 @@ import { IconButton } from '../../components/IconButton';
 import { Panel, SectionTitle } from '../../components/Panel';
 
 export const blankItem = { name: '', amountFen: '' };
-type WithItems = { items: (typeof blankItem)[] };
+type WithItems = { title: string; items: (typeof blankItem)[] };
 
-/** A bill's line items, in any form that has `items`. */
+/** Lets a bill's only item go without a name. It takes the title, which is then typed once. */
+export const namingSoleItem = <Input extends WithItems, Output>(schema: z.ZodType<Output, Input>) =>
+  z.preprocess((typed: Input) => {
+    const [item, ...others] = typed.items;
+    if (!item || others.length > 0 || item.name.trim()) return typed;
+    return { ...typed, items: [{ ...item, name: typed.title }] };
+  }, schema);
+
+/** A bill's line items, in any form that has a `title` and `items`. */
 export function ItemsField<Input extends FieldValues & WithItems, Output>(props: {
   control: Control<Input, unknown, Output>;
   title: string;
@@ -19,6 +28,7 @@ export function ItemsField<Input extends FieldValues & WithItems, Output>(props:
   // A `Control` of a wider form cannot be narrowed by assignment.
   const control = props.control as unknown as Control<WithItems, unknown>;
   const items = useFieldArray({ control, name: 'items' });
+  const title = useWatch({ control, name: 'title' });
   return (
     <>
       <SectionTitle>{props.title}</SectionTitle>
@@ -29,6 +39,7 @@ export function ItemsField<Input extends FieldValues & WithItems, Output>(props:
               control={control}
               name={`items.${index}.name`}
               label={t('bills.issue.itemName', { number: index + 1 })}
+              placeholder={items.fields.length === 1 ? title : undefined}
             />
           </View>
           <View className="grow basis-28">

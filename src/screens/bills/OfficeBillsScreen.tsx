@@ -36,11 +36,20 @@ export function OfficeBillsScreen({ navigation }: ScreenProps<'OfficeBills'>) {
           <Chips label={t('common.status')} options={options} value={filter} onChange={setFilter} />
         }
         live={bills}
-        empty={{
-          icon: 'receipt-long',
-          title: t('bills.office.emptyTitle'),
-          body: t('bills.office.emptyBody'),
-        }}
+        empty={
+          filter === 'all'
+            ? {
+                icon: 'receipt-long',
+                title: t('bills.emptyTitle'),
+                body: t('bills.office.firstBody'),
+                action: issuing.action,
+              }
+            : {
+                icon: 'receipt-long',
+                title: t('bills.office.emptyTitle'),
+                body: t('bills.office.emptyBody'),
+              }
+        }
         columns={[
           { title: t('households.household'), share: 1.3, cell: formatAddress },
           { title: t('bills.fields.title'), share: 2, cell: (bill) => bill.title },

@@ -8,6 +8,7 @@ import { SettlementScreen } from './desk/SettlementScreen';
 import { IssueBillScreen } from './IssueBillScreen';
 import { OfficeBillScreen } from './OfficeBillScreen';
 import { OfficeBillsScreen } from './OfficeBillsScreen';
+import { PastBillsScreen } from './PastBillsScreen';
 import { PayByQrScreen } from './PayByQrScreen';
 import { PayQrScreen } from './PayQrScreen';
 import { BillManyScreen } from './runs/BillManyScreen';
@@ -24,6 +25,7 @@ export type BillRoutes = {
   PayByQr: { token: string };
   OfficeBills: undefined;
   OfficeBill: { billId: string };
+  PastBills: { householdId: string };
   IssueBill: { householdId?: string } | undefined;
   Arrears: undefined;
   FrontDesk: undefined;
@@ -45,6 +47,11 @@ export const billRoutes: RouteTable<BillRoutes> = {
   PayByQr: { screen: PayByQrScreen, path: 'pay/:token' },
   OfficeBills: { screen: OfficeBillsScreen, path: 'office/bills', needs: 'office' },
   OfficeBill: { screen: OfficeBillScreen, path: 'office/bills/:billId', needs: 'office' },
+  PastBills: {
+    screen: PastBillsScreen,
+    path: 'office/households/:householdId/bills',
+    needs: 'office',
+  },
   IssueBill: { screen: IssueBillScreen, path: 'office/new-bill', needs: 'office' },
   Arrears: { screen: ArrearsScreen, path: 'office/arrears', needs: 'office' },
   FrontDesk: { screen: FrontDeskScreen, path: 'office/desk', needs: 'office' },

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,8 +21,35 @@ import { useExport } from '../bills/books/useExport';
 import { useIssueMenu } from '../bills/useIssueMenu';
 import { ConsoleSections } from './ConsoleSections';
 import { Figure } from './Figure';
+import { FirstSteps } from './FirstSteps';
 
 const monthsAgo = [5, 4, 3, 2, 1, 0];
+
+function WaitingFigures() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { estateId } = useWorkplace();
+  const applications = useLive(applicationCount(estateId)).data;
+  const openTickets = useLive(openTicketCount(estateId)).data;
+  return (
+    <>
+      <Figure
+        icon="how-to-reg"
+        tone="accent"
+        value={String(applications ?? '–')}
+        label={t('households.approvals.waiting')}
+        onPress={() => navigation.navigate('Approvals')}
+      />
+      <Figure
+        icon="build"
+        tone="warning"
+        value={String(openTickets ?? '–')}
+        label={t('console.openTickets')}
+        onPress={() => navigation.navigate('OfficeTickets')}
+      />
+    </>
+  );
+}
 
 export function ConsoleScreen({ navigation }: ScreenProps<'Console'>) {
   const { t } = useTranslation();
@@ -35,10 +63,10 @@ export function ConsoleScreen({ navigation }: ScreenProps<'Console'>) {
       monthsAgo.map((ago) => addMonths(thisMonth, -ago)),
     ),
   );
-  const waiting = useLive(applicationCount(estateId)).data;
-  const openTickets = useLive(openTicketCount(estateId)).data;
   const [exporting, issuing] = [useExport('arrears'), useIssueMenu()];
-  const shown = overview.data?.totals.find((totals) => totals.month === month);
+  const totals = overview.data?.totals;
+  const shown = totals?.find((each) => each.month === month);
+  const hasBooks = Boolean(overview.data?.overdueFen || totals?.some(billedFen));
 
   return (
     <Page
@@ -47,48 +75,40 @@ export function ConsoleScreen({ navigation }: ScreenProps<'Console'>) {
       actions={[exporting.action, issuing.action]}
     >
       <Loaded live={overview} rows={2}>
-        {({ overdueFen, householdsInArrears, totals }) => (
-          <>
-            <View className="flex-row flex-wrap gap-3">
-              {shown && (
-                <Figure
-                  icon="payments"
-                  tone="good"
-                  value={formatYuan(collectedFen(shown))}
-                  label={t('books.collectedOf', { amount: formatYuan(billedFen(shown)) })}
-                  onPress={() => navigation.navigate('OfficePayments')}
-                />
-              )}
+        {({ overdueFen, householdsInArrears }) => (
+          <View className="flex-row flex-wrap gap-3">
+            {shown && (
               <Figure
-                icon="schedule"
-                tone="bad"
-                value={formatYuan(overdueFen)}
-                label={t('books.overdueIn', { count: householdsInArrears })}
-                onPress={() => navigation.navigate('Arrears')}
+                icon="payments"
+                tone="good"
+                value={formatYuan(collectedFen(shown))}
+                label={t(wide ? 'books.collectedOf' : 'books.collectedOfMonth', {
+                  amount: formatYuan(billedFen(shown)),
+                  month: formatMonth(month),
+                })}
+                onPress={() => navigation.navigate('OfficePayments')}
               />
-              <Figure
-                icon="how-to-reg"
-                tone="accent"
-                value={String(waiting ?? '–')}
-                label={t('households.approvals.waiting')}
-                onPress={() => navigation.navigate('Approvals')}
-              />
-              <Figure
-                icon="build"
-                tone="warning"
-                value={String(openTickets ?? '–')}
-                label={t('console.openTickets')}
-                onPress={() => navigation.navigate('OfficeTickets')}
-              />
-            </View>
-            <View className="flex-row flex-wrap gap-3">
-              <CollectionChart totals={totals} chosen={month} onChoose={pick} />
-              <LargestArrears />
-            </View>
-          </>
+            )}
+            <Figure
+              icon="schedule"
+              tone="bad"
+              value={formatYuan(overdueFen)}
+              label={t('books.overdueIn', { count: householdsInArrears })}
+              onPress={() => navigation.navigate('Arrears')}
+            />
+            {/* On a phone the tiles below carry these counts. */}
+            {wide && <WaitingFigures />}
+          </View>
         )}
       </Loaded>
+      <FirstSteps />
       <ConsoleSections />
+      {totals && hasBooks && (
+        <View className="flex-row flex-wrap gap-3">
+          <CollectionChart totals={totals} chosen={month} onChoose={pick} />
+          <LargestArrears />
+        </View>
+      )}
       {exporting.sheet}
       {issuing.sheet}
     </Page>

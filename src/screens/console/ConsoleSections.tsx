@@ -2,24 +2,33 @@ import { CommonActions, useNavigation, useRoute } from '@react-navigation/native
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionTitle } from '../../components/Panel';
-import { Row } from '../../components/Row';
+import { Tile, TilePanel } from '../../components/Tiles';
+import type { Tone } from '../../components/tones';
 import { useWorkplace } from '../../context/place';
-import {
-  startsGroup,
-  useConsoleMenu,
-  useMenuBadge,
-  type MenuEntry,
-} from '../../navigation/consoleMenu';
+import { useConsoleMenu, useMenuBadge, type MenuEntry } from '../../navigation/consoleMenu';
 
-function SectionRow({ entry }: { entry: MenuEntry }) {
+const tones: Record<MenuEntry['group'], Tone> = {
+  today: 'warning',
+  residents: 'accent',
+  money: 'good',
+  gates: 'sky',
+  estate: 'violet',
+  shop: 'accent',
+};
+
+function SectionTile({ entry }: { entry: MenuEntry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const count = useMenuBadge(entry);
+  const label = t(entry.label);
   return (
-    <Row
+    <Tile
+      abreast={3}
       icon={entry.icon}
-      title={t(entry.label)}
-      tag={count ? { label: t('console.waiting', { count }), tone: 'bad' } : undefined}
+      tone={tones[entry.group]}
+      label={label}
+      spokenLabel={count ? t('console.waiting', { label, count }) : label}
+      badge={count}
       onPress={() => navigation.dispatch(CommonActions.navigate(entry.route))}
     />
   );
@@ -34,12 +43,16 @@ export function ConsoleSections({ selling = false }) {
     ({ route, needs }) => route !== name && (needs === 'merchant') === selling,
   );
   if (wide) return null;
-  return entries.map((entry, index) => (
-    <Fragment key={entry.route}>
-      {startsGroup(entries, index) && (
-        <SectionTitle>{t(`console.groups.${entry.group}`)}</SectionTitle>
-      )}
-      <SectionRow entry={entry} />
+  return [...new Set(entries.map(({ group }) => group))].map((group) => (
+    <Fragment key={group}>
+      {!selling && <SectionTitle>{t(`console.groups.${group}`)}</SectionTitle>}
+      <TilePanel>
+        {entries
+          .filter((entry) => entry.group === group)
+          .map((entry) => (
+            <SectionTile key={entry.route} entry={entry} />
+          ))}
+      </TilePanel>
     </Fragment>
   ));
 }

@@ -10,8 +10,11 @@ import { Labelled } from '../../components/forms/Labelled';
 import { ReasonSheet } from '../../components/modals/ReasonSheet';
 import { Sheet } from '../../components/modals/Sheet';
 import { useFeedback } from '../../context/feedback';
+import { useLive } from '../../hooks/useLive';
 import { formatAddress, formatMoment } from '../../i18n/format';
 import { call } from '../../services/call';
+import { rosterEntryOf } from '../../services/roster';
+import { factTexts } from './roster/factText';
 import { useRelationOptions } from './useRelationOptions';
 
 interface Props {
@@ -26,6 +29,7 @@ export function ApplicationSheet({ application, onClose }: Props) {
   const [relation, setRelation] = useState(application.relation);
   const [declining, setDeclining] = useState(false);
   const { id: membershipId, estateId, applicantName: name } = application;
+  const listed = factTexts(useLive(rosterEntryOf(application.householdId)).data);
 
   async function approve() {
     await call('households', 'approve', { estateId, membershipId, relation });
@@ -60,6 +64,16 @@ export function ApplicationSheet({ application, onClose }: Props) {
           [t('households.approvals.applied'), formatMoment(application.createdAt)],
         ]}
       />
+      {listed.ownerName || listed.ownerPhone ? (
+        <Labelled label={t('households.approvals.inRoster')}>
+          <Facts
+            facts={[
+              [t('roster.facts.ownerName'), listed.ownerName],
+              [t('roster.facts.ownerPhone'), listed.ownerPhone],
+            ]}
+          />
+        </Labelled>
+      ) : null}
       <Labelled label={t('households.approvals.confirmAs')}>
         <Chips
           label={t('households.approvals.confirmAs')}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PickerBox } from '../../components/forms/PickerBox';
 import { SearchBox } from '../../components/forms/TextBox';
 import { LiveList } from '../../components/LiveList';
+import { noMatch } from '../../components/Message';
 import { Sheet } from '../../components/modals/Sheet';
 import { Row } from '../../components/Row';
 import { useLive } from '../../hooks/useLive';
@@ -26,11 +27,7 @@ function EstateChoices({ onChange }: Pick<Props, 'onChange'>) {
         renderItem={({ id, name, city }) => (
           <Row icon="apartment" title={name} detail={city} onPress={() => onChange(id)} />
         )}
-        empty={{
-          icon: 'search-off',
-          title: t('common.noMatch.title'),
-          body: t('common.noMatch.body'),
-        }}
+        empty={noMatch()}
       />
     </>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { RosterFacts } from '../../../domain/households';
 import { Button } from '../../components/Button';
 import { everyHousehold, HouseholdSearch } from '../../components/forms/HouseholdSearch';
+import { noMatch } from '../../components/Message';
 import { TablePage } from '../../components/TablePage';
 import { Text } from '../../components/Text';
 import { useWorkplace } from '../../context/place';
@@ -62,11 +63,7 @@ export function HouseholdsScreen({ navigation }: ScreenProps<'Households'>) {
         live={households}
         empty={
           filter.unit
-            ? {
-                icon: 'search-off',
-                title: t('common.noMatch.title'),
-                body: t('common.noMatch.body'),
-              }
+            ? noMatch()
             : {
                 icon: 'groups',
                 title: t('households.list.emptyTitle'),

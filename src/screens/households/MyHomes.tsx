@@ -4,8 +4,8 @@ import type { Home } from '../../../domain/access';
 import type { Membership } from '../../../domain/households';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { ConfirmButton } from '../../components/modals/ConfirmButton';
 import { Row } from '../../components/Row';
-import { useFeedback } from '../../context/feedback';
 import { useLive } from '../../hooks/useLive';
 import { formatAddress } from '../../i18n/format';
 import { call } from '../../services/call';
@@ -49,26 +49,19 @@ function HomeRow({ home, onChosen }: { home: Home; onChosen?: () => void }) {
 
 function ApplicationRow({ application }: { application: Membership }) {
   const { t } = useTranslation();
-  const { confirm, toast } = useFeedback();
-  const action = t('households.pending.withdraw');
-
-  async function withdraw() {
-    const question = {
-      title: t('households.pending.withdrawTitle'),
-      body: t('households.pending.withdrawBody'),
-    };
-    if (!(await confirm({ ...question, action }))) return;
-    await call('households', 'leave', { householdId: application.householdId });
-    toast(t('households.pending.withdrawn'));
-  }
-
   return (
     <Row
       icon="hourglass-top"
       tone="warning"
       title={formatAddress(application)}
       detail={t('households.pending.title')}
-      trailing={<Button kind="soft" needsNetwork label={action} onPress={withdraw} />}
+      trailing={
+        <ConfirmButton
+          kind="soft"
+          words={t('households.pending.withdraw', { returnObjects: true })}
+          onConfirm={() => call('households', 'leave', { householdId: application.householdId })}
+        />
+      }
     />
   );
 }

@@ -2,30 +2,37 @@ import { useTranslation } from 'react-i18next';
 import { TablePage } from '../../components/TablePage';
 import { Tag } from '../../components/Tag';
 import { useWorkplace } from '../../context/place';
+import { useChosen } from '../../hooks/useChosen';
 import { useLive } from '../../hooks/useLive';
 import { useNow } from '../../hooks/useNow';
 import { formatMoment } from '../../i18n/format';
 import { estateSessions } from '../../services/parking';
 import { lengthText, ownerText, sessionRow, staffSessionRow } from './sessionRow';
 import { SessionSheet } from './barrier/SessionSheet';
-import { useChosen } from './useChosen';
+import { SpacesPanel } from './SpacesPanel';
 import { usePlateFilter } from './usePlateFilter';
 import { plateText } from './wording';
 
 export function OfficeSessionsScreen() {
   const { t } = useTranslation();
+  const { estateId } = useWorkplace();
   const now = useNow();
   const { status, part, noMatch, controls } = usePlateFilter(['open', 'unpaid', 'paid'], (each) =>
     t(`parking.sessions.filters.${each}`),
   );
-  const sessions = useLive(estateSessions(useWorkplace().estateId, status, part));
+  const sessions = useLive(estateSessions(estateId, status, part));
   const { chosen, choose, dismiss } = useChosen(sessions.data);
 
   return (
     <>
       <TablePage
         title={t('parking.sessions.title')}
-        header={controls}
+        header={
+          <>
+            <SpacesPanel estateId={estateId} />
+            {controls}
+          </>
+        }
         live={sessions}
         empty={
           noMatch ?? {

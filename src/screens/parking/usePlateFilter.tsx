@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { parsePlatePart } from '../../../domain/plate';
 import { Chips } from '../../components/forms/Chips';
 import { SearchBox } from '../../components/forms/TextBox';
-import type { MessageProps } from '../../components/Message';
+import { noMatch } from '../../components/Message';
 
 /** The search box and status chips above the office's lists of vehicles and stays. */
 export function usePlateFilter<Status extends string>(
@@ -15,16 +15,11 @@ export function usePlateFilter<Status extends string>(
   const [typed, setTyped] = useState('');
   const part = parsePlatePart(typed);
   const options = statuses.map((value) => ({ value, label: labelOf(value) }));
-  const noMatch: MessageProps = {
-    icon: 'search-off',
-    title: t('common.noMatch.title'),
-    body: t('common.noMatch.body'),
-  };
 
   return {
     status,
     part,
-    noMatch: part ? noMatch : null,
+    noMatch: part ? noMatch() : null,
     controls: (
       <>
         <SearchBox

@@ -38,7 +38,7 @@ export function OfficePaymentsScreen({ navigation }: ScreenProps<'OfficePayments
               }
         }
         columns={[
-          { title: t('payments.fields.for'), cell: (payment) => payment.reference },
+          { title: t('payments.fields.for'), share: 1.5, cell: (payment) => payment.reference },
           {
             title: t('bills.fields.title'),
             share: 2.5,
@@ -59,7 +59,7 @@ export function OfficePaymentsScreen({ navigation }: ScreenProps<'OfficePayments
         row={(payment) => {
           const row = paymentRow(payment);
           const onPress = () => navigation.navigate('OfficePayment', { paymentId: payment.id });
-          return { ...row, detail: `${payment.reference} · ${row.detail}`, onPress };
+          return { ...row, detail: `${payment.reference}\n${row.detail}`, onPress };
         }}
       />
       {exporting.sheet}

@@ -17,6 +17,9 @@ interface Line {
   covers: Takings[];
 }
 
+const sumOf = ({ covers }: Line, figure: (typeof figures)[number]) =>
+  covers.reduce((total, each) => total + each[figure], 0);
+
 /** Each day's money by purpose, and the total of them all. */
 export function TakingsTable({ takings }: { takings: Takings[] }) {
   const { t } = useTranslation();
@@ -33,14 +36,20 @@ export function TakingsTable({ takings }: { takings: Takings[] }) {
   const amounts = figures.map((figure) => ({
     title: t(`books.parts.${figure}`),
     alignEnd: true,
-    cell: ({ covers }: Line) => formatYuan(covers.reduce((total, each) => total + each[figure], 0)),
+    cell: (line: Line) => formatYuan(sumOf(line, figure)),
   }));
 
   if (!wide) {
     return lines.map((line, index) => (
       <Fragment key={index}>
         <SectionTitle>{`${line.when} · ${line.purpose}`}</SectionTitle>
-        <Facts facts={amounts.map(({ title, cell }) => [title, cell(line)])} />
+        <Facts
+          facts={figures.map((figure) => [
+            t(`books.parts.${figure}`),
+            (figure === 'receivedFen' || sumOf(line, figure) > 0) &&
+              formatYuan(sumOf(line, figure)),
+          ])}
+        />
       </Fragment>
     ));
   }

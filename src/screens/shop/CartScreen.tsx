@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatYuan } from '../../../domain/money';
@@ -49,26 +50,31 @@ function LineCard({ line, onSale }: OnSale & { line: CartLine }) {
   );
 }
 
-/** One merchant's part of the cart, which becomes one order. */
-function Basket({ seller, onSale }: OnSale & { seller: Seller }) {
+const useLinesOf = (seller: Seller) =>
+  useCart().lines.filter((line) => sellerIdOf(line) === sellerIdOf(seller));
+
+function CheckOutButton({ seller }: { seller: Seller }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const name = useShopName(seller);
-  const sellerId = sellerIdOf(seller);
-  const lines = useCart().lines.filter((line) => sellerIdOf(line) === sellerId);
-  const label = t('shop.cart.checkOut', { amount: formatYuan(totalFenOf(lines)) });
+  const label = t('shop.cart.checkOut', { amount: formatYuan(totalFenOf(useLinesOf(seller))) });
+  return (
+    <Button
+      needsNetwork
+      label={label}
+      spokenLabel={`${label}, ${useShopName(seller)}`}
+      onPress={() => navigation.navigate('Checkout', { sellerId: sellerIdOf(seller) })}
+    />
+  );
+}
+
+/** One merchant's part of the cart, which becomes one order. */
+function Basket({ seller, onSale }: OnSale & { seller: Seller }) {
   return (
     <>
-      <SectionTitle>{name}</SectionTitle>
-      {lines.map((line) => (
+      <SectionTitle>{useShopName(seller)}</SectionTitle>
+      {useLinesOf(seller).map((line) => (
         <LineCard key={line.productId} line={line} onSale={onSale} />
       ))}
-      <Button
-        needsNetwork
-        label={label}
-        spokenLabel={`${label}, ${name}`}
-        onPress={() => navigation.navigate('Checkout', { sellerId })}
-      />
     </>
   );
 }
@@ -79,12 +85,19 @@ export function CartScreen() {
   const productIds = lines.map(({ productId }) => productId);
   const onSale = useLive(lines.length > 0 ? stillOnSale(productIds) : null).data;
   const sellers = new Map(lines.map((line) => [sellerIdOf(line), line]));
+  const soleSeller = sellers.size === 1 && lines[0];
 
   return (
-    <Page title={t('shop.cart.title')}>
+    <Page
+      title={t('shop.cart.title')}
+      footer={soleSeller && <CheckOutButton seller={soleSeller} />}
+    >
       {sellers.size === 0 && <EmptyCart />}
       {[...sellers].map(([sellerId, seller]) => (
-        <Basket key={sellerId} seller={seller} onSale={onSale} />
+        <Fragment key={sellerId}>
+          <Basket seller={seller} onSale={onSale} />
+          {!soleSeller && <CheckOutButton seller={seller} />}
+        </Fragment>
       ))}
       {sellers.size > 1 && (
         <Text variant="caption" className="mt-2 text-center">

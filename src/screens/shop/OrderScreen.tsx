@@ -6,34 +6,34 @@ import type { Order } from '../../../domain/shop';
 import { Button } from '../../components/Button';
 import { Facts } from '../../components/Facts';
 import { Loaded } from '../../components/Loaded';
+import { ConfirmButton } from '../../components/modals/ConfirmButton';
 import { Page } from '../../components/Page';
-import { useFeedback } from '../../context/feedback';
 import { useLive } from '../../hooks/useLive';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { call } from '../../services/call';
 import { orderById } from '../../services/shop';
+import { addLinesOf } from '../../stores/cart';
 import { useUid } from '../../stores/session';
 import { LinesPanel } from './LinesPanel';
 import { MerchantRow } from './MerchantRow';
 import { OrderProgress } from './OrderProgress';
 import { OrderState } from './OrderState';
+import { useCartAction } from './useCartAction';
 import { usePayOrder } from './usePayOrder';
 
 function PayOrCancel({ order: { id: orderId, totalFen } }: { order: Order }) {
   const { t } = useTranslation();
-  const { confirm, toast } = useFeedback();
   const pay = usePayOrder(orderId, totalFen);
-  const question = t('shop.order.cancel', { returnObjects: true });
-
-  async function cancel() {
-    if (!(await confirm({ ...question, danger: true }))) return;
-    await call('shop', 'cancelOrder', { orderId });
-    toast(question.done);
-  }
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Button kind="soft" className="grow" needsNetwork label={question.action} onPress={cancel} />
+      <ConfirmButton
+        danger
+        kind="soft"
+        className="grow"
+        words={t('shop.order.cancel', { returnObjects: true })}
+        onConfirm={() => call('shop', 'cancelOrder', { orderId })}
+      />
       <Button
         className="grow-[2]"
         needsNetwork
@@ -46,21 +46,30 @@ function PayOrCancel({ order: { id: orderId, totalFen } }: { order: Order }) {
 
 function ConfirmReceipt({ order }: { order: Order }) {
   const { t } = useTranslation();
-  const { confirm, toast } = useFeedback();
-  const question = t('shop.order.receive', { returnObjects: true });
+  return (
+    <ConfirmButton
+      words={t('shop.order.receive', { returnObjects: true })}
+      onConfirm={() => call('shop', 'confirmReceipt', { orderId: order.id })}
+    />
+  );
+}
 
-  async function receive() {
-    if (!(await confirm(question))) return;
-    await call('shop', 'confirmReceipt', { orderId: order.id });
-    toast(question.done);
+function OrderAgain({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const { onPress: openCart } = useCartAction();
+
+  function refill() {
+    addLinesOf(order);
+    openCart();
   }
 
-  return <Button needsNetwork label={question.action} onPress={receive} />;
+  return <Button kind="soft" icon="replay" label={t('shop.order.again')} onPress={refill} />;
 }
 
 function nextStepOf(order: Order) {
   if (order.status === 'created') return <PayOrCancel order={order} />;
-  return order.status === 'shipped' && <ConfirmReceipt order={order} />;
+  if (order.status === 'shipped') return <ConfirmReceipt order={order} />;
+  return order.status !== 'paid' && <OrderAgain order={order} />;
 }
 
 export function OrderScreen({ navigation, route }: ScreenProps<'Order'>) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Product } from '../../../domain/shop';
 import { matches } from '../../../domain/shopSearch';
 import { SearchBox } from '../../components/forms/TextBox';
-import type { MessageProps } from '../../components/Message';
+import { noMatch, type MessageProps } from '../../components/Message';
 import { useLive } from '../../hooks/useLive';
 import type { Source } from '../../services/live/sources';
 
@@ -27,15 +27,10 @@ export function useProductSearch(
     if (looking) loadMore();
   }, [looking, loadMore]);
 
-  const noMatch: MessageProps = {
-    icon: 'search-off',
-    title: t('common.noMatch.title'),
-    body: t('common.noMatch.body'),
-  };
   return {
     searching: search !== '',
     searchBox: <SearchBox label={t('shop.search')} value={typed} onChangeText={setTyped} />,
     live: { ...found, data: looking ? undefined : matching },
-    empty: search ? noMatch : bare,
+    empty: search ? noMatch() : bare,
   };
 }

@@ -11,20 +11,18 @@ export function ArrearsScreen() {
   const live = useLive(allArrears(useWorkplace().estateId));
   const { columns, row, remind } = useArrearsTable();
   const exporting = useExport('arrears');
+  const reminding = {
+    icon: 'notifications-active',
+    primary: true,
+    label: t('books.remind.action'),
+    onPress: remind,
+  } as const;
 
   return (
     <>
       <TablePage
         title={t('books.reports.arrears')}
-        actions={[
-          exporting.action,
-          {
-            icon: 'notifications-active',
-            primary: true,
-            label: t('books.remind.action'),
-            onPress: remind,
-          },
-        ]}
+        actions={live.data?.length ? [exporting.action, reminding] : [exporting.action]}
         live={live}
         empty={{
           icon: 'task-alt',

@@ -41,6 +41,8 @@ export function useArrearsTable() {
   ];
 
   const row = (arrears: Arrears) => ({
+    icon: 'schedule' as const,
+    tone: 'bad' as const,
     title: formatAddress(arrears),
     detail: t('bills.count', { count: arrears.bills.length }),
     value: formatYuan(arrears.owedFen),

@@ -5,7 +5,6 @@ import { formatYuan } from '../../../../domain/money';
 import { Button } from '../../../components/Button';
 import { CheckRow, toggled } from '../../../components/forms/CheckRow';
 import { Loaded } from '../../../components/Loaded';
-import { Sheet } from '../../../components/modals/Sheet';
 import { Page } from '../../../components/Page';
 import { SectionTitle } from '../../../components/Panel';
 import { useLive } from '../../../hooks/useLive';
@@ -16,7 +15,8 @@ import { outstandingBills } from '../../../services/bills';
 import { householdById } from '../../../services/households';
 import { billRow } from '../billRow';
 import { OwedPanel } from '../OwedPanel';
-import { PayQrPanel } from '../PayQrPanel';
+import { PastBillsRow } from '../PastBillsRow';
+import { PayQrButton } from '../PayQrButton';
 import { SettleSheet } from './SettleSheet';
 
 /** Serves one household at the desk: its QR to scan, or cash or a transfer to record. */
@@ -32,7 +32,6 @@ export function DeskScreen({ navigation, route }: ScreenProps<'Desk'>) {
       : null,
   );
   const [leftOut, setLeftOut] = useState<string[]>([]);
-  const [showingQr, setShowingQr] = useState(false);
   // A copy, so that a bill issued meanwhile cannot change the sum that the clerk has counted.
   const [settling, setSettling] = useState<Bill[]>();
   const bills = [...(owed.data ?? [])].sort(oldestFirst);
@@ -41,15 +40,7 @@ export function DeskScreen({ navigation, route }: ScreenProps<'Desk'>) {
   const statement = (
     <>
       <OwedPanel bills={bills} now={now}>
-        {bills.length > 0 && (
-          <Button
-            kind="veil"
-            className="grow"
-            icon="qr-code-2"
-            label={t('bills.qr.show')}
-            onPress={() => setShowingQr(true)}
-          />
-        )}
+        {household && bills.length > 0 && <PayQrButton household={household} />}
       </OwedPanel>
       {bills.length > 0 && <SectionTitle>{t('desk.chooseBills')}</SectionTitle>}
       {bills.map((bill) => {
@@ -65,6 +56,7 @@ export function DeskScreen({ navigation, route }: ScreenProps<'Desk'>) {
           />
         );
       })}
+      <PastBillsRow householdId={householdId} />
     </>
   );
 
@@ -83,11 +75,6 @@ export function DeskScreen({ navigation, route }: ScreenProps<'Desk'>) {
       }
     >
       <Loaded live={live}>{() => <Loaded live={owed}>{() => statement}</Loaded>}</Loaded>
-      {showingQr && household && bills.length > 0 && (
-        <Sheet title={t('bills.qr.title')} onClose={() => setShowingQr(false)}>
-          <PayQrPanel household={household} />
-        </Sheet>
-      )}
       {settling && household && (
         <SettleSheet
           household={household}

@@ -4,10 +4,9 @@ import { usualDaysToPay } from '../../../../domain/bills';
 import { temporaryRunFields } from '../../../../domain/contracts/billRuns';
 import { addDays, dayOf } from '../../../../domain/dates';
 import { typedYuan } from '../../../../domain/fields';
-import { Button } from '../../../components/Button';
 import { Chips } from '../../../components/forms/Chips';
 import { DayField } from '../../../components/forms/DateFields';
-import { FormError } from '../../../components/forms/FormError';
+import { SubmitBar } from '../../../components/forms/SubmitBar';
 import { TextField } from '../../../components/forms/TextField';
 import { Page } from '../../../components/Page';
 import { Panel } from '../../../components/Panel';
@@ -15,12 +14,12 @@ import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useNow } from '../../../hooks/useNow';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../../navigation/routeTable';
-import { blankItem, ItemsField } from '../ItemsField';
+import { blankItem, ItemsField, namingSoleItem } from '../ItemsField';
 import { BuildingsField } from './BuildingsField';
 import { HouseholdsField } from './HouseholdsField';
 import { useRunPreview } from './useRunPreview';
 
-const schema = temporaryRunFields(typedYuan);
+const schema = namingSoleItem(temporaryRunFields(typedYuan));
 
 export function BillManyScreen({ route }: ScreenProps<'BillMany'>) {
   const { t } = useTranslation();
@@ -39,14 +38,11 @@ export function BillManyScreen({ route }: ScreenProps<'BillMany'>) {
     <Page
       title={t('billRuns.ways.temporary.title')}
       footer={
-        <>
-          <FormError control={control} />
-          <Button
-            needsNetwork
-            label={t('billRuns.preview.action')}
-            onPress={submit((fields) => preview.show({ kind: 'temporary', ...fields, replaces }))}
-          />
-        </>
+        <SubmitBar
+          control={control}
+          label={t('billRuns.preview.action')}
+          onPress={submit((fields) => preview.show({ kind: 'temporary', ...fields, replaces }))}
+        />
       }
     >
       <Panel>

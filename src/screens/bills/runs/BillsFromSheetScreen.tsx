@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { usualDaysToPay } from '../../../../domain/bills';
 import { sheetRunFields } from '../../../../domain/contracts/billRuns';
 import { addDays, dayOf, monthOf } from '../../../../domain/dates';
-import { Button } from '../../../components/Button';
 import { DayField } from '../../../components/forms/DateFields';
-import { FormError } from '../../../components/forms/FormError';
 import { SelectField } from '../../../components/forms/Select';
+import { SubmitBar } from '../../../components/forms/SubmitBar';
 import { TextField } from '../../../components/forms/TextField';
 import { Page } from '../../../components/Page';
 import { Panel, SectionTitle } from '../../../components/Panel';
@@ -47,17 +46,14 @@ export function BillsFromSheetScreen({ route }: ScreenProps<'BillsFromSheet'>) {
     <Page
       title={t('billRuns.ways.sheet.title')}
       footer={
-        <>
-          <FormError control={control} />
-          <Button
-            needsNetwork
-            disabled={!file}
-            label={t('billRuns.preview.action')}
-            onPress={submit(
-              (fields) => file && preview.show({ kind: 'sheet', ...fields, base64: file.base64 }),
-            )}
-          />
-        </>
+        <SubmitBar
+          control={control}
+          disabled={!file}
+          label={t('billRuns.preview.action')}
+          onPress={submit(
+            (fields) => file && preview.show({ kind: 'sheet', ...fields, base64: file.base64 }),
+          )}
+        />
       }
     >
       <SheetPicker name={file?.name} onPick={setFile} onTemplate={saveTemplate} />

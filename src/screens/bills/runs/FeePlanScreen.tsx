@@ -14,16 +14,16 @@ import {
 } from '../../../../domain/feePlans';
 import { typed, typedYuan } from '../../../../domain/fields';
 import { plainYuan } from '../../../../domain/money';
-import { Button } from '../../../components/Button';
 import { ChipsField } from '../../../components/forms/Chips';
-import { FormError } from '../../../components/forms/FormError';
 import { SelectField } from '../../../components/forms/Select';
+import { SubmitBar } from '../../../components/forms/SubmitBar';
 import { TextField } from '../../../components/forms/TextField';
 import { Toggle } from '../../../components/forms/Toggle';
-import { Loaded } from '../../../components/Loaded';
+import { ConfirmButton } from '../../../components/modals/ConfirmButton';
 import { Page } from '../../../components/Page';
 import { Panel } from '../../../components/Panel';
 import { Text } from '../../../components/Text';
+import { UnloadedPage } from '../../../components/UnloadedPage';
 import { useFeedback } from '../../../context/feedback';
 import { useWorkplace } from '../../../context/place';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
@@ -48,7 +48,7 @@ const schema = planFields.extend({
 
 function PlanForm({ plan }: { plan?: FeePlan }) {
   const { t } = useTranslation();
-  const { confirm, toast } = useFeedback();
+  const { toast } = useFeedback();
   const { estateId } = useWorkplace();
   const navigation = useNavigation();
   const today = dayOf(useNow());
@@ -82,22 +82,14 @@ function PlanForm({ plan }: { plan?: FeePlan }) {
   });
 
   async function remove() {
-    const { done, ...question } = t('billRuns.plan.delete', { returnObjects: true });
-    if (!(await confirm({ ...question, danger: true }))) return;
     await call('bills', 'deletePlan', { estateId, planId });
-    toast(done);
     leave(() => navigation.dispatch(StackActions.popTo('BillRuns')));
   }
 
   return (
     <Page
       title={t(plan ? 'billRuns.plan.edit' : 'billRuns.plan.new')}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button needsNetwork label={t('common.save')} onPress={save} />
-        </>
-      }
+      footer={<SubmitBar control={control} label={t('common.save')} onPress={save} />}
     >
       <Panel>
         <TextField
@@ -154,11 +146,10 @@ function PlanForm({ plan }: { plan?: FeePlan }) {
         />
       </Panel>
       {plan && (
-        <Button
-          kind="softDanger"
-          needsNetwork
-          label={t('billRuns.plan.delete.action')}
-          onPress={remove}
+        <ConfirmButton
+          danger
+          words={t('billRuns.plan.delete', { returnObjects: true })}
+          onConfirm={remove}
         />
       )}
     </Page>
@@ -170,9 +161,5 @@ export function FeePlanScreen({ route }: ScreenProps<'FeePlan'>) {
   const planId = route.params?.planId;
   const live = useLive(planId ? feePlanById(planId) : null);
   if (!planId || live.data) return <PlanForm plan={live.data ?? undefined} />;
-  return (
-    <Page title={t('billRuns.plan.edit')}>
-      <Loaded live={live}>{() => null}</Loaded>
-    </Page>
-  );
+  return <UnloadedPage title={t('billRuns.plan.edit')} live={live} />;
 }

@@ -60,12 +60,20 @@ export function PreviewSheet({ preview, onStart, onClose }: Props) {
           <ProblemList {...preview} />
         ) : (
           <>
-            <Message
-              icon="task-alt"
-              tone="good"
-              title={t('billRuns.preview.nobody')}
-              body={t('refusals.nothingToBill')}
-            />
+            {skipped.some(({ reason }) => reason === 'noArea') ? (
+              <Message
+                icon="square-foot"
+                tone="warning"
+                {...t('billRuns.preview.noAreas', { returnObjects: true })}
+              />
+            ) : (
+              <Message
+                icon="task-alt"
+                tone="good"
+                title={t('billRuns.preview.nobody')}
+                body={t('refusals.nothingToBill')}
+              />
+            )}
             <SkippedPanel skipped={skipped} />
           </>
         )}

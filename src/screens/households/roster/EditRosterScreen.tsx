@@ -9,14 +9,13 @@ import type { Household, RosterFacts } from '../../../../domain/households';
 import { parseYuan, plainYuan } from '../../../../domain/money';
 import { formatPhone } from '../../../../domain/phone';
 import { noFacts, parseArea } from '../../../../domain/roster';
-import { Button } from '../../../components/Button';
 import { DayField } from '../../../components/forms/DateFields';
-import { FormError } from '../../../components/forms/FormError';
+import { SubmitBar } from '../../../components/forms/SubmitBar';
 import { TextField } from '../../../components/forms/TextField';
 import { Toggle } from '../../../components/forms/Toggle';
-import { Waiting } from '../../../components/Loaded';
 import { Page } from '../../../components/Page';
 import { Panel, SectionTitle } from '../../../components/Panel';
+import { UnloadedPage } from '../../../components/UnloadedPage';
 import { useFeedback } from '../../../context/feedback';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useLive } from '../../../hooks/useLive';
@@ -67,12 +66,7 @@ function RosterForm({ household, facts }: { household: Household; facts: RosterF
   return (
     <Page
       title={formatAddress(household)}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button needsNetwork label={t('common.save')} onPress={save} />
-        </>
-      }
+      footer={<SubmitBar control={control} label={t('common.save')} onPress={save} />}
     >
       <SectionTitle>{t('households.relations.owner')}</SectionTitle>
       <Panel>
@@ -125,9 +119,5 @@ export function EditRosterScreen({ route }: ScreenProps<'EditRoster'>) {
   const entry = useLive(rosterEntryOf(route.params.householdId));
   if (household.data && entry.data !== undefined)
     return <RosterForm household={household.data} facts={entry.data ?? noFacts} />;
-  return (
-    <Page title={t('roster.edit.title')}>
-      <Waiting live={household.data ? entry : household} />
-    </Page>
-  );
+  return <UnloadedPage title={t('roster.edit.title')} live={household.data ? entry : household} />;
 }

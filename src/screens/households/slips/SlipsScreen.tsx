@@ -15,12 +15,13 @@ import { useWorkplace } from '../../../context/place';
 import { useBuildingOptions } from '../../../hooks/useBuildingOptions';
 import { useLive } from '../../../hooks/useLive';
 import { formatAddress } from '../../../i18n/format';
+import type { ScreenProps } from '../../../navigation/routeTable';
 import { estateById } from '../../../services/households';
 import { fetchSlips, slipKinds, slipsOf, type SlipKind } from '../../../services/slips';
 import { print } from '../../../utils/print';
 import { slipPages } from './slipPages';
 
-export function SlipsScreen() {
+export function SlipsScreen({ navigation }: ScreenProps<'Slips'>) {
   const { t } = useTranslation();
   const { estateId } = useWorkplace();
   const estate = useLive(estateById(estateId));
@@ -73,6 +74,9 @@ export function SlipsScreen() {
         icon: 'print',
         title: t('slips.emptyTitle'),
         body: t(building ? 'slips.nobodyOwes' : 'slips.noHouseholds'),
+        action: building
+          ? undefined
+          : { label: t('roster.import.title'), onPress: () => navigation.navigate('ImportRoster') },
       }}
       renderItem={(slip: Slip) => (
         <Row

@@ -1,4 +1,3 @@
-import QRCode from 'qrcode';
 import { formatInviteCode, type Estate } from '../../../../domain/households';
 import { inviteLink, payLink } from '../../../../domain/links';
 import { formatYuan } from '../../../../domain/money';
@@ -7,6 +6,7 @@ import { i18n } from '../../../i18n';
 import { formatAddress, formatBuilding, formatFullMoment, formatMonth } from '../../../i18n/format';
 import { serverUrl } from '../../../services/backend';
 import { html, paper } from '../../../utils/html';
+import { paperQr } from '../../../utils/paperQr';
 
 const { t } = i18n;
 
@@ -20,27 +20,6 @@ svg{flex:none;width:34mm;height:34mm}
 .line{display:flex;justify-content:space-between;gap:3mm;font-size:8pt;line-height:1.2;white-space:nowrap}
 .line span:first-child{overflow:hidden;text-overflow:ellipsis}
 footer{margin-top:auto;padding-top:1mm;font-size:7.5pt}`;
-
-const quietZone = 4;
-
-function qrOf(link: string) {
-  const { size, data } = QRCode.create(link).modules;
-  const strokes = Array.from({ length: size }, (_, row) =>
-    [
-      ...data
-        .subarray(row * size, (row + 1) * size)
-        .join('')
-        .matchAll(/1+/g),
-    ].map((run) => `M${run.index} ${row}.5h${run[0].length}`),
-  );
-  const side = size + 2 * quietZone;
-  return html`<svg
-    viewBox="-${quietZone} -${quietZone} ${side} ${side}"
-    shape-rendering="crispEdges"
-  >
-    <path stroke="black" d="${strokes}" />
-  </svg>`;
-}
 
 const line = (title: string, fen: number) =>
   html`<p class="line"><span>${title}</span><span>${formatYuan(fen)}</span></p>`;
@@ -87,7 +66,7 @@ export function slipPages(estate: Estate, building: string, slips: Slip[], readA
           <p class="label">${label}</p>
           <p class="figure">${figure}</p>
         </div>
-        ${qrOf(link)}
+        ${paperQr(link)}
       </header>
       ${body}
       <footer>${[...notes, ...office].join(' · ')}</footer>

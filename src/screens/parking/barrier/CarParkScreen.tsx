@@ -13,13 +13,13 @@ import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { useFeedback } from '../../../context/feedback';
 import { useWorkplace } from '../../../context/place';
+import { useChosen } from '../../../hooks/useChosen';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useLive } from '../../../hooks/useLive';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { call } from '../../../services/call';
 import { carParkIn, gatesIn } from '../../../services/parking';
 import { GateSheet } from './GateSheet';
-import { useChosen } from '../useChosen';
 
 function TariffForm({ carPark }: { carPark: CarPark | null }) {
   const { t } = useTranslation();

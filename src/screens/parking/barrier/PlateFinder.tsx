@@ -12,12 +12,12 @@ import { Banner } from '../../../components/Message';
 import { Panel } from '../../../components/Panel';
 import { Row } from '../../../components/Row';
 import { useWorkplace } from '../../../context/place';
+import { useChosen } from '../../../hooks/useChosen';
 import { useNow } from '../../../hooks/useNow';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { call } from '../../../services/call';
 import { staffSessionRow } from '../sessionRow';
 import { SessionSheet } from './SessionSheet';
-import { useChosen } from '../useChosen';
 import { staffVehicleRow } from '../vehicles/vehicleRow';
 
 const schema = z.object({ part: typedPlatePart });

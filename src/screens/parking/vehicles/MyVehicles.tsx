@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Vehicle } from '../../../../domain/parking';
 import { formatPlate } from '../../../../domain/plate';
 import { Button } from '../../../components/Button';
+import { ConfirmButton } from '../../../components/modals/ConfirmButton';
 import { Sheet } from '../../../components/modals/Sheet';
 import { SectionTitle } from '../../../components/Panel';
 import { useFeedback } from '../../../context/feedback';
@@ -16,23 +17,16 @@ import { VehicleRows } from './VehicleRows';
 
 function MyVehicleSheet({ vehicle, onClose }: { vehicle: Vehicle; onClose: () => void }) {
   const { t } = useTranslation();
-  const { confirm, toast } = useFeedback();
   const { householdId, plate } = vehicle;
-  const action = t('vehicles.remove');
-
-  async function remove() {
-    const title = t('vehicles.removeTitle', { plate: formatPlate(plate) });
-    const body = t('vehicles.removeBody');
-    if (!(await confirm({ title, body, action, danger: true }))) return;
-    await call('parking', 'removeVehicle', { householdId, plate });
-    onClose();
-    toast(t('vehicles.removed'));
-  }
 
   return (
     <Sheet title={formatPlate(plate)} onClose={onClose}>
       <VehicleFacts vehicle={vehicle} />
-      <Button kind="softDanger" needsNetwork label={action} onPress={remove} />
+      <ConfirmButton
+        danger
+        words={t('vehicles.remove', { returnObjects: true, plate: formatPlate(plate) })}
+        onConfirm={() => call('parking', 'removeVehicle', { householdId, plate }).then(onClose)}
+      />
     </Sheet>
   );
 }

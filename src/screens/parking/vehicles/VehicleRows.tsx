@@ -2,9 +2,9 @@ import type { ComponentType } from 'react';
 import type { Vehicle } from '../../../../domain/parking';
 import { Loaded } from '../../../components/Loaded';
 import { Row } from '../../../components/Row';
+import { useChosen } from '../../../hooks/useChosen';
 import type { Live } from '../../../hooks/useLive';
 import { useNow } from '../../../hooks/useNow';
-import { useChosen } from '../useChosen';
 import { vehicleRow } from './vehicleRow';
 
 interface Props {

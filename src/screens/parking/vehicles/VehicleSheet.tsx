@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { vehicleReason } from '../../../../domain/contracts/parking';
-import type { Permit, Vehicle } from '../../../../domain/parking';
+import type { Vehicle } from '../../../../domain/parking';
 import { formatPlate } from '../../../../domain/plate';
 import { Button } from '../../../components/Button';
+import { ConfirmButton } from '../../../components/modals/ConfirmButton';
 import { ReasonSheet } from '../../../components/modals/ReasonSheet';
 import { Sheet } from '../../../components/modals/Sheet';
 import { useFeedback } from '../../../context/feedback';
@@ -12,14 +13,14 @@ import { PermitSheet } from './PermitSheet';
 import { VehicleFacts } from './VehicleFacts';
 
 const endings = {
-  pending: { operation: 'declineVehicle', words: 'decline', done: 'declined' },
-  approved: { operation: 'revokeVehicle', words: 'remove', done: 'removed' },
+  pending: { operation: 'declineVehicle', words: 'decline' },
+  approved: { operation: 'revokeVehicle', words: 'remove' },
 } as const;
 
 /** One vehicle, with all that the office can do about it. */
 export function VehicleSheet({ vehicle, onClose }: { vehicle: Vehicle; onClose: () => void }) {
   const { t } = useTranslation();
-  const { confirm, toast } = useFeedback();
+  const { toast } = useFeedback();
   const [granting, setGranting] = useState(false);
   // Fixed when it is chosen, so that a colleague's approval cannot turn a decline into a removal.
   const [ending, setEnding] = useState<(typeof endings)[keyof typeof endings] | null>(null);
@@ -33,25 +34,16 @@ export function VehicleSheet({ vehicle, onClose }: { vehicle: Vehicle; onClose: 
     toast(t('vehicles.approved', { plate }));
   }
 
-  async function endPermit({ billId }: Permit) {
-    const question = { title: t('vehicles.permits.endTitle'), body: t('vehicles.permits.endBody') };
-    if (!(await confirm({ ...question, action: t('vehicles.permits.end'), danger: true }))) return;
-    await call('parking', 'endPermit', { ...key, billId });
-    toast(t('vehicles.permits.ended'));
-  }
-
   if (granting) return <PermitSheet vehicle={vehicle} onClose={() => setGranting(false)} />;
   if (ending) {
-    const { operation, words, done } = ending;
+    const { done, ...question } = t(`vehicles.${ending.words}`, { returnObjects: true, plate });
     return (
       <ReasonSheet
-        title={t(`vehicles.${words}Title`, { plate })}
-        body={t(`vehicles.${words}Body`)}
-        action={t(`vehicles.${words}`)}
+        {...question}
         rule={vehicleReason}
         onConfirm={async (reason) => {
-          await call('parking', operation, { ...key, reason });
-          toast(t(`vehicles.${done}`));
+          await call('parking', ending.operation, { ...key, reason });
+          toast(done);
         }}
         onClose={onClose}
       />
@@ -61,12 +53,11 @@ export function VehicleSheet({ vehicle, onClose }: { vehicle: Vehicle; onClose: 
     <Sheet title={plate} onClose={onClose}>
       <VehicleFacts
         vehicle={vehicle}
-        permitControl={(permit) => (
-          <Button
-            kind="softDanger"
-            needsNetwork
-            label={t('vehicles.permits.end')}
-            onPress={() => endPermit(permit)}
+        permitControl={({ billId }) => (
+          <ConfirmButton
+            danger
+            words={t('vehicles.permits.end', { returnObjects: true })}
+            onConfirm={() => call('parking', 'endPermit', { ...key, billId })}
           />
         )}
       />
@@ -77,7 +68,7 @@ export function VehicleSheet({ vehicle, onClose }: { vehicle: Vehicle; onClose: 
       )}
       <Button
         kind="softDanger"
-        label={t(`vehicles.${endings[status].words}`)}
+        label={t(`vehicles.${endings[status].words}.action`)}
         onPress={() => setEnding(endings[status])}
       />
     </Sheet>

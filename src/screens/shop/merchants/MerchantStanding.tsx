@@ -7,7 +7,7 @@ import { formatPhone } from '../../../../domain/phone';
 import type { Merchant } from '../../../../domain/shop';
 import { Button } from '../../../components/Button';
 import { Facts } from '../../../components/Facts';
-import { useFeedback } from '../../../context/feedback';
+import { ConfirmButton } from '../../../components/modals/ConfirmButton';
 import { useWorkplace } from '../../../context/place';
 import { formatDay } from '../../../i18n/format';
 import { call } from '../../../services/call';
@@ -16,18 +16,10 @@ import { AppointMerchantSheet } from './AppointMerchantSheet';
 /** What the office knows of a merchant, and what it can do about them. */
 export function MerchantStanding({ merchant, phone }: { merchant: Merchant; phone: string }) {
   const { t } = useTranslation();
-  const { confirm, toast } = useFeedback();
   const navigation = useNavigation();
   const { duty } = useWorkplace();
   const [appointing, setAppointing] = useState(false);
   const { estateId, merchantId, active, name } = merchant;
-  const question = t('merchants.remove', { returnObjects: true });
-
-  async function remove() {
-    if (!(await confirm({ ...question, danger: true }))) return;
-    await call('shop', 'removeMerchant', { estateId, merchantId });
-    toast(question.done);
-  }
 
   return (
     <>
@@ -46,13 +38,21 @@ export function MerchantStanding({ merchant, phone }: { merchant: Merchant; phon
           label={t('selling.statement.title')}
           onPress={() => navigation.navigate('OfficeMerchantStatement', { merchantId })}
         />
-        {duty === 'manager' && (active || phone !== '') && (
+        {duty === 'manager' && active && (
+          <ConfirmButton
+            danger
+            className="grow"
+            words={t('merchants.remove', { returnObjects: true })}
+            onConfirm={() => call('shop', 'removeMerchant', { estateId, merchantId })}
+          />
+        )}
+        {duty === 'manager' && !active && phone !== '' && (
           <Button
-            kind={active ? 'softDanger' : 'soft'}
+            kind="soft"
             className="grow"
             needsNetwork
-            label={active ? question.action : t('merchants.appointAgain')}
-            onPress={active ? remove : () => setAppointing(true)}
+            label={t('merchants.appointAgain')}
+            onPress={() => setAppointing(true)}
           />
         )}
       </View>

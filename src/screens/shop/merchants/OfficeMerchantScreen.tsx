@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '../../../components/Loaded';
 import { SectionTitle } from '../../../components/Panel';
 import { TablePage } from '../../../components/TablePage';
 import { useWorkplace } from '../../../context/place';
+import { useChosen } from '../../../hooks/useChosen';
 import { useLive } from '../../../hooks/useLive';
 import type { ScreenProps } from '../../../navigation/routeTable';
 import { merchantOf, merchantPhone, productsOf } from '../../../services/shop';
@@ -23,8 +23,7 @@ export function OfficeMerchantScreen({ route }: ScreenProps<'OfficeMerchant'>) {
     title: t('selling.products.emptyTitle'),
     body: t('merchants.noProductsBody'),
   });
-  const [openId, setOpenId] = useState<string | null>(null);
-  const opened = live.data?.find(({ id }) => id === openId);
+  const { chosen, choose, dismiss } = useChosen(live.data);
 
   return (
     <>
@@ -42,9 +41,9 @@ export function OfficeMerchantScreen({ route }: ScreenProps<'OfficeMerchant'>) {
         live={live}
         empty={empty}
         columns={productColumns()}
-        row={(product) => ({ ...productRow(product), onPress: () => setOpenId(product.id) })}
+        row={(product) => ({ ...productRow(product), onPress: () => choose(product) })}
       />
-      {opened && <OfficeProductSheet product={opened} onClose={() => setOpenId(null)} />}
+      {chosen && <OfficeProductSheet product={chosen} onClose={dismiss} />}
     </>
   );
 }

@@ -40,6 +40,7 @@ export function OfficeMerchantsScreen({ navigation }: ScreenProps<'OfficeMerchan
           icon: 'storefront',
           title: t('merchants.emptyTitle'),
           body: t('merchants.emptyBody'),
+          action: duty === 'manager' ? appoint : undefined,
         }}
         columns={[
           { title: t('shop.fields.shopName'), share: 2, cell: shopName },

@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { takeDownReason } from '../../../../domain/contracts/shop';
 import type { Product } from '../../../../domain/shop';
 import { Button } from '../../../components/Button';
-import { ReasonSheet } from '../../../components/modals/ReasonSheet';
+import { ReasonButton } from '../../../components/modals/ReasonButton';
 import { Sheet } from '../../../components/modals/Sheet';
 import { useFeedback } from '../../../context/feedback';
 import { useWorkplace } from '../../../context/place';
@@ -22,14 +21,7 @@ export function OfficeProductSheet({
   const { t } = useTranslation();
   const { toast } = useFeedback();
   const { estateId, duty } = useWorkplace();
-  const [asking, setAsking] = useState(false);
   const key = { estateId, productId: product.id };
-  const { done, ...question } = t('merchants.takeDown', { returnObjects: true });
-
-  async function takeDown(reason: string) {
-    await call('shop', 'takeDownProduct', { ...key, reason });
-    toast(done);
-  }
 
   async function restore() {
     await call('shop', 'restoreProduct', key);
@@ -44,21 +36,12 @@ export function OfficeProductSheet({
         (product.takenDown ? (
           <Button kind="soft" needsNetwork label={t('merchants.restore')} onPress={restore} />
         ) : (
-          <Button
-            kind="softDanger"
-            needsNetwork
-            label={question.action}
-            onPress={() => setAsking(true)}
+          <ReasonButton
+            words={t('merchants.takeDown', { returnObjects: true })}
+            rule={takeDownReason}
+            onConfirm={(reason) => call('shop', 'takeDownProduct', { ...key, reason })}
           />
         ))}
-      {asking && (
-        <ReasonSheet
-          {...question}
-          rule={takeDownReason}
-          onConfirm={takeDown}
-          onClose={() => setAsking(false)}
-        />
-      )}
     </Sheet>
   );
 }

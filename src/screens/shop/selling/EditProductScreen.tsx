@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Loaded } from '../../../components/Loaded';
-import { Page } from '../../../components/Page';
+import { UnloadedPage } from '../../../components/UnloadedPage';
 import { useWorkplace } from '../../../context/place';
 import { useLive } from '../../../hooks/useLive';
 import type { ScreenProps } from '../../../navigation/routeTable';
@@ -15,9 +14,5 @@ export function EditProductScreen({ route }: ScreenProps<'EditProduct'>) {
   const product = live.data;
   if (product)
     return <ProductForm key={product.id} estateId={product.estateId} product={product} />;
-  return (
-    <Page title={t('selling.products.edit')}>
-      <Loaded live={live}>{() => null}</Loaded>
-    </Page>
-  );
+  return <UnloadedPage title={t('selling.products.edit')} live={live} />;
 }

@@ -6,9 +6,9 @@ import type { Order } from '../../../../domain/shop';
 import { Button } from '../../../components/Button';
 import { Facts } from '../../../components/Facts';
 import { Loaded } from '../../../components/Loaded';
+import { ConfirmButton } from '../../../components/modals/ConfirmButton';
 import { Page } from '../../../components/Page';
 import { Row } from '../../../components/Row';
-import { useFeedback } from '../../../context/feedback';
 import { useLive } from '../../../hooks/useLive';
 import type { ScreenProps } from '../../../navigation/routeTable';
 import { call } from '../../../services/call';
@@ -22,15 +22,7 @@ import { RefundSheet } from './RefundSheet';
 
 function ShipOrRefund({ order }: { order: Order }) {
   const { t } = useTranslation();
-  const { confirm, toast } = useFeedback();
   const [refunding, setRefunding] = useState(false);
-  const question = t('selling.ship', { returnObjects: true });
-
-  async function ship() {
-    if (!(await confirm(question))) return;
-    await call('shop', 'shipOrder', { estateId: order.estateId, orderId: order.id });
-    toast(question.done);
-  }
 
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -41,7 +33,11 @@ function ShipOrRefund({ order }: { order: Order }) {
         label={t('selling.refund.action')}
         onPress={() => setRefunding(true)}
       />
-      <Button className="grow-[2]" needsNetwork label={question.action} onPress={ship} />
+      <ConfirmButton
+        className="grow-[2]"
+        words={t('selling.ship', { returnObjects: true })}
+        onConfirm={() => call('shop', 'shipOrder', { estateId: order.estateId, orderId: order.id })}
+      />
       {refunding && <RefundSheet order={order} onClose={() => setRefunding(false)} />}
     </View>
   );

@@ -7,10 +7,9 @@ import { typedYuan } from '../../../../domain/fields';
 import type { StoredFile } from '../../../../domain/files';
 import { plainYuan } from '../../../../domain/money';
 import { categories, shopLimits, type Product } from '../../../../domain/shop';
-import { Button } from '../../../components/Button';
 import { attachments, AttachmentsField } from '../../../components/forms/AttachmentsField';
 import { ChipsField } from '../../../components/forms/Chips';
-import { FormError } from '../../../components/forms/FormError';
+import { SubmitBar } from '../../../components/forms/SubmitBar';
 import { TextField } from '../../../components/forms/TextField';
 import { Toggle } from '../../../components/forms/Toggle';
 import { Page } from '../../../components/Page';
@@ -77,12 +76,7 @@ export function ProductForm({ estateId, product }: { estateId: string; product?:
   return (
     <Page
       title={t(product ? 'selling.products.edit' : 'selling.products.add')}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button needsNetwork label={t('common.save')} onPress={save} />
-        </>
-      }
+      footer={<SubmitBar control={control} label={t('common.save')} onPress={save} />}
     >
       {product && <TakenDownBanner product={product} />}
       <Panel>
