@@ -1,0 +1,56 @@
+import { defineStrings } from './define';
+
+export const carPark = defineStrings(
+  {
+    title: 'Car park',
+    spaces: 'Spaces',
+    spacesHint: 'Visitors are turned away once all are taken. With 0, spaces are not counted.',
+    freeMinutes: 'Free minutes',
+    hourly: 'Each started hour (¥)',
+    cap: 'Most in 24 hours (¥)',
+    tariffHint: 'Cars that are inside keep the tariff that they came in under.',
+    gates: 'Gates',
+    gatesHint: 'Add each gate that has a barrier. Its exit gets a payment QR of its own.',
+    addGate: 'Add a gate',
+    gateName: 'Name of the gate',
+    sign: {
+      print: 'Print the exit’s sign',
+      heading: 'Scan to pay for parking',
+      how: 'Stop at the barrier, scan, and type your plate.',
+    },
+    copyIds: 'Copy the barrier’s settings',
+    idsHint: 'Whoever connects the barrier needs these to report for this gate.',
+    removeGate: {
+      action: 'Remove this gate',
+      title: 'Remove {{name}}?',
+      body: 'Its barrier’s reports are refused, and its payment QR stops working.',
+      done: 'Gate removed',
+    },
+  },
+  {
+    title: '车场设置',
+    spaces: '车位数',
+    spacesHint: '停满后不再放访客车辆入场。填 0 则不统计。',
+    freeMinutes: '免费时长（分钟）',
+    hourly: '每小时费用（元）',
+    cap: '24 小时封顶（元）',
+    tariffHint: '已在场的车辆仍按入场时的标准计费。',
+    gates: '出入口',
+    gatesHint: '请添加每个装有道闸的出入口，每个出口都有自己的缴费码。',
+    addGate: '添加出入口',
+    gateName: '出入口名称',
+    sign: {
+      print: '打印出口缴费牌',
+      heading: '扫码缴停车费',
+      how: '请在道闸前停车，扫码后输入车牌号。',
+    },
+    copyIds: '复制道闸对接参数',
+    idsHint: '对接道闸的技术人员需要这些参数。',
+    removeGate: {
+      action: '删除此出入口',
+      title: '删除{{name}}？',
+      body: '该道闸的上报将被拒绝，缴费码随即失效。',
+      done: '出入口已删除',
+    },
+  },
+);
