@@ -7,7 +7,7 @@ import { check, save } from './manage';
 import { open, openForCaller } from './open';
 import { issuePass, revokePass } from './passes';
 import { passPage } from './passPage';
-import { depart, erase, exportData, forgetDoorRecords } from './records';
+import { depart, erase, exportData, forgetDoorRecords } from './personalData';
 import { presentPass, scanPass } from './scan';
 
 const routes = new Hono<WebEnv>().route('/', passPage).post('/hooks/door', async (c) => {

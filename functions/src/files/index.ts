@@ -1,10 +1,8 @@
 import { keepThoseShown } from '../chat/pictures';
 import type { Area } from '../shared/area';
-import { docsOf } from '../shared/documents';
+import { erase, exportData } from './personalData';
 import { routes } from './routes';
-import { deleteFiles, describeFile, files as entries } from './store';
-
-const ownedBy = (uid: string) => entries.where('ownerId', '==', uid);
+import { deleteFiles, files as entries } from './store';
 
 export const files: Area = {
   name: 'files',
@@ -18,9 +16,6 @@ export const files: Area = {
         ),
     },
   },
-  erase: (uid) => deleteFiles(ownedBy(uid)),
-  async exportData(uid) {
-    const served = docsOf(await ownedBy(uid).get()).filter(({ state }) => state === 'ready');
-    return { files: served.map(describeFile) };
-  },
+  erase,
+  exportData,
 };

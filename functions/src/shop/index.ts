@@ -4,7 +4,7 @@ import { cancelOrder, expireOrders, refundOrder } from './cancel';
 import { completeOrders, confirmReceipt, shipOrder } from './deliver';
 import { appointMerchant, describeShop, readMerchantPhone, removeMerchant } from './merchants';
 import { payOrder } from './pay';
-import { erase, exportData } from './personal';
+import { erase, exportData } from './personalData';
 import { placeOrder } from './place';
 import { restoreProduct, saveProduct, showProduct, takeDownProduct } from './products';
 import { followMerchants } from './shelves';

@@ -7,6 +7,7 @@ import type { RowProblem } from '../../../../domain/sheets';
 import { households } from '../../households/store';
 import { inChunks } from '../../shared/chunks';
 import { fieldsOfAll } from '../../shared/documents';
+import { mostValuesInAFilter } from '../../shared/filters';
 import { idFrom } from '../../shared/ids';
 import type { BillTerms } from '../issue';
 import { bills } from '../store';
@@ -43,15 +44,15 @@ export async function payersIn(estateId: string, buildings: string[] = []): Prom
     .map(payerOf);
 }
 
-const valuesInOneQuery = 30;
-
 /** For each charge and household, how many bills it has had, and the total of the one that stands. */
 async function historyOf(charges: Charge[]) {
   const history = new Map<string, { bills: number; standingFen?: number }>();
   const chargeIds = [...new Set(charges.map(({ chargeId }) => chargeId))];
   const fields = ['chargeId', 'householdId', 'status', 'settlementId', 'totalFen'] as const;
   const billsFor = (some: string[]) => fieldsOfAll(bills.where('chargeId', 'in', some), ...fields);
-  const earlier = await pMap(inChunks(chargeIds, valuesInOneQuery), billsFor, { concurrency: 8 });
+  const earlier = await pMap(inChunks(chargeIds, mostValuesInAFilter), billsFor, {
+    concurrency: 8,
+  });
   for (const bill of earlier.flat()) {
     const key = `${bill.chargeId}/${bill.householdId}`;
     const { bills: count = 0, standingFen } = history.get(key) ?? {};
