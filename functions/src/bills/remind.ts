@@ -5,7 +5,7 @@ import { notices, raiseNotice } from '../notices/raise';
 import { retryOnConflict } from '../shared/conflicts';
 import { docsOf, existingOf } from '../shared/documents';
 import { db } from '../shared/firebase';
-import { idFrom } from '../shared/ids';
+import { reservedId } from '../shared/ids';
 import type { Handlers } from '../shared/operations';
 import { createPace, inBatches } from './batches';
 import { arrears } from './store';
@@ -15,7 +15,7 @@ const householdsPerCall = 5000;
 
 /** Tells households what they owe. A notice's id holds the day, so none hears it twice. */
 async function tellOnce(owing: Arrears[], now: number) {
-  const noticeIdOf = ({ id }: Arrears) => idFrom('reminder', id, dayOf(now));
+  const noticeIdOf = ({ id }: Arrears) => reservedId('reminder', id, dayOf(now));
   const sent = await existingOf(notices, owing.map(noticeIdOf));
   const untold = owing.filter((each) => !sent.has(noticeIdOf(each)));
 

@@ -38,9 +38,14 @@ async function takeUse(scan: Scan, scanner: Scanner) {
     beginAttempt(scan, 'pass', scanner),
     lookUpPass(scan.code),
   ]);
-  if (attempt.earlier) return { attempt, shown, ended: attempt.earlier };
+  const tookUse = shown?.pass.eventIds.includes(attempt.id);
+  if (attempt.earlier) {
+    // A repeat with another pass would admit it unjudged, and name its host's flat.
+    if (attempt.earlier.result === 'opened' && shown && !tookUse) refuse('alreadySaved');
+    return { attempt, shown, ended: attempt.earlier };
+  }
   // The first delivery of this scan is still waiting for the door.
-  if (shown?.pass.eventIds.includes(attempt.id)) refuse('busy');
+  if (tookUse) refuse('busy');
 
   const objection = objectionTo(shown, attempt);
   const ended = objection && shutEvent(attempt, objection);

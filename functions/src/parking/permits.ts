@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { WriteBatch } from 'firebase-admin/firestore';
 import type { VehicleKey } from '../../../domain/contracts/parking';
 import { addDays, dayMs, dayOf, startOf } from '../../../domain/dates';
@@ -42,9 +43,9 @@ export const grantPermit: Parking['grantPermit'] = (input, { now, audit }) =>
     ]);
     const item = { name: `${firstDay} – ${lastDay}`, amountFen };
     if (billed.exists) {
-      const [saved] = found(billed).items;
+      const { householdId, items } = found(billed);
       // A repeat is harmless, but a repeat with edits must not pass for saved.
-      if (saved?.name !== item.name || saved.amountFen !== amountFen) refuse('alreadySaved');
+      if (householdId !== household.id || !isDeepStrictEqual(items, [item])) refuse('alreadySaved');
       return;
     }
 

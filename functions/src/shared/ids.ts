@@ -9,3 +9,7 @@ export const randomCode = ({ alphabet, length }: { alphabet: string; length: num
 /** The same parts always give the same id, so what they name cannot be stored twice. */
 export const idFrom = (...parts: (string | number)[]) =>
   createHash('sha256').update(JSON.stringify(parts)).digest('hex').slice(0, 32);
+
+/** For a collection where callers make ids too. Theirs hold no hyphen, so none can take this first. */
+export const reservedId = (kind: string, ...parts: (string | number)[]) =>
+  `${kind}-${idFrom(...parts)}`;

@@ -7,7 +7,7 @@ import type { RowProblem } from '../../../../domain/sheets';
 import { households } from '../../households/store';
 import { inChunks } from '../../shared/chunks';
 import { fieldsOfAll } from '../../shared/documents';
-import { idFrom } from '../../shared/ids';
+import { reservedId } from '../../shared/ids';
 import type { BillTerms } from '../issue';
 import { bills } from '../store';
 
@@ -78,7 +78,8 @@ export async function draftBills({ charges, skips: known }: Demand) {
     if (standingFen) skip(standingFen === totalFen ? 'alreadyBilled' : 'billedOtherwise');
     else if (totalFen === 0) skip('nothingDue');
     else if (items.some(({ amountFen }) => amountFen > maxAmountFen)) skip('tooLarge');
-    else drafts.push({ ...charge, totalFen, id: idFrom(chargeId, household.id, earlier) });
+    else
+      drafts.push({ ...charge, totalFen, id: reservedId('run', chargeId, household.id, earlier) });
   }
   return { drafts, skips };
 }
