@@ -1,9 +1,10 @@
 import { doc, serverTimestamp, updateDoc, where } from 'firebase/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 import { expect, test } from 'vitest';
 import { db } from '../../functions/src/shared/firebase';
 import { storedWhere } from '../support/estate';
 import { newPhone } from '../support/people';
-import { describeRules, isAllowed, readableBy } from './table';
+import { describeRules, isAllowed, readableBy, serverOnly } from './table';
 
 const afterSendingCode =
   (collection) =>
@@ -23,6 +24,7 @@ const cast = describeRules({
   },
   challenges: { allow: {}, sample: afterSendingCode('challenges') },
   allowances: { allow: {}, sample: afterSendingCode('allowances') },
+  erasures: serverOnly('erasures'),
   audit: {
     allow: readableBy(['manager']),
     async sample({ estateId }) {
@@ -32,17 +34,23 @@ const cast = describeRules({
   },
 });
 
+const accepting = (privacyVersion) => ({ privacyVersion, privacyAcceptedAt: serverTimestamp() });
+
 test.each([
   ['a nickname of 24 Chinese characters', { nickname: '林'.repeat(24) }, true],
   ['a nickname of 24 emoji', { nickname: '🌳'.repeat(24) }, true],
-  ['a newer privacy statement', { privacyVersion: 2, privacyAcceptedAt: serverTimestamp() }, true],
+  ['a newer privacy statement', accepting(2), true],
   ['a backdated acceptance', { privacyVersion: 3, privacyAcceptedAt: 1 }, false],
+  ['an older privacy statement', accepting(0), false],
+  ['a version that is not whole', accepting(2.5), false],
+  ['a role beside an acceptance', { ...accepting(2), role: 'staff' }, false],
   ['a nickname of 25 characters', { nickname: 'x'.repeat(25) }, false],
   ['a blank nickname', { nickname: '  ' }, false],
   ['a nickname that is no text', { nickname: 7 }, false],
   ['a phone number', { phone: '+8613800138000' }, false],
   ['a role', { role: 'staff' }, false],
 ])('the owner of a profile writing %s', async (_, change, allowed) => {
-  const { db: client, uid } = cast().member;
+  const { db: client, uid } = cast().neighbour;
+  await db.doc(`users/${uid}`).update({ privacyVersion: 1, role: FieldValue.delete() });
   expect(await isAllowed(updateDoc(doc(client, 'users', uid), change))).toBe(allowed);
 });

@@ -75,5 +75,12 @@ describeRules({
     allow: { get: ['member', ...office], list: office },
     sample: settlementAt(Date.now()),
   },
+  'settlements, listed by household': {
+    allow: { get: ['member', ...office] },
+    sample: async (cast) => ({
+      ...(await settlementAt(Date.now())(cast)),
+      filters: [where('householdId', '==', cast.householdId), where('settledAt', '>=', 0)],
+    }),
+  },
   'settlements of earlier residents': { allow: readableBy(office), sample: settlementAt(-1) },
 });

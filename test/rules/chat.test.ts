@@ -1,5 +1,12 @@
-import { doc, serverTimestamp, setDoc, Timestamp, where } from 'firebase/firestore';
-import { expect, test } from 'vitest';
+import {
+  doc,
+  getDocFromServer,
+  serverTimestamp,
+  setDoc,
+  Timestamp,
+  where,
+} from 'firebase/firestore';
+import { describe, expect, test } from 'vitest';
 import { muteIdOf, parseRoomId, roomIdOf } from '../../domain/chat';
 import { db } from '../../functions/src/shared/firebase';
 import { randomId } from '../../functions/src/shared/ids';
@@ -95,7 +102,13 @@ const cast = describeRules({
   },
 });
 
-const sends = (...message) => isAllowed(send(...message));
+const freeSlot = ({ uid }, slot) => db.doc(`users/${uid}/sendSlots/${slot}`).delete();
+
+/** In a slot that is free, so that a refusal is never for sending too much. */
+async function sends(person, roomId, { slot = '59', ...fields } = {}) {
+  await freeSlot(person, slot);
+  return isAllowed(send(person, roomId, { slot, ...fields }));
+}
 
 test.each([
   ['estate', residents],
@@ -136,6 +149,7 @@ test("a message needs a slot to itself, and its sender's own name", async () => 
   const at = (messageId) => doc(member.db, pathOf({ roomId, messageId }));
   const message = messageFrom(member, { sentAt: serverTimestamp(), slot: '57' });
   const batch = () => messageBatch(member.db, parseRoomId(roomId), { ...message, id });
+  await freeSlot(member, '57');
 
   expect(await isAllowed(setDoc(at(id), message))).toBe(false);
   expect(await isAllowed(batch().set(at(randomId()), message).commit())).toBe(false);
@@ -161,22 +175,90 @@ test("a picture must be the sender's own upload for chat", async () => {
   expect(await sends(member, await directRoom(member, neighbour), asPicture(own))).toBe(true);
 });
 
+test('a picture cannot be one that was withdrawn, or come with text', async () => {
+  const { member } = cast();
+  const own = await storedPicture(member, 'chat');
+  expect(await sends(member, estateRoom(member), { ...asPicture(own), text: 'Look' })).toBe(false);
+  await db.doc(`files/${own.id}`).update({ state: 'withdrawn' });
+  expect(await sends(member, estateRoom(member), asPicture(own))).toBe(false);
+});
+
+test('a mute stops messages until it runs out', async () => {
+  const { estateId, neighbour } = cast();
+  async function sendsIfMutedUntil(until) {
+    await db.doc(`mutes/${muteIdOf(estateId, neighbour.uid)}`).set({ until });
+    return sends(neighbour, estateRoom(neighbour));
+  }
+  const answers = [await sendsIfMutedUntil(Date.now() + 60_000), await sendsIfMutedUntil(1)];
+  expect(answers).toEqual([false, true]);
+});
+
+test.each(['building_ESTATE_1_more', 'group_ESTATE_UID_other', 'direct_ESTATE_UID_other_more'])(
+  'there is no room %s',
+  async (pattern) => {
+    const { estateId, member } = cast();
+    const roomId = pattern.replace('ESTATE', estateId).replace('UID', member.uid);
+    expect(await isAllowed(getDocFromServer(doc(member.db, 'rooms', roomId)))).toBe(false);
+  },
+);
+
+test('a slot names its message as text', async () => {
+  const { member } = cast();
+  await freeSlot(member, '56');
+  const slot = doc(member.db, `users/${member.uid}/sendSlots/56`);
+  expect(await isAllowed(setDoc(slot, { ...useOfSlot, message: ['any'] }))).toBe(false);
+});
+
+describe('a knock', () => {
+  async function knocks(roomId, { knockId = '', ...change } = {}) {
+    const { estateId, member } = cast();
+    const [messageId, senderId] = [randomId(), member.uid];
+    const [, , first = 'none', second] = roomId.split('_');
+    const recipientId = first === senderId ? second : first;
+    const knock = { estateId, roomId, messageId, senderId, recipientId, sentAt: serverTimestamp() };
+    await freeSlot(member, '55');
+    const message = messageFrom(member, { id: messageId, slot: '55' });
+    const batch = messageBatch(member.db, parseRoomId(roomId), message);
+    const ref = doc(member.db, 'knocks', knockId || `${roomId}_${senderId}`);
+    return isAllowed(batch.set(ref, { ...knock, ...change }).commit());
+  }
+
+  test.each([
+    ['with its message', true, {}],
+    ['under an id of its own', false, { knockId: randomId() }],
+    ['for someone outside the room', false, { recipientId: 'other' }],
+  ])('%s: allowed is %s', async (_, allowed, change) => {
+    expect(await knocks(await rooms.direct(cast()), change)).toBe(allowed);
+  });
+
+  test("cannot come with a message in a building's room", async () => {
+    expect(await knocks(rooms.building(cast()))).toBe(false);
+  });
+
+  test('is not read by a recipient who has left', async () => {
+    const { estateId, removed } = cast();
+    const { path } = await db.collection('knocks').add({ estateId, recipientId: removed.uid });
+    expect(await isAllowed(getDocFromServer(doc(removed.db, path)))).toBe(false);
+  });
+});
+
 test('the 61st message of a minute is refused, until a slot has rested', async () => {
   const sender = await cast().estate.addResident();
   const roomId = estateRoom(sender);
+  const sendsInFirstSlot = () => isAllowed(send(sender, roomId, { slot: '0' }));
   await Promise.all(Array.from({ length: 60 }, () => send(sender, roomId)));
-  expect(await sends(sender, roomId)).toBe(false);
+  expect(await sendsInFirstSlot()).toBe(false);
 
   const slot = db.doc(`users/${sender.uid}/sendSlots/0`);
   await slot.update({ usedAt: secondsAgo(45) });
-  expect(await sends(sender, roomId, { slot: '0' })).toBe(false);
+  expect(await sendsInFirstSlot()).toBe(false);
   await slot.update({ usedAt: secondsAgo(61) });
   for (const forged of [{ usedAt: secondsAgo(61) }, { message: 'a'.repeat(161) }, { note: 1 }]) {
     expect(await isAllowed(setDoc(doc(sender.db, slot.path), { ...useOfSlot, ...forged }))).toBe(
       false,
     );
   }
-  expect(await sends(sender, roomId, { slot: '0' })).toBe(true);
+  expect(await sendsInFirstSlot()).toBe(true);
 });
 
 test('a direct message needs an opened room, and a neighbour who has not blocked or left', async () => {
@@ -202,6 +284,7 @@ test.each([
   ['blocks', 'of 101 people', () => ({ blockedIds: Array.from({ length: 101 }, randomId) })],
   ['blocks', 'of a path', () => ({ blockedIds: ['a/b'] })],
   ['blocks', 'of an empty id', () => ({ blockedIds: [''] })],
+  ['blocks', 'of an id with a space', () => ({ blockedIds: ['a b'] })],
   ['blocks', 'with a nickname', () => ({ blockedIds: [], nickname: 'Chen' })],
   [
     'chatMarks',
@@ -214,8 +297,39 @@ test.each([
     'with a field of their own',
     ({ member }) => markOf(estateRoom(member), { note: 1 }),
   ],
+  [
+    'chatMarks',
+    'with text for when one wrote',
+    ({ member }) => markOf(estateRoom(member), { wroteAt: 'now' }),
+  ],
+  [
+    'chatMarks',
+    'with a field beside the rooms',
+    ({ member }) => ({ ...markOf(estateRoom(member), { readAt: 1 }), note: 1 }),
+  ],
+  [
+    'chatMarks',
+    'of a room with an overlong id',
+    ({ member }) => markOf(`direct_${member.estateId}_${member.uid}_${'x'.repeat(80)}`, {}),
+  ],
+  [
+    'chatMarks',
+    'of a second room in the same write',
+    ({ member }) => ({ roomId: estateRoom(member), rooms: { [estateRoom(member)]: {}, more: {} } }),
+  ],
 ])('%s %s are refused', async (collection, _, contentOf) => {
   const { member } = cast();
-  const write = setDoc(doc(member.db, collection, member.uid), contentOf(cast()), { merge: true });
+  await db.doc(`${collection}/${member.uid}`).delete();
+  const write = setDoc(doc(member.db, collection, member.uid), contentOf(cast()));
   expect(await isAllowed(write)).toBe(false);
+});
+
+test('a mark for a 3,001st room is refused', async () => {
+  const { neighbour } = cast();
+  const path = `chatMarks/${neighbour.uid}`;
+  await db.doc(path).set({ rooms: { ...Array(3000).fill(0) } });
+  const mark = markOf(estateRoom(neighbour), { readAt: 1 });
+  const allowed = await isAllowed(setDoc(doc(neighbour.db, path), mark, { merge: true }));
+  await db.doc(path).delete();
+  expect(allowed).toBe(false);
 });

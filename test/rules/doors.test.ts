@@ -1,8 +1,9 @@
-import { where } from 'firebase/firestore';
+import { doc, getDocFromServer, where } from 'firebase/firestore';
+import { expect, test } from 'vitest';
 import { db } from '../../functions/src/shared/firebase';
 import { residents, staff } from '../support/cast';
 import { addDoor, issuePass } from '../support/doors';
-import { describeRules, readableBy } from './table';
+import { describeRules, isAllowed, readableBy } from './table';
 
 const door =
   (building, inUse = true) =>
@@ -36,7 +37,7 @@ const pass =
     return { path, filters, update: { usesLeft: 10 } };
   };
 
-describeRules({
+const cast = describeRules({
   'doors of one building': { allow: readableBy(['member', ...staff]), sample: door('1') },
   'doors for every building': { allow: readableBy([...residents, ...staff]), sample: door('*') },
   'doors out of use': { allow: readableBy(staff), sample: door('*', false) },
@@ -44,4 +45,9 @@ describeRules({
   'doorEvents that name nobody': { allow: {}, sample: event('offline') },
   passes: { allow: readableBy(['member']), sample: pass(0) },
   'passes of earlier residents': { allow: {}, sample: pass(-1) },
+});
+
+test('only someone who is signed in learns that a pass is gone', async () => {
+  const asks = (name) => isAllowed(getDocFromServer(doc(cast()[name].db, 'passes/gone')));
+  expect([await asks('member'), await asks('signedOut')]).toEqual([true, false]);
 });

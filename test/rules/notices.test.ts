@@ -78,13 +78,14 @@ const cast = describeRules({
 test.each([
   ["for another building's notice", ['2'], {}],
   ['with a forged time', ['1'], { readAt: 1 }],
+  ['under the id of another notice', ['1'], { noticeId: 'other' }],
   ['with a forged audience', ['1'], { buildings: ['*'] }],
   ['with a field of its own', ['1'], { padding: 'x' }],
 ])('a read mark %s is refused', async (_, buildings, change) => {
   const { estateId, member } = cast();
-  const mark = { ...(await markFor(await noticeTo({ estateId, buildings }))), ...change };
+  const mark = await markFor(await noticeTo({ estateId, buildings }));
   const ref = doc(member.db, `users/${member.uid}/noticeReads/${mark.noticeId}`);
-  expect(await isAllowed(setDoc(ref, mark))).toBe(false);
+  expect(await isAllowed(setDoc(ref, { ...mark, ...change }))).toBe(false);
 });
 
 test.each([
@@ -96,4 +97,10 @@ test.each([
   const [{ member }, id] = [cast(), idOf(cast())];
   const ref = doc(member.db, `users/${member.uid}/noticeCutoffs/${id}`);
   expect(await isAllowed(setDoc(ref, { id, unreadFrom: 1, ...change }))).toBe(false);
+});
+
+test("a cutoff among someone else's is refused", async () => {
+  const { member, neighbour } = cast();
+  const ref = doc(neighbour.db, `users/${member.uid}/noticeCutoffs/${member.uid}`);
+  expect(await isAllowed(setDoc(ref, { id: member.uid, unreadFrom: 1 }))).toBe(false);
 });

@@ -1,10 +1,9 @@
 import { where } from 'firebase/firestore';
 import { vehicleOf } from '../../functions/src/parking/store';
 import { db } from '../../functions/src/shared/firebase';
-import { randomId } from '../../functions/src/shared/ids';
 import { office, residents, staff } from '../support/cast';
 import { newCarPark } from '../support/parking';
-import { describeRules, readableBy } from './table';
+import { describeRules, readableBy, serverOnly } from './table';
 
 const stay =
   (entryAt) =>
@@ -20,15 +19,6 @@ const stay =
     ];
     return { path, filters, update: { status: 'paid' } };
   };
-
-const serverOnly = (collection) => ({
-  allow: {},
-  async sample({ estateId }) {
-    const path = `${collection}/${randomId()}`;
-    await db.doc(path).set({ estateId });
-    return { path };
-  },
-});
 
 describeRules({
   carParks: {

@@ -1,4 +1,5 @@
 import { where } from 'firebase/firestore';
+import { payments } from '../../functions/src/payments/store';
 import { randomId } from '../../functions/src/shared/ids';
 import { issueBill, payAll } from '../support/bills';
 import { office } from '../support/cast';
@@ -13,6 +14,16 @@ describeRules({
       const { paymentId } = await payAll(member, 8000);
       const filters = [where('householdId', '==', householdId), where('createdAt', '>=', 0)];
       return { path: `payments/${paymentId}`, filters, update: { status: 'paid' } };
+    },
+  },
+  'payments of earlier residents': {
+    allow: { get: office },
+    async sample({ estateId, householdId }) {
+      const { path } = await payments.add({ estateId, householdId, payerId: null, createdAt: -1 });
+      return {
+        path,
+        filters: [where('householdId', '==', householdId), where('createdAt', '>=', -1)],
+      };
     },
   },
   'payments by someone who scanned the QR, listed by estate': {

@@ -11,6 +11,7 @@ import {
 } from 'firebase/firestore';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { db as admin } from '../../functions/src/shared/firebase';
+import { randomId } from '../../functions/src/shared/ids';
 import { everyone, newCast } from '../support/cast';
 
 export const isAllowed = (attempt) =>
@@ -32,9 +33,10 @@ export function describeRules(rows) {
   });
 
   describe.each(Object.entries(rows))('%s', (_, { allow, sample }) => {
-    let target, original;
+    let people, target, original;
     beforeAll(async () => {
-      target = await sample(cast);
+      people = cast;
+      target = await sample(people);
       original = (await admin.doc(target.path).get()).data();
       expect(original).toBeDefined();
     });
@@ -53,10 +55,13 @@ export function describeRules(rows) {
       delete: (ref) => deleteDoc(ref),
     };
 
-    test.each(Object.keys(attempts))('%s', async (action) => {
+    test.for(Object.keys(attempts))('%s', async (action, { task }) => {
+      // For test/mutation, which runs only the tries that a loosened rule bears on.
+      Object.assign(task.meta, { collection: admin.doc(target.path).parent.id, method: action });
       const allowed = [];
       for (const name of everyone) {
-        if (await isAllowed(attempts[action](doc(cast[name].db, target.path)))) allowed.push(name);
+        if (await isAllowed(attempts[action](doc(people[name].db, target.path))))
+          allowed.push(name);
         if (action === 'create' || allowed.includes(name))
           await admin.doc(target.path).set(original);
       }
@@ -68,3 +73,12 @@ export function describeRules(rows) {
 }
 
 export const readableBy = (people) => ({ get: people, list: people });
+
+export const serverOnly = (collection) => ({
+  allow: {},
+  async sample({ estateId }) {
+    const path = `${collection}/${randomId()}`;
+    await admin.doc(path).set({ estateId });
+    return { path };
+  },
+});
