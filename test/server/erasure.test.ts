@@ -7,6 +7,7 @@ import { auth } from '../../functions/src/shared/firebase';
 import { totalOf } from '../support/billing';
 import { codeFor } from '../support/codes';
 import { stored, storedWhere } from '../support/estate';
+import { newPerson } from '../support/people';
 import { closeOnTime } from '../support/votes';
 
 /** Every document of every collection, at any depth, as its path and text. */
@@ -48,12 +49,19 @@ function personalValuesIn(download) {
 }
 
 const leavers = ['resident', 'clerk', 'merchant'];
-let demo, downloads, before, after, payments;
+let demo, bystander, downloads, before, after, payments;
+
+async function downloadAndLeave({ at, phone }) {
+  const [download, met] = await Promise.all([at()('accounts', 'exportData', {}), allOfFirestore()]);
+  await at()('accounts', 'deleteAccount', { code: await codeFor(phone) });
+  return { download, met };
+}
 
 // The demo's people have used every area.
 beforeAll(async () => {
   demo = await seedDemoEstate('zh', Date.now());
   downloads = await Promise.all(leavers.map((role) => demo.as(role)('accounts', 'exportData', {})));
+  bystander = await downloadAndLeave(await newPerson());
   [before, payments] = await Promise.all([
     allOfFirestore(),
     storedWhere('payments', 'estateId', demo.estateId),
@@ -78,6 +86,14 @@ test('the download holds records from every area that the person used', () => {
       'vehicles',
     ]),
   );
+});
+
+test('someone who did nothing downloads nothing of others, and takes nothing with them', () => {
+  const lists = Object.values(bystander.download).filter(Array.isArray);
+  expect(lists.flat()).toEqual([]);
+  const ofDemo = new RegExp([demo.estateId, ...Object.values(demo.uids)].join('|'));
+  const demoIn = (docs) => docs.filter(({ text }) => ofDemo.test(text));
+  expect(demoIn(before)).toEqual(demoIn(bystander.met));
 });
 
 test('no phone number, nickname, text, address, plate or picture is left, apart from the roster', async () => {
