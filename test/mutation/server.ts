@@ -21,7 +21,7 @@ function candidates({ name }, tests) {
   return tests.filter(rateIn).sort((a, b) => rateIn(b) - rateIn(a));
 }
 
-describeFolder('test/server', /month|indexes/);
+describeFolder('test/server', /month|indexes|endpoints/);
 describeMutants({
   mutants: serverMutants(),
   equivalents: equivalentChecks,
