@@ -7,6 +7,10 @@ const server = ban('^firebase-|\\./functions/', 'The app reaches the server thro
 const firebase = ban('^firebase(/|$)', 'Only src/services imports firebase.');
 const react = ban('^(react|expo|@react|@expo)', 'This layer knows nothing of the app.');
 const upwards = ban('/(screens|components|hooks|navigation)/', 'Services lie below the screens.');
+const bareTaps = {
+  ...ban('^react-native(-gesture-handler)?$', 'Use Tappable, which counts a double tap once.'),
+  importNamePattern: '^(Pressable|Touchable|Button)',
+};
 
 const layer = (files, ...patterns) => ({
   files,
@@ -34,7 +38,7 @@ module.exports = defineConfig([
   },
 
   // Imports run one way: screens → services → domain, and functions → domain.
-  layer(['App.tsx', 'index.ts', 'src/**'], server, firebase),
+  layer(['App.tsx', 'index.ts', 'src/**'], server, firebase, bareTaps),
   layer(['src/services/**'], server, upwards),
   layer(['domain/**'], server, firebase, react, ban('\\./src/', 'The domain imports no app code.')),
   layer(

@@ -1,8 +1,9 @@
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useLook } from '../context/look';
 import { useAction } from '../hooks/useAction';
 import { useIsOffline } from '../stores/connection';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 import type { InkTone } from './tones';
 
@@ -48,7 +49,7 @@ export function Button({
   const height = largeText ? 'min-h-[60px]' : 'min-h-12';
 
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={props.spokenLabel ?? label}
       aria-busy={busy}
@@ -61,6 +62,6 @@ export function Button({
       <Text variant="strong" tone={tone} className="shrink text-center">
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useLook } from '../context/look';
 import { useAction } from '../hooks/useAction';
 import { CountBadge } from './Tag';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 import { useTargetClass } from './tones';
 
 interface Props {
@@ -12,6 +13,8 @@ interface Props {
   onPress: () => unknown;
   filled?: boolean;
   disabled?: boolean;
+  /** Every quick tap counts. */
+  repeats?: boolean;
   badge?: number;
   /** For a screen reader, where the badge does not count something new. */
   spokenLabel?: string;
@@ -23,6 +26,7 @@ export function IconButton({
   onPress,
   filled,
   disabled,
+  repeats,
   badge = 0,
   spokenLabel,
 }: Props) {
@@ -32,11 +36,12 @@ export function IconButton({
   const tone = filled ? 'white' : 'ink';
 
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={spokenLabel ?? (badge ? t('common.badge', { label, count: badge }) : label)}
       aria-busy={busy}
       disabled={disabled}
+      repeats={repeats}
       onPress={run}
       className={`items-center justify-center rounded-[14px] border border-line active:opacity-70 ${useTargetClass()} ${filled ? 'bg-filled' : 'bg-surface'} ${disabled ? 'opacity-50' : ''}`}
     >
@@ -46,6 +51,6 @@ export function IconButton({
         <Icon name={icon} tone={tone} />
       )}
       <CountBadge count={badge} className="absolute -right-1.5 -top-1.5" />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLoadFailure } from '../hooks/useLoadFailure';
 import { fileUrl } from '../services/files';
 import { Text } from './Text';
 import { tintClasses } from './tones';
@@ -21,7 +21,8 @@ interface Props {
 }
 
 export function Portrait({ userId, nickname, avatarId, size = 'row' }: Props) {
-  const [goneId, setGoneId] = useState<string>();
+  const uri = avatarId ? fileUrl(avatarId, 'thumbnail') : null;
+  const { failed, onError } = useLoadFailure(uri);
   const seed = [...userId].reduce((sum, letter) => sum + letter.charCodeAt(0), 0);
   const tone = tones[seed % tones.length] ?? 'accent';
   return (
@@ -36,13 +37,13 @@ export function Portrait({ userId, nickname, avatarId, size = 'row' }: Props) {
       >
         {[...nickname][0]?.toUpperCase()}
       </Text>
-      {avatarId && avatarId !== goneId ? (
+      {uri && !failed ? (
         <Image
           alt=""
-          source={{ uri: fileUrl(avatarId, 'thumbnail') }}
+          source={{ uri }}
           recyclingKey={avatarId}
           style={StyleSheet.absoluteFill}
-          onError={() => setGoneId(avatarId)}
+          onError={onError}
         />
       ) : null}
     </View>

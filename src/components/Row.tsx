@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useLook } from '../context/look';
 import { useAction } from '../hooks/useAction';
 import { Icon, TintedIcon, type IconName } from './Icon';
 import { Tag, type TagProps } from './Tag';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 import type { Tone } from './tones';
 
@@ -67,9 +68,9 @@ export function Row({
   return (
     <View className="flex-row items-center rounded-panel border border-line bg-surface">
       {onPress ? (
-        <Pressable role="button" onPress={run} className={`active:opacity-70 ${layout}`}>
+        <Tappable role="button" onPress={run} className={`active:opacity-70 ${layout}`}>
           {content}
-        </Pressable>
+        </Tappable>
       ) : (
         <View className={layout}>{content}</View>
       )}

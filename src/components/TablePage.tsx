@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useIsWideConsole } from '../context/place';
 import { ListPage, type ListPageProps } from './ListPage';
 import { Row, type RowProps } from './Row';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 export interface Column<Item> {
@@ -75,9 +76,9 @@ export function TableRow<Item>({ item, columns, first, last, onPress, bare }: Ta
         </View>
       )}
       {onPress ? (
-        <Pressable role="button" onPress={onPress} className={`active:opacity-70 ${layout}`}>
+        <Tappable role="button" onPress={onPress} className={`active:opacity-70 ${layout}`}>
           {cells}
-        </Pressable>
+        </Tappable>
       ) : (
         <View className={layout}>{cells}</View>
       )}

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { Source } from '../services/live/sources';
 import { watch, type Reading } from '../services/live/watch';
-import { useConnection } from '../stores/connection';
+import { onReconnect } from '../stores/connection';
 
 export interface Live<Value> extends Reading<Value> {
   loadMore(): void;
@@ -45,9 +45,7 @@ export function useLive<Value>(wanted: Source<Value> | null): Live<Value> {
   const cutOff = reading.error?.code === 'unreachable';
   useEffect(() => {
     if (!cutOff) return;
-    return useConnection.subscribe(({ offlineSince }, before) => {
-      if (offlineSince === null && before.offlineSince !== null) setTries((count) => count + 1);
-    });
+    return onReconnect(() => setTries((count) => count + 1));
   }, [cutOff]);
 
   return {

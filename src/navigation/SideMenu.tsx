@@ -1,10 +1,11 @@
 import { CommonActions, StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
 import { CountBadge } from '../components/Tag';
+import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { useTargetClass } from '../components/tones';
 import { useWorkplace } from '../context/place';
@@ -23,7 +24,7 @@ function MenuLink({ icon, label, badge, current, onPress }: LinkProps) {
   const { t } = useTranslation();
   const count = useMenuBadge({ badge });
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={count ? t('common.badge', { label, count }) : label}
       aria-current={current ? 'page' : undefined}
@@ -35,7 +36,7 @@ function MenuLink({ icon, label, badge, current, onPress }: LinkProps) {
         {label}
       </Text>
       <CountBadge count={count} />
-    </Pressable>
+    </Tappable>
   );
 }
 

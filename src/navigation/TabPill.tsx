@@ -4,9 +4,10 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { CountBadge } from '../components/Tag';
+import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { floatingShadow } from '../components/tones';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
@@ -30,7 +31,7 @@ function TabButton({
   const label = t(tab.label);
   const tone = selected ? 'accent' : 'muted';
   return (
-    <Pressable
+    <Tappable
       role="tab"
       aria-selected={selected}
       aria-label={count ? t('common.badge', { label, count }) : label}
@@ -46,7 +47,7 @@ function TabButton({
       <Text variant="tag" tone={tone} maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

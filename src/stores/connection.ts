@@ -10,3 +10,9 @@ export const setOnline = (online: boolean) =>
   useConnection.setState(({ offlineSince }) => ({
     offlineSince: online ? null : (offlineSince ?? Date.now()),
   }));
+
+/** Calls back each time that the network returns, until the returned function is called. */
+export const onReconnect = (callback: () => void) =>
+  useConnection.subscribe(({ offlineSince }, before) => {
+    if (offlineSince === null && before.offlineSince !== null) callback();
+  });

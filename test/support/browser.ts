@@ -4,6 +4,19 @@ import { storageOf } from './signedIn';
 export const phoneSize = { width: 390, height: 844 };
 export const deskSize = { width: 1280, height: 800 };
 
+/**
+ * Tests click faster than anyone can read, and a busy machine stretches a double click. So a click
+ * of its own is dated a second after the last, and the second of a pair just after the first.
+ */
+function paceClicks() {
+  let at = 0;
+  function date(event) {
+    at += event.detail > 1 ? 120 : 1000;
+    Object.defineProperty(event, 'timeStamp', { value: at });
+  }
+  addEventListener('click', date, true);
+}
+
 /** Opens the app in a fresh browser profile, signed in as the holder of `phone` if one is given. */
 export async function openApp(
   browser,
@@ -27,6 +40,7 @@ export async function openApp(
         JSON.stringify({ state: { largeText: true }, version: 1 }),
       );
   }, largeText);
+  await context.addInitScript(paceClicks);
   const page = await context.newPage();
   await prepare?.(page);
   await page.goto(path);

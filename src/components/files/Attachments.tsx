@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Pressable, View } from 'react-native';
+import { Linking, View } from 'react-native';
 import { megabyte, type StoredFile } from '../../../domain/files';
 import { fileUrl } from '../../services/files';
 import { Row } from '../Row';
+import { Tappable } from '../Tappable';
 import { Picture } from './Picture';
 import { PictureViewer } from './PictureViewer';
 
@@ -22,7 +23,7 @@ export function Attachments({ files }: { files: StoredFile[] }) {
       {pictureIds.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
           {pictureIds.map((id, index) => (
-            <Pressable
+            <Tappable
               key={id}
               role="button"
               aria-label={t('files.pictureOf', { number: index + 1, total: pictureIds.length })}
@@ -33,7 +34,7 @@ export function Attachments({ files }: { files: StoredFile[] }) {
                 uri={fileUrl(id, 'thumbnail')}
                 className="h-[88px] w-[88px] rounded-control"
               />
-            </Pressable>
+            </Tappable>
           ))}
         </View>
       )}

@@ -1,6 +1,6 @@
 import { Image, type ImageContentFit } from 'expo-image';
-import { useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useLoadFailure } from '../../hooks/useLoadFailure';
 import { Icon, type IconName } from '../Icon';
 
 interface Props extends Pick<ViewProps, 'className' | 'style'> {
@@ -13,14 +13,14 @@ interface Props extends Pick<ViewProps, 'className' | 'style'> {
 
 /** A picture in a box of the caller's size. What holds it says what it shows. */
 export function Picture({ uri, fit = 'cover', fallback, className = '', style }: Props) {
-  const [failedUri, setFailedUri] = useState<string>();
+  const { failed, onError } = useLoadFailure(uri);
   return (
     <View
       aria-hidden
       style={style}
       className={`items-center justify-center overflow-hidden bg-raised ${className}`}
     >
-      {failedUri === uri ? (
+      {failed ? (
         <Icon name={fallback ?? 'broken-image'} tone="muted" />
       ) : (
         <Image
@@ -29,7 +29,7 @@ export function Picture({ uri, fit = 'cover', fallback, className = '', style }:
           recyclingKey={uri}
           contentFit={fit}
           style={StyleSheet.absoluteFill}
-          onError={() => setFailedUri(uri)}
+          onError={onError}
         />
       )}
     </View>

@@ -51,6 +51,7 @@ export function PictureViewer({ fileIds, first = 0, onClose }: Props) {
             icon="chevron-left"
             label={t('files.previous')}
             disabled={index === 0}
+            repeats
             onPress={() => setIndex(index - 1)}
           />
           <Text variant="label" tone="white">
@@ -60,6 +61,7 @@ export function PictureViewer({ fileIds, first = 0, onClose }: Props) {
             icon="chevron-right"
             label={t('files.next')}
             disabled={index === fileIds.length - 1}
+            repeats
             onPress={() => setIndex(index + 1)}
           />
         </View>

@@ -1,5 +1,6 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../Icon';
+import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { useTargetClass } from '../tones';
 
@@ -18,7 +19,7 @@ export const toggled = <Value,>(list: readonly Value[], value: Value) =>
 /** One item of a list from which several can be chosen. */
 export function CheckRow({ title, detail, value, on, onPress }: Props) {
   return (
-    <Pressable
+    <Tappable
       role="checkbox"
       aria-checked={on}
       onPress={onPress}
@@ -36,6 +37,6 @@ export function CheckRow({ title, detail, value, on, onPress }: Props) {
         </View>
         {value ? <Text variant="heading">{value}</Text> : null}
       </View>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,7 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Option } from '../modals/OptionSheet';
+import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { useTargetClass } from '../tones';
 import { Labelled, type FieldProps } from './Labelled';
@@ -14,7 +15,7 @@ interface ChipProps {
 
 export function Chip({ label, role, on, onPress }: ChipProps) {
   return (
-    <Pressable
+    <Tappable
       role={role}
       aria-checked={on}
       onPress={onPress}
@@ -23,7 +24,7 @@ export function Chip({ label, role, on, onPress }: ChipProps) {
       <Text variant="label" tone={on ? 'white' : 'ink'}>
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

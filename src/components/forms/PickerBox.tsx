@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 import { Icon, type IconName } from '../Icon';
+import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { useBoxClass } from './TextBox';
 
@@ -26,7 +26,7 @@ export function PickerBox({
   const { t } = useTranslation();
   const text = shown ?? t('common.choose');
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={`${label}: ${text}`}
       disabled={disabled}
@@ -37,6 +37,6 @@ export function PickerBox({
         {text}
       </Text>
       <Icon name={icon} tone="muted" />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,4 +1,5 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { useTargetClass } from '../tones';
 
@@ -11,7 +12,7 @@ interface Props {
 /** A switch whose whole row is the target, which the platform's own is too small to be. */
 export function Toggle({ label, on, onChange }: Props) {
   return (
-    <Pressable
+    <Tappable
       role="switch"
       aria-checked={on}
       onPress={() => onChange(!on)}
@@ -25,6 +26,6 @@ export function Toggle({ label, on, onChange }: Props) {
       >
         <View className="h-6 w-6 rounded-full bg-white" />
       </View>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 import { SearchBox } from '../forms/TextBox';
 import { Icon } from '../Icon';
 import { Message } from '../Message';
+import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { useTargetClass } from '../tones';
 import { Sheet } from './Sheet';
@@ -31,7 +31,7 @@ export function OptionSheet<Value>({ title, options, chosen, onChoose, onClose }
   const target = useTargetClass();
 
   const draw = ({ value, label }: Option<Value>) => (
-    <Pressable
+    <Tappable
       key={String(value)}
       role="radio"
       aria-checked={value === chosen}
@@ -45,7 +45,7 @@ export function OptionSheet<Value>({ title, options, chosen, onChoose, onClose }
         {label}
       </Text>
       {value === chosen && <Icon name="check" tone="accent" size={20} />}
-    </Pressable>
+    </Tappable>
   );
 
   if (options.length < searchFrom) {

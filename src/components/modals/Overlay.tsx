@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable } from 'react-native';
+import { KeyboardAvoidingView, Modal } from 'react-native';
 import { LookScope } from '../../context/look';
+import { Tappable } from '../Tappable';
 
 interface Props {
   label: string;
@@ -21,7 +22,7 @@ export function Overlay({ label, onClose, className, children }: PropsWithChildr
     >
       <LookScope className="flex-1 bg-scrim">
         <KeyboardAvoidingView behavior="padding" className={`flex-1 ${className}`}>
-          <Pressable
+          <Tappable
             accessible={false}
             tabIndex={-1}
             onPress={onClose}

@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { secondMs } from '../../../domain/dates';
 import type { ToastMessage } from '../../context/feedback';
 import { Icon } from '../Icon';
+import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { floatingShadow } from '../tones';
 import { Arrive } from './Arrive';
@@ -42,7 +43,7 @@ export function ToastBar({ message, onGone }: { message: ToastMessage; onGone: (
     >
       <Arrive from={-24} style={{ maxWidth: '100%' }}>
         {onPress ? (
-          <Pressable
+          <Tappable
             role="button"
             aria-label={text}
             className="active:opacity-70"
@@ -52,7 +53,7 @@ export function ToastBar({ message, onGone }: { message: ToastMessage; onGone: (
             }}
           >
             {content}
-          </Pressable>
+          </Tappable>
         ) : (
           content
         )}

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { ChatMessage } from '../../../domain/chat';
 import { Aside, Bubble } from '../../components/conversation/Bubble';
 import { Picture } from '../../components/files/Picture';
 import { Icon, type IconName } from '../../components/Icon';
 import { Portrait } from '../../components/Portrait';
 import { ProgressBar } from '../../components/ProgressBar';
+import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { formatTime, refusalText } from '../../i18n/format';
 import { fileUrl } from '../../services/files';
@@ -46,20 +47,20 @@ function Content({
   const choose = () => onChoose(id);
   if (!picture) {
     return (
-      <Pressable
+      <Tappable
         role="button"
         onPress={choose}
         onLongPress={choose}
         className="max-w-full active:opacity-70"
       >
         <Bubble own={own} text={text} />
-      </Pressable>
+      </Tappable>
     );
   }
   const stored = 'id' in picture;
   return (
     <View className={`items-end ${own ? 'flex-row-reverse' : 'flex-row'}`}>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={t('chat.picture')}
         onPress={stored ? () => onView(picture.id) : choose}
@@ -71,15 +72,15 @@ function Content({
           style={boxOf(picture)}
           className="rounded-[20px]"
         />
-      </Pressable>
-      <Pressable
+      </Tappable>
+      <Tappable
         role="button"
         aria-label={t('chat.pictureActions')}
         onPress={choose}
         className="h-11 w-11 items-center justify-center active:opacity-70"
       >
         <Icon name="more-horiz" tone="muted" size={20} />
-      </Pressable>
+      </Tappable>
     </View>
   );
 }
@@ -144,14 +145,14 @@ export function MessageRow(props: Props) {
   const { id, senderId, nickname, avatarId, sentAt } = message;
   return (
     <View className="flex-row items-start gap-0.5 pr-6">
-      <Pressable
+      <Tappable
         role="button"
         aria-label={t('chat.cardOf', { name: nickname })}
         onPress={() => onChoose(id)}
         className="h-11 w-11 active:opacity-70"
       >
         <Portrait size="small" userId={senderId} nickname={nickname} avatarId={avatarId} />
-      </Pressable>
+      </Tappable>
       <View className="flex-1 items-start gap-1">
         <Text
           variant="caption"

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { roomIdOf, type Room } from '../../../domain/chat';
 import { dayOf } from '../../../domain/dates';
 import { TintedIcon } from '../../components/Icon';
 import { Portrait } from '../../components/Portrait';
 import { CountBadge } from '../../components/Tag';
+import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useLive } from '../../hooks/useLive';
 import { useNow } from '../../hooks/useNow';
@@ -49,7 +50,7 @@ export function RoomRow({ room, reader }: { room: Room; reader: ChatReader }) {
   }
 
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={`${unread ? t('common.badge', { label: name, count: unread }) : name}. ${preview()}`}
       onPress={() => navigation.navigate('Room', { roomId })}
@@ -85,6 +86,6 @@ export function RoomRow({ room, reader }: { room: Room; reader: ChatReader }) {
           <CountBadge count={unread} />
         </View>
       </View>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,5 +1,6 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { TintedIcon, type IconName } from '../../components/Icon';
+import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import type { Tone } from '../../components/tones';
 
@@ -14,7 +15,7 @@ interface Props {
 /** One headline number of the overview. */
 export function Figure({ icon, tone, value, label, onPress }: Props) {
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={onPress}
       className="min-w-56 max-w-full grow flex-row items-center gap-3 rounded-panel border border-line bg-surface p-4 active:opacity-70"
@@ -24,6 +25,6 @@ export function Figure({ icon, tone, value, label, onPress }: Props) {
         <Text variant="headline">{value}</Text>
         <Text variant="caption">{label}</Text>
       </View>
-    </Pressable>
+    </Tappable>
   );
 }

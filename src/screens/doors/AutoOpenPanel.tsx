@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform, Pressable, View } from 'react-native';
+import { Linking, Platform, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { GradientPanel } from '../../components/Panel';
+import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useTargetClass } from '../../components/tones';
 import { useGateways } from '../../context/gateways';
@@ -19,7 +20,7 @@ function AutoOpenSwitch({ on }: { on: boolean }) {
     useDoorSettings.setState({ autoOpen: !on, obstacle: null });
   });
   return (
-    <Pressable
+    <Tappable
       role="switch"
       aria-label={t('doors.auto.name')}
       aria-checked={on}
@@ -32,7 +33,7 @@ function AutoOpenSwitch({ on }: { on: boolean }) {
       >
         <View className={`h-6 w-6 rounded-full ${on ? 'bg-filled' : 'bg-white'}`} />
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { wallClock } from '../../../domain/dates';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/modals/Sheet';
+import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useLook } from '../../context/look';
 import { useLive } from '../../hooks/useLive';
@@ -44,7 +45,7 @@ export function HomeTop() {
   return (
     <View className="flex-row items-center gap-2">
       <View role="heading" aria-level={1} className="flex-1">
-        <Pressable
+        <Tappable
           role="button"
           aria-label={`${place}. ${t('households.switch')}`}
           onPress={() => setSwitching(true)}
@@ -61,7 +62,7 @@ export function HomeTop() {
             </Text>
             <Icon name="expand-more" />
           </View>
-        </Pressable>
+        </Tappable>
       </View>
       <IconButton
         icon="qr-code-scanner"

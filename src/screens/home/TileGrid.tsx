@@ -1,7 +1,8 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { TintedIcon } from '../../components/Icon';
+import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useLook } from '../../context/look';
 import { tiles } from './tiles';
@@ -18,7 +19,7 @@ export function TileGrid({ missing }: { missing?: string }) {
       {tiles.map(({ path, icon, tone, label, openToAll }) => {
         const lock = openToAll ? undefined : missing;
         return (
-          <Pressable
+          <Tappable
             key={path}
             role="button"
             onPress={() => linkTo(path)}
@@ -33,7 +34,7 @@ export function TileGrid({ missing }: { missing?: string }) {
                 {lock}
               </Text>
             ) : null}
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

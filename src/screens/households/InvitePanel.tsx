@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { formatInviteCode, type Household } from '../../../domain/households';
 import { inviteLink } from '../../../domain/links';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/modals/Sheet';
 import { Panel } from '../../components/Panel';
 import { QrCode } from '../../components/QrCode';
+import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useFeedback } from '../../context/feedback';
 import { useCopy } from '../../hooks/useCopy';
@@ -35,7 +36,7 @@ export function InvitePanel({ household, code }: { household: Household; code: s
 
   return (
     <Panel>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={t('households.invite.copy', { code: shown })}
         onPress={() => copy(shown)}
@@ -45,7 +46,7 @@ export function InvitePanel({ household, code }: { household: Household; code: s
           {shown}
         </Text>
         <Text variant="caption">{t('households.invite.tapToCopy')}</Text>
-      </Pressable>
+      </Tappable>
       <View className="flex-row flex-wrap gap-3">
         <Button
           kind="soft"

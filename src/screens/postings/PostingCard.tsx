@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Posting } from '../../../domain/postings';
 import { Picture } from '../../components/files/Picture';
 import { Icon } from '../../components/Icon';
 import { Panel } from '../../components/Panel';
+import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { fileUrl } from '../../services/files';
 import { resultInBrief } from '../votes/voteRow';
@@ -14,7 +15,7 @@ export function PostingCard({ posting, onPress }: { posting: Posting; onPress: (
   const { title, body, vote, attachments, correctedById } = posting;
   const picture = attachments.find(({ kind }) => kind === 'picture');
   return (
-    <Pressable role="button" onPress={onPress} className="rounded-panel active:opacity-70">
+    <Tappable role="button" onPress={onPress} className="rounded-panel active:opacity-70">
       <Panel>
         <Byline posting={posting} />
         <View className="flex-row gap-3">
@@ -40,6 +41,6 @@ export function PostingCard({ posting, onPress }: { posting: Posting; onPress: (
           </View>
         )}
       </Panel>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { categories } from '../../../domain/shop';
 import type { Browsing } from '../../../domain/shopSearch';
 import { Select } from '../../components/forms/Select';
 import { Icon, type IconName } from '../../components/Icon';
+import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { tintClasses, type Tone } from '../../components/tones';
 
@@ -40,7 +41,7 @@ export function CategoryStrip({ value: chosen, onChange, folded }: Props) {
         const { icon, tone } = looks[value];
         const on = value === chosen;
         return (
-          <Pressable
+          <Tappable
             key={value}
             role="radio"
             aria-checked={on}
@@ -55,7 +56,7 @@ export function CategoryStrip({ value: chosen, onChange, folded }: Props) {
             <Text variant="tag" tone={on ? 'accent' : 'ink'}>
               {label}
             </Text>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { formatYuan } from '../../../domain/money';
 import type { Product } from '../../../domain/shop';
 import { IconButton } from '../../components/IconButton';
 import { Tag } from '../../components/Tag';
+import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { addOne, useQuantityInCart } from '../../stores/cart';
 import { ProductPhoto } from './ProductPhoto';
@@ -21,7 +22,7 @@ export function ProductCard({ product, alone }: { product: Product; alone: boole
 
   return (
     <View className="grow overflow-hidden rounded-panel border border-line bg-surface">
-      <Pressable
+      <Tappable
         role="button"
         onPress={() => navigation.navigate('Product', { productId })}
         className="grow active:opacity-70"
@@ -38,7 +39,7 @@ export function ProductCard({ product, alone }: { product: Product; alone: boole
             <Tag {...scarcity} />
           </View>
         )}
-      </Pressable>
+      </Tappable>
       <View className="flex-row flex-wrap items-center justify-between gap-1 pb-2.5 pl-3.5 pr-2.5 pt-1.5">
         <Text variant="heading" tone="accent">
           {formatYuan(product.priceFen)}
@@ -50,6 +51,7 @@ export function ProductCard({ product, alone }: { product: Product; alone: boole
           spokenLabel={count ? t('shop.cart.holding', { label, count }) : label}
           badge={count}
           disabled={product.stock === 0}
+          repeats
           onPress={() => addOne(product)}
         />
       </View>

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { formatYuan } from '../../../domain/money';
 import type { Product } from '../../../domain/shop';
 import { PictureViewer } from '../../components/files/PictureViewer';
 import { Panel } from '../../components/Panel';
 import { Tag } from '../../components/Tag';
+import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { ProductPhoto } from './ProductPhoto';
 import { scarcityTag } from './productRow';
@@ -20,7 +21,7 @@ function Gallery({ photos }: Pick<Product, 'photos'>) {
   return (
     <View className="flex-row flex-wrap gap-2">
       {photos.map((id, index) => (
-        <Pressable
+        <Tappable
           key={id}
           role="button"
           aria-label={t('files.pictureOf', { number: index + 1, total: photos.length })}
@@ -28,7 +29,7 @@ function Gallery({ photos }: Pick<Product, 'photos'>) {
           className={`active:opacity-70 ${index === 0 ? 'w-full' : ''}`}
         >
           <ProductPhoto id={id} {...(index === 0 && { size: 'full', className: coverBox })} />
-        </Pressable>
+        </Tappable>
       ))}
       {viewing !== null && (
         <PictureViewer fileIds={photos} first={viewing} onClose={() => setViewing(null)} />

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { OptionSheet } from '../../components/modals/OptionSheet';
+import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useTargetClass } from '../../components/tones';
 import { changeLine, type CartLine } from '../../stores/cart';
@@ -20,9 +21,10 @@ export function Stepper({ productId, name, qty, max }: Props) {
       <IconButton
         icon={qty > 1 ? 'remove' : 'delete-outline'}
         label={t(qty > 1 ? 'shop.cart.fewer' : 'shop.cart.removeNamed', { name })}
+        repeats={qty > 1}
         onPress={() => set(qty - 1)}
       />
-      <Pressable
+      <Tappable
         role="button"
         aria-label={t('shop.cart.quantityOf', { name, qty })}
         disabled={max === 0}
@@ -30,11 +32,12 @@ export function Stepper({ productId, name, qty, max }: Props) {
         className={`items-center justify-center active:opacity-70 ${useTargetClass()}`}
       >
         <Text variant="heading">{qty}</Text>
-      </Pressable>
+      </Tappable>
       <IconButton
         icon="add"
         label={t('shop.cart.more', { name })}
         disabled={qty >= max}
+        repeats
         onPress={() => set(qty + 1)}
       />
       {choosing && (

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
-import { Pressable } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../../components/Icon';
+import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 
@@ -20,7 +20,7 @@ export function SwipeAside({ label, onRemove, children }: PropsWithChildren<Prop
     <ReanimatedSwipeable
       overshootRight={false}
       renderRightActions={(_progress, _offset, row) => (
-        <Pressable
+        <Tappable
           aria-hidden
           tabIndex={-1}
           onPress={() => {
@@ -33,7 +33,7 @@ export function SwipeAside({ label, onRemove, children }: PropsWithChildren<Prop
           <Text variant="tag" tone="white">
             {label}
           </Text>
-        </Pressable>
+        </Tappable>
       )}
     >
       {children}

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { ratings, type Rating, type Ticket } from '../../../domain/tickets';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Panel } from '../../components/Panel';
+import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useFeedback } from '../../context/feedback';
 import { useHome } from '../../context/place';
@@ -24,7 +25,7 @@ function Star({ ticket, rating }: { ticket: Ticket; rating: Rating }) {
   const lit = busy || rating <= (ticket.rating ?? 0);
 
   return (
-    <Pressable
+    <Tappable
       role="radio"
       aria-checked={rating === ticket.rating}
       aria-label={t('tickets.rating.stars', { count: rating })}
@@ -32,7 +33,7 @@ function Star({ ticket, rating }: { ticket: Ticket; rating: Rating }) {
       className="h-[60px] max-w-[60px] flex-1 items-center justify-center active:opacity-70"
     >
       <Icon name={lit ? 'star' : 'star-border'} tone={lit ? 'warning' : 'muted'} size={34} />
-    </Pressable>
+    </Tappable>
   );
 }
 

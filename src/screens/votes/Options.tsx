@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Panel, SectionTitle } from '../../components/Panel';
+import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useTargetClass } from '../../components/tones';
 
@@ -42,7 +43,7 @@ export function OptionPicker({ options, chosen, locked, onChoose }: Props) {
       {options.map((option, index) => {
         const on = index === chosen;
         return (
-          <Pressable
+          <Tappable
             key={option}
             role="radio"
             aria-checked={on}
@@ -57,7 +58,7 @@ export function OptionPicker({ options, chosen, locked, onChoose }: Props) {
             <Text variant="strong" className="flex-1">
               {option}
             </Text>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { collectionPercent, type MonthTotals } from '../../../../domain/books';
 import { startOf, wallClock, type Month } from '../../../../domain/dates';
 import { formatYuan } from '../../../../domain/money';
 import { Panel } from '../../../components/Panel';
+import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { useWorkplace } from '../../../context/place';
 import { formatMonth } from '../../../i18n/format';
@@ -22,7 +23,7 @@ function Bar({ totals, chosen, onPress }: BarProps) {
   const spoken = percent === null ? t('books.nothingBilled') : `${percent}%`;
 
   return (
-    <Pressable
+    <Tappable
       role="radio"
       aria-checked={chosen}
       aria-label={`${formatMonth(totals.month)}: ${spoken}`}
@@ -40,7 +41,7 @@ function Bar({ totals, chosen, onPress }: BarProps) {
       <Text variant="tag" tone={chosen ? 'accent' : 'muted'} maxFontSizeMultiplier={1.1}>
         {wallClock(startOf(totals.month)).format(t('books.shortMonth'))}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Loaded } from '../../../components/Loaded';
 import { Message } from '../../../components/Message';
 import { Panel } from '../../../components/Panel';
 import { TableRow } from '../../../components/TablePage';
 import { Tag } from '../../../components/Tag';
+import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { useWorkplace } from '../../../context/place';
 import { useLive } from '../../../hooks/useLive';
@@ -22,7 +23,7 @@ function NarrowRow({
   onPress,
 }: ReturnType<ReturnType<typeof useArrearsTable>['row']>) {
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={onPress}
       className="min-h-14 flex-row flex-wrap content-center items-center gap-x-3 gap-y-1 border-t border-line p-2 active:opacity-70"
@@ -32,7 +33,7 @@ function NarrowRow({
       </Text>
       <Tag {...tag} />
       <Text variant="strong">{value}</Text>
-    </Pressable>
+    </Tappable>
   );
 }
 
