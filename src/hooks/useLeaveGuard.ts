@@ -1,8 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../context/feedback';
+import { askBeforeReload } from '../utils/askBeforeReload';
 
 /**
  * Asks before a screen is left with typed text. Once the form is saved, navigate through the
@@ -15,8 +16,10 @@ export function useLeaveGuard<Input extends FieldValues, Output>(
   const { confirm } = useFeedback();
   const navigation = useNavigation();
   const saved = useRef(false);
+  const { isDirty } = useFormState({ control });
+  useEffect(() => (isDirty ? askBeforeReload() : undefined), [isDirty]);
 
-  usePreventRemove(useFormState({ control }).isDirty, async ({ data }) => {
+  usePreventRemove(isDirty, async ({ data }) => {
     const question = {
       title: t('common.discard.title'),
       body: t('common.discard.body'),

@@ -8,6 +8,7 @@ import { SignInScreen } from '../screens/accounts/SignInScreen';
 import { WelcomeScreen } from '../screens/accounts/WelcomeScreen';
 import { useSession } from '../stores/session';
 import { screenPropsOf } from './Gate';
+import { ignoreLateMoves } from './lateMoves';
 import { linking } from './linking';
 import { routes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -36,7 +37,7 @@ export function AppNavigator() {
         formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · '),
       }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator UNSTABLE_router={ignoreLateMoves} screenOptions={{ headerShown: false }}>
         {!accepted && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
         {accepted && !uid && <Stack.Screen name="SignIn" component={SignInScreen} />}
         {accepted && uid !== null && (

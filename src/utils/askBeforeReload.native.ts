@@ -1,0 +1,2 @@
+/** A phone has no reload, and closes an app without asking it. */
+export const askBeforeReload = () => () => {};
