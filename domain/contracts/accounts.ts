@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { parseSignInCode } from '../accounts';
-import { language, typed, typedPhone } from '../fields';
+import { freshId, language, typed, typedPhone } from '../fields';
 import { fileId, type StoredFile } from '../files';
 import { returns, type AreaContract } from './operation';
 
@@ -9,6 +9,10 @@ export type AccountRefusal =
 
 export const typedCode = typed(parseSignInCode, 'badCode');
 
+/** A code works once. Only a repeat with the same `requestId` may show it again. */
+const proof = z.object({ phone: typedPhone, code: typedCode, requestId: freshId.optional() });
+export type Proof = z.output<typeof proof>;
+
 export const accounts = {
   sendCode: {
     who: 'anyone',
@@ -16,18 +20,13 @@ export const accounts = {
   },
   signIn: {
     who: 'anyone',
-    input: z.object({
-      phone: typedPhone,
-      code: typedCode,
-      language,
-      privacyVersion: z.int().min(1).max(1000),
-    }),
+    input: proof.extend({ language, privacyVersion: z.int().min(1).max(1000) }),
     result: returns<{ token: string; newcomer: boolean }>(),
   },
   refreshClaims: { who: 'signedIn', input: z.object({}) },
   setAvatar: { who: 'signedIn', input: z.object({ avatarId: fileId.nullable() }) },
   /** With the code that was sent to the new number. */
-  changePhone: { who: 'signedIn', input: z.object({ phone: typedPhone, code: typedCode }) },
+  changePhone: { who: 'signedIn', input: proof },
   exportData: {
     who: 'signedIn',
     input: z.object({}),

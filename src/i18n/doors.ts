@@ -107,6 +107,7 @@ export const doors = defineStrings(
       scanNext: 'Scan the next pass',
       visiting: 'Visiting {{address}}',
       notOpened: 'Not opened',
+      noAnswer: 'No answer. Scan the pass again',
       open: 'Open for a caller',
       forWhom: 'Who is at the door? It opens at once, and goes on record under your name.',
       callers: {
@@ -269,6 +270,7 @@ export const doors = defineStrings(
       scanNext: '扫下一张',
       visiting: '到访 {{address}}',
       notOpened: '未开门',
+      noAnswer: '没有收到结果，请再扫一次',
       open: '为来人开门',
       forWhom: '门外是谁？选择后立即开门，并记在你的名下。',
       callers: {

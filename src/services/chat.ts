@@ -24,6 +24,7 @@ import { collectionAt, docAt } from './backend';
 import { call } from './call';
 import { livePages } from './live/pages';
 import { countOf, fetched, liveDoc, liveList, plainDoc, refetched } from './live/sources';
+import { whileOnline } from './network';
 import { markOf } from './outbox/messageWrites';
 
 export const directChatsPerPage = 10;
@@ -118,10 +119,12 @@ export const blockedPeople = () =>
   fetched('blockedPeople', () => call('chat', 'blockedPeople', {}));
 
 export const setBlocked = (uid: string, otherId: string, blocked: boolean) =>
-  setDoc(
-    docAt(`blocks/${uid}`),
-    { blockedIds: (blocked ? arrayUnion : arrayRemove)(otherId) },
-    { merge: true },
+  whileOnline(
+    setDoc(
+      docAt(`blocks/${uid}`),
+      { blockedIds: (blocked ? arrayUnion : arrayRemove)(otherId) },
+      { merge: true },
+    ),
   );
 
 const reportsQuery = (estateId: string, status: ReportStatus, direction: 'asc' | 'desc') =>

@@ -44,9 +44,14 @@ export async function upload(
   });
 }
 
-export async function download(id: string) {
-  const response = await fetch(fileUrl(id)).catch(() => refuse('unreachable'));
-  return response.ok ? response : refuse(response.status === 404 ? 'fileGone' : 'unexpected');
+async function download<Content>(id: string, read: (response: Response) => Promise<Content>) {
+  const cutOff = () => refuse('unreachable');
+  const response = await fetch(fileUrl(id)).catch(cutOff);
+  if (!response.ok) refuse(response.status === 404 ? 'fileGone' : 'unexpected');
+  return read(response).catch(cutOff);
 }
 
-export const downloadText = async (id: string) => (await download(id)).text();
+export const downloadText = (id: string) => download(id, (response) => response.text());
+
+export const downloadBytes = async (id: string) =>
+  new Uint8Array(await download(id, (response) => response.arrayBuffer()));

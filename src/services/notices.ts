@@ -23,6 +23,7 @@ import { collectionAt, docAt } from './backend';
 import { call } from './call';
 import { livePages } from './live/pages';
 import { countOf, fetched, liveDoc, liveList, plainDoc, refetched } from './live/sources';
+import { whileOnline } from './network';
 
 /** Whose notices: a person's own, and those of the household that they have chosen. */
 export interface Reader {
@@ -130,7 +131,7 @@ export function markAllRead(reader: Reader, newest: Notice) {
   for (const id of cutoffIds(reader)) {
     batch.set(docAt(`${cutoffsPath(reader.uid)}/${id}`), { id, unreadFrom: newest.sentAt + 1 });
   }
-  return batch.commit();
+  return whileOnline(batch.commit());
 }
 
 export type SentNotice = Notice & Announcement;

@@ -8,6 +8,7 @@ import { collectionAt } from './backend';
 import { call } from './call';
 import { livePages } from './live/pages';
 import { liveDoc } from './live/sources';
+import { resending } from './resend';
 
 export const householdPayments = ({ householdId, historyFrom }: Home) =>
   livePages<Payment>(
@@ -45,5 +46,5 @@ export async function visitCashier({ paymentId, cashierUrl }: Checkout) {
   await openAuthSessionAsync(cashierUrl, cashierReturnLink, { preferEphemeralSession: true }).catch(
     () => refuse('cashierBlocked'),
   );
-  await call('payments', 'check', { paymentId });
+  await resending(() => call('payments', 'check', { paymentId }));
 }

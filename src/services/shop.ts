@@ -28,6 +28,7 @@ import { collectionAt, docAt } from './backend';
 import { call } from './call';
 import { livePages } from './live/pages';
 import { countOf, fetched, liveDoc, liveList, plainDoc, refetched } from './live/sources';
+import { whileOnline } from './network';
 
 const ofSeller = (path: string, { estateId, merchantId }: Seller) =>
   query(
@@ -189,7 +190,7 @@ export function freeSlotAmong(saved: SavedAddress[]) {
 }
 
 export const saveAddress = (uid: string, { id, address, phone }: SavedAddress) =>
-  setDoc(docAt(`${addressesPath(uid)}/${id}`), { address, phone });
+  whileOnline(setDoc(docAt(`${addressesPath(uid)}/${id}`), { address, phone }));
 
 export const deleteAddress = (uid: string, id: string) =>
-  deleteDoc(docAt(`${addressesPath(uid)}/${id}`));
+  whileOnline(deleteDoc(docAt(`${addressesPath(uid)}/${id}`)));

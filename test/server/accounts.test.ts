@@ -6,6 +6,7 @@ import { runtime } from '../../dev/runtime';
 import { dayMs, hourMs, minuteMs } from '../../domain/dates';
 import { sendCode } from '../../functions/src/accounts/codes';
 import { db } from '../../functions/src/shared/firebase';
+import { randomId } from '../../functions/src/shared/ids';
 import { originOf } from '../../functions/src/shared/origin';
 import { everyone, signedIn } from '../support/cast';
 import { codeFor } from '../support/codes';
@@ -48,6 +49,20 @@ describePermissions('accounts', {
 });
 
 describe('signing in', () => {
+  test('a used code works again only for the request that used it, and not once it has expired', async () => {
+    const input = { ...(await credentials()), requestId: randomId() };
+    await signIn(input);
+    expect(await signIn(input)).toMatchObject({ token: expect.any(String) });
+
+    for (const [other, call] of [
+      [{ ...input, requestId: randomId() }],
+      [{ ...input, requestId: undefined }, at()],
+      [mistyped(input)],
+      [input, at(Date.now() + hourMs)],
+    ])
+      expect(await outcome(signIn(other, call))).toBe('codeExpired');
+  });
+
   test('a new number gets an account, and the same one however it is typed', async () => {
     const input = await credentials();
     const first = await signIn({

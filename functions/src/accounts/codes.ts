@@ -1,5 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { signInCode } from '../../../domain/accounts';
+import type { Proof } from '../../../domain/contracts/accounts';
 import { dayMs, hourMs, minuteMs } from '../../../domain/dates';
 import { refuse } from '../../../domain/errors';
 import { allowances, checkAllowance, type Rate } from '../shared/allowances';
@@ -60,16 +61,21 @@ export const sendCode: Handlers<'accounts'>['sendCode'] = async ({ phone, langua
 };
 
 /** Uses a code up, or refuses. Each try is stored before it is answered, so racing gains none. */
-export const redeemCode = (phone: string, code: string, context: Context) =>
+export const redeemCode = ({ phone, code, requestId }: Proof, context: Context) =>
   retryOnConflict(async () => {
     const snapshot = await challenges.doc(keyedHash(context, phone)).get();
     const challenge = snapshot.data();
-    if (!challenge?.triesLeft || challenge.expiresAt <= context.now) refuse('codeExpired');
+    if (!challenge || challenge.expiresAt <= context.now) refuse('codeExpired');
+
+    const useOf = (id: string) => keyedHash(context, phone, code, id, String(challenge.expiresAt));
+    if (requestId && challenge.usedBy === useOf(requestId)) return;
+    if (!challenge.triesLeft) refuse('codeExpired');
 
     const right = challenge.codeHash === keyedHash(context, phone, code);
     const triesLeft = right ? 0 : challenge.triesLeft - 1;
     const failures = right ? 0 : challenge.failures + 1;
-    await writeIfUnchanged(db.batch(), snapshot, { triesLeft, failures }).commit();
+    const use = right && requestId ? { usedBy: useOf(requestId) } : {};
+    await writeIfUnchanged(db.batch(), snapshot, { triesLeft, failures, ...use }).commit();
     if (!right) refuse('wrongCode', { field: 'code', count: triesLeft });
   });
 

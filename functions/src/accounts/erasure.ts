@@ -25,7 +25,7 @@ async function erase({ id: uid, requestedAt }: Erasure, context: Context) {
 export const deleteAccount: Handlers<'accounts'>['deleteAccount'] = async ({ code }, caller) => {
   const { uid, access, now } = caller;
   const [user] = await Promise.all([users.doc(uid).get(), refuseIfLastManager(uid, access)]);
-  await redeemCode(found(user).phone, code, caller);
+  await redeemCode({ phone: found(user).phone, code }, caller);
 
   // From this commit on every phone is signed out, and the job finishes whatever is cut off.
   const erasure = { id: uid, requestedAt: now, dueAt: now + 2 * minuteMs };

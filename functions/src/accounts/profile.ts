@@ -22,11 +22,11 @@ export const setAvatar: Accounts['setAvatar'] = ({ avatarId }, { uid }) =>
     transaction.update(users.doc(uid), { avatarId });
   });
 
-export const changePhone: Accounts['changePhone'] = async ({ phone, code }, caller) => {
-  const { uid } = caller;
+export const changePhone: Accounts['changePhone'] = async (proof, caller) => {
+  const [{ phone }, { uid }] = [proof, caller];
   const [held] = await Promise.all([
     memberships.where('userId', '==', uid).get(),
-    redeemCode(phone, code, caller),
+    redeemCode(proof, caller),
   ]);
   await moveIdentity(uid, phone);
   const batch = db.batch().update(users.doc(uid), { phone });

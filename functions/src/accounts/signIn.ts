@@ -8,8 +8,8 @@ import { users } from './store';
 type Accounts = Handlers<'accounts'>;
 
 export const signIn: Accounts['signIn'] = async (input, context) => {
-  const { phone, code, language, privacyVersion } = input;
-  await redeemCode(phone, code, context);
+  const { phone, language, privacyVersion } = input;
+  await redeemCode(input, context);
 
   const { user, access, customClaims } = await enrol(phone, language, context.now);
   const claims = claimsOf(access);

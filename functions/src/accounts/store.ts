@@ -7,6 +7,8 @@ export interface Challenge {
   codeHash: string;
   expiresAt: number;
   triesLeft: number;
+  /** Ties the used code to the request that used it, if that had an id. */
+  usedBy?: string;
   /** Wrong tries since the last sign-in, across resends. */
   failures: number;
   forgetAt: number;

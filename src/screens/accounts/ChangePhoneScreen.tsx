@@ -3,7 +3,7 @@ import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { useFeedback } from '../../context/feedback';
 import type { ScreenProps } from '../../navigation/routeTable';
-import { call } from '../../services/call';
+import { changePhone } from '../../services/accounts';
 import { PhoneAndCode } from './PhoneAndCode';
 
 export function ChangePhoneScreen({ navigation }: ScreenProps<'ChangePhone'>) {
@@ -11,7 +11,7 @@ export function ChangePhoneScreen({ navigation }: ScreenProps<'ChangePhone'>) {
   const { toast } = useFeedback();
 
   async function change(phone: string, code: string) {
-    await call('accounts', 'changePhone', { phone, code });
+    await changePhone(phone, code);
     toast(t('accounts.changePhone.done'));
     navigation.goBack();
   }

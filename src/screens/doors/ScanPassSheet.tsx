@@ -10,17 +10,24 @@ import { QrScanner } from '../../components/QrScanner';
 import { Summary } from '../../components/Summary';
 import { i18n } from '../../i18n';
 import { formatAddress, refusalText } from '../../i18n/format';
-import { call, newId } from '../../services/call';
+import { call } from '../../services/call';
 import { asRefusal } from '../../services/refusals';
+import { createRequestIds, isUndecided } from '../../services/requestIds';
 
 type Verdict = Parameters<typeof Summary>[0];
 
-async function judge(code: string, { id: doorId, estateId, name }: Door): Promise<Verdict> {
+async function judge(
+  code: string,
+  { id: doorId, estateId, name }: Door,
+  withId: ReturnType<typeof createRequestIds>,
+): Promise<Verdict> {
   const { t } = i18n;
   try {
     // A visitor may hold up their payment code by mistake, which must not leave this phone.
     if (!passTokenIn(code)) throw new Refusal('passUnknown');
-    const visit = await call('doors', 'scanPass', { estateId, doorId, code, requestId: newId() });
+    const visit = await withId(code, (requestId) =>
+      call('doors', 'scanPass', { estateId, doorId, code, requestId }),
+    );
     return {
       icon: 'check-circle',
       tone: 'good',
@@ -29,8 +36,11 @@ async function judge(code: string, { id: doorId, estateId, name }: Door): Promis
       detail: t('doors.guard.visiting', { address: formatAddress(visit) }),
     };
   } catch (error) {
-    const detail = refusalText(asRefusal(error));
-    return { icon: 'block', tone: 'bad', title: t('doors.guard.notOpened'), detail };
+    const refusal = asRefusal(error);
+    const detail = refusalText(refusal);
+    return isUndecided(refusal)
+      ? { icon: 'cloud-off', tone: 'warning', title: t('doors.guard.noAnswer'), detail }
+      : { icon: 'block', tone: 'bad', title: t('doors.guard.notOpened'), detail };
   }
 }
 
@@ -39,12 +49,14 @@ export function ScanPassSheet({ door, onClose }: { door: Door; onClose: () => vo
   const [step, setStep] = useState<'scanning' | 'asking' | Verdict>('scanning');
   // The camera can report a second code before the next render takes it away.
   const asking = useRef(false);
+  // Scanning a pass again after a lost answer takes no second use.
+  const [withId] = useState(createRequestIds);
 
   async function present(code: string) {
     if (asking.current) return;
     asking.current = true;
     setStep('asking');
-    setStep(await judge(code, door));
+    setStep(await judge(code, door, withId));
     asking.current = false;
   }
 

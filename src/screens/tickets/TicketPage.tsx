@@ -14,7 +14,8 @@ import { Text } from '../../components/Text';
 import { useFeedback } from '../../context/feedback';
 import type { Live } from '../../hooks/useLive';
 import { formatMoment } from '../../i18n/format';
-import { call, newId } from '../../services/call';
+import { call } from '../../services/call';
+import { createRequestIds } from '../../services/requestIds';
 import { useIsOffline } from '../../stores/connection';
 import { sides } from './sides';
 import { Thread } from './Thread';
@@ -77,15 +78,11 @@ function Request({ ticket, side }: Part) {
 
 function ReplyBox({ ticket, side }: Part) {
   const { t } = useTranslation();
-  // Sending the same words again after a failure repeats their id, so they are stored once.
-  const [unconfirmedIds] = useState(() => new Map<string, string>());
-
-  async function send(text: string) {
-    const messageId = unconfirmedIds.get(text) ?? newId();
-    unconfirmedIds.set(text, messageId);
-    await call('tickets', sides[side].say, { ...keyOf(ticket), messageId, text });
-    unconfirmedIds.clear();
-  }
+  const [withId] = useState(createRequestIds);
+  const send = (text: string) =>
+    withId(text, (messageId) =>
+      call('tickets', sides[side].say, { ...keyOf(ticket), messageId, text }),
+    );
 
   return (
     <Composer
