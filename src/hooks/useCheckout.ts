@@ -1,18 +1,24 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { minuteMs } from '../../domain/dates';
+import type { Refusal } from '../../domain/errors';
 import type { Checkout } from '../../domain/payments';
-import { newId } from '../services/call';
 import { visitCashier } from '../services/payments';
+import { createRequestIds } from '../services/requestIds';
 
-/**
- * Starts a payment, opens the cashier, and leaves the result screen waiting behind it. With
- * `replace`, going back from the result skips the screen that started it.
- */
-export function useCheckout({ replace = false } = {}) {
+/** Starts a payment, opens the cashier, and leaves the result screen waiting behind it. */
+export function useCheckout() {
   const navigation = useNavigation();
+  // A retry takes up the payment whose answer was lost, while its cashier is still open.
+  const [withId] = useState(() => createRequestIds(5 * minuteMs));
+
   return async (start: (paymentId: string) => Promise<Checkout>) => {
-    const checkout = await start(newId());
-    const show = replace ? StackActions.replace : StackActions.push;
-    navigation.dispatch(show('Payment', { paymentId: checkout.paymentId }));
+    const attempt = () => withId('payment', start);
+    // If the total has changed since, that payment is of no use.
+    const checkout = await attempt().catch((refusal: Refusal) =>
+      refusal.code === 'alreadySaved' ? attempt() : Promise.reject(refusal),
+    );
+    navigation.dispatch(StackActions.push('Payment', { paymentId: checkout.paymentId }));
     await visitCashier(checkout);
   };
 }

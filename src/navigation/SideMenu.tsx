@@ -1,5 +1,5 @@
 import { CommonActions, StackActions, useNavigation, useRoute } from '@react-navigation/native';
-import { Fragment } from 'react';
+import { Fragment, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -40,6 +40,9 @@ function MenuLink({ icon, label, badge, current, onPress }: LinkProps) {
   );
 }
 
+// Every screen draws a menu of its own, which must open where the last one stood.
+let scrolledTo = 0;
+
 export function SideMenu({ menu }: { menu: MenuEntry[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -47,6 +50,7 @@ export function SideMenu({ menu }: { menu: MenuEntry[] }) {
   const { top } = useSafeAreaInsets();
   const { estateId, duty } = useWorkplace();
   const estate = useLive(estateById(estateId)).data;
+  const list = useRef<ScrollView>(null);
 
   // Sections replace one another, so the stack does not grow over a day's work.
   const open = (name: string) =>
@@ -67,7 +71,14 @@ export function SideMenu({ menu }: { menu: MenuEntry[] }) {
           {[estate?.name, t(`console.roles.${duty ?? 'merchant'}`)].filter(Boolean).join(' · ')}
         </Text>
       </View>
-      <ScrollView>
+      <ScrollView
+        ref={list}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => {
+          if (navigation.isFocused()) scrolledTo = nativeEvent.contentOffset.y;
+        }}
+        onContentSizeChange={() => list.current?.scrollTo({ y: scrolledTo, animated: false })}
+      >
         <View className="gap-0.5 px-3 pb-4">
           {menu.map(({ route, group, icon, label, badge }, index) => (
             <Fragment key={route}>

@@ -8,14 +8,15 @@ const undecided: RefusalCode[] = ['unreachable', 'unexpected', 'busy'];
 export const isUndecided = ({ code }: { code: RefusalCode }) => undecided.includes(code);
 
 /**
- * Gives each request an id. Asking for the same `subject` again after a failure that decided
+ * Gives each request an id. Asking for the same `subject` within `keepMs` of a failure that decided
  * nothing repeats the id, so the server does it once.
  */
-export function createRequestIds() {
-  const unanswered = new Map<string, string>();
+export function createRequestIds(keepMs = Infinity) {
+  const unanswered = new Map<string, { id: string; until: number }>();
 
   return async <Result>(subject: string, send: (id: string) => Promise<Result>) => {
-    const id = unanswered.get(subject) ?? newId();
+    const earlier = unanswered.get(subject);
+    const id = earlier && earlier.until > Date.now() ? earlier.id : newId();
     unanswered.delete(subject);
     try {
       const result = await send(id);
@@ -24,7 +25,7 @@ export function createRequestIds() {
       return result;
     } catch (error) {
       const refusal = asRefusal(error);
-      if (isUndecided(refusal)) unanswered.set(subject, id);
+      if (isUndecided(refusal)) unanswered.set(subject, { id, until: Date.now() + keepMs });
       throw refusal;
     }
   };

@@ -2,7 +2,19 @@ import { dayMs } from '../../domain/dates';
 import { issueBill } from '../support/bills';
 import { readNotice, sendNotice } from '../support/notices';
 import { castAs, openVote } from '../support/votes';
-import { atCashier, button, dialog, expect, see, tap, test, type } from './fixtures';
+import {
+  atCashier,
+  button,
+  choose,
+  dialog,
+  expect,
+  see,
+  tap,
+  tapAndConfirm,
+  test,
+  tick,
+  type,
+} from './fixtures';
 
 test('a notice reaches its buildings and is counted as read; a newcomer can mark all as read', async ({
   estate,
@@ -19,12 +31,12 @@ test('a notice reaches its buildings and is counted as read; a newcomer can mark
   ]);
 
   await tap(office, 'Send a notice');
-  await office.getByRole('radio', { name: 'Chosen buildings' }).click();
+  await choose(office, 'Chosen buildings');
   await type(office, 'Title', 'Lift repairs');
   await type(office, 'Message', 'Please take the stairs.');
   await tap(office, /^Send$/);
   await see(office, 'Choose at least one building');
-  await office.getByRole('checkbox', { name: 'Building 2' }).click();
+  await tick(office, 'Building 2');
   await tap(office, /^Send$/);
   await see(dialog(office), 'To: Building 2');
   await tap(dialog(office), 'Send');
@@ -91,7 +103,6 @@ test('alerts are set for bills and votes, and go once paid, cast, signed out or 
   await alertsOn(page).toEqual([]);
 
   await alertsOn(other).toEqual(['Lifts']);
-  await tap(other, 'Sign out');
-  await tap(dialog(other), 'Sign out');
+  await tapAndConfirm(other, 'Sign out');
   await alertsOn(other).toEqual([]);
 });

@@ -1,13 +1,12 @@
 import { deskSize } from '../support/browser';
-import { tap } from './fixtures';
+import { chooseFiles, tap } from './fixtures';
 
-export async function upload(page, buffer) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    tap(page, /^Choose (a|another) file$/),
-  ]);
-  await chooser.setFiles({ name: 'list.csv', mimeType: 'text/csv', buffer });
-}
+export const upload = (page, buffer) =>
+  chooseFiles(page, /^Choose (a|another) file$/, {
+    name: 'list.csv',
+    mimeType: 'text/csv',
+    buffer,
+  });
 
 /** Opens what was sent to the printer as a page of its own. */
 export async function printed(page, opener) {

@@ -2,6 +2,8 @@ import { appoint } from '../../dev/demo/enrolment';
 import { samplePdf, samplePicture } from '../support/files';
 import {
   button,
+  choose,
+  chooseFiles,
   choosePictures,
   dialog,
   expect,
@@ -31,16 +33,16 @@ test('a posting with attachments is previewed, published and corrected, and read
   await tap(office, 'Compose a posting');
   await tap(office, 'Preview');
   await see(office, 'Fill this in');
-  await office.getByRole('radio', { name: 'Accounts' }).click();
+  await choose(office, 'Accounts');
   await type(office, 'Title', 'Shared income');
   await type(office, 'Text', 'It came to <b>¥40,850</b>.');
   await tap(office, 'Add a photo');
   await choosePictures(office, await samplePicture());
-  const [chooser] = await Promise.all([
-    office.waitForEvent('filechooser'),
-    tap(office, 'Add a PDF'),
-  ]);
-  await chooser.setFiles({ name: '明细.pdf', mimeType: 'application/pdf', buffer: samplePdf });
+  await chooseFiles(office, 'Add a PDF', {
+    name: '明细.pdf',
+    mimeType: 'application/pdf',
+    buffer: samplePdf,
+  });
   await see(office, '明细.pdf');
   await expect(office.getByRole('progressbar', { name: 'Uploading' })).toHaveCount(0);
   await tap(office, 'Preview');
@@ -54,7 +56,7 @@ test('a posting with attachments is previewed, published and corrected, and read
   await publish(office);
 
   await expect(button(page, /Correction.*¥42,650/)).toBeVisible();
-  await page.getByRole('radio', { name: 'Works' }).click();
+  await choose(page, 'Works');
   await see(page, 'Nothing is posted here yet');
 
   await restartOffline(page);

@@ -3,10 +3,21 @@ import { storedWhere } from '../support/estate';
 import { samplePicture } from '../support/files';
 import { local } from '../support/stack';
 import { openTicket, saying } from '../support/tickets';
-import { button, choosePictures, dialog, expect, see, shown, tap, test, type } from './fixtures';
-
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
-const failOnce = (page, url) => page.route(url, (route) => route.abort(), { times: 1 });
+import {
+  button,
+  choose,
+  choosePictures,
+  dialog,
+  expect,
+  failOnce,
+  press,
+  see,
+  shown,
+  tap,
+  tapAndConfirm,
+  test,
+  type,
+} from './fixtures';
 
 test('a ticket with photos survives failures, and is answered, closed, rated and reopened', async ({
   estate,
@@ -50,7 +61,7 @@ test('a ticket with photos survives failures, and is answered, closed, rated and
   await tap(office, 'Category');
   await choose(office, 'Complaint');
   await expect(queue).toHaveText([/Rubbish/]);
-  await queue.click();
+  await press(queue);
   await tap(office, /^Assign$/);
   await tap(dialog(office), 'Manager');
   await see(page, 'Handled by Manager');
@@ -66,8 +77,7 @@ test('a ticket with photos survives failures, and is answered, closed, rated and
   await tap(page, /^Send$/);
   await see(office, 'Thank you');
 
-  await tap(office, 'Close the ticket');
-  await tap(dialog(office), 'Close the ticket');
+  await tapAndConfirm(office, 'Close the ticket');
   await choose(page, '4 stars');
   await see(office, '4 stars');
   await tap(office, /^Back$/);
@@ -76,8 +86,7 @@ test('a ticket with photos survives failures, and is answered, closed, rated and
   await tap(page, 'Reopen');
   await choose(office, 'Mine');
   await expect(queue).toHaveText([/Rubbish.*New/]);
-  await tap(page, 'Close the ticket');
-  await tap(dialog(page), 'Close the ticket');
+  await tapAndConfirm(page, 'Close the ticket');
   await see(page, 'Closed by the household');
 });
 

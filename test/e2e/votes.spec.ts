@@ -6,15 +6,28 @@ import { ballotAt, headOf, rollOf } from '../../functions/src/votes/store';
 import { stored, storedWhere } from '../support/estate';
 import { local } from '../support/stack';
 import { addVoters, castAs, closeOnTime, draftVote, openVote } from '../support/votes';
-import { button, dialog, expect, restartOffline, see, tap, test, type } from './fixtures';
+import {
+  button,
+  dialog,
+  downloaded,
+  expect,
+  press,
+  restartOffline,
+  see,
+  tap,
+  tapAndConfirm,
+  test,
+  tick,
+  type,
+} from './fixtures';
 
 const option = (page, name) => page.getByRole('radio', { name, exact: true });
 const bar = (page, name) => page.getByRole('progressbar', { name });
 const receiptOf = async ({ voteId }, { householdId }) =>
   (await stored(`votes/${voteId}/roll/${householdId}`)).receiptHash;
 
-async function choose(page, name) {
-  await option(page, name).click();
+async function voteFor(page, name) {
+  await press(option(page, name));
   await tap(page, 'Cast the ballot');
   await see(page, `Vote for “${name}”?`);
 }
@@ -28,10 +41,10 @@ test('acceptance 6: a second member’s ballot is refused, and the original rece
   const partner = await estate.addResident(owner, { relation: 'family' });
   const vote = await openVote(estate);
   const [first, second] = await Promise.all([open(owner), open(partner, `/votes/${vote.voteId}`)]);
-  await choose(second, 'No');
+  await voteFor(second, 'No');
 
   await tap(first, /Build a charging shelter.*Not voted/);
-  await choose(first, 'Yes');
+  await voteFor(first, 'Yes');
   await confirm(first);
   await see(first, 'Your household has voted');
   const receipt = formatHash(await receiptOf(vote, owner));
@@ -84,10 +97,7 @@ test('acceptance 7: counts are hidden while a vote is open, and match the ballot
   await page.goto('/postings');
   await tap(page, /Vote result.*Yes: 7 · No: 4/);
   await see(page, formatHash(result.recordHash));
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    tap(page, 'Download the record'),
-  ]);
+  const download = await downloaded(page, 'Download the record');
   expect(sha256(await readFile(await download.path(), 'utf8'))).toBe(result.recordHash);
 });
 
@@ -105,7 +115,7 @@ test('a ballot survives a dead network, a restart, a busy chain and a lost reply
     return answer(route);
   });
   await tap(page, /Build a charging shelter.*Not voted/);
-  await choose(page, 'No');
+  await voteFor(page, 'No');
   await confirm(page);
   await see(page, 'This ballot has no receipt yet');
 
@@ -144,7 +154,7 @@ test('a voter’s phone notices a ballot that was rolled back, and a broken chai
   const { voteId } = vote;
   const headBefore = (await headOf(voteId).get()).data();
   const page = await open(resident, `/votes/${voteId}`);
-  await choose(page, 'Yes');
+  await voteFor(page, 'Yes');
   await confirm(page);
   await tap(page, 'Check my ballot');
   await see(page, 'Your household’s ballot is stored');
@@ -177,9 +187,9 @@ test('the office drafts, schedules, edits and opens a vote, and then can only wa
   await tap(page, 'Add an option');
   for (const [index, text] of ['Now', 'now', 'Next year'].entries())
     await type(page, `Option ${index + 1}`, text);
-  await page.getByRole('checkbox', { name: 'Building 3' }).click();
-  await option(page, 'Owners only').click();
-  await option(page, 'At a set time').click();
+  await tick(page, 'Building 3');
+  await press(option(page, 'Owners only'));
+  await press(option(page, 'At a set time'));
   await page.getByLabel('Opens, date').fill('2090-05-02');
   await tap(page, 'Save the draft');
   await see(page, 'This repeats an earlier option');
@@ -188,18 +198,16 @@ test('the office drafts, schedules, edits and opens a vote, and then can only wa
   await tap(page, 'Remove option 2');
   await page.getByLabel('Closes, date').fill('2090-05-09');
   await tap(page, 'Save the draft');
-  await tap(page, 'Schedule the vote');
-  await tap(dialog(page), 'Schedule the vote');
+  await tapAndConfirm(page, 'Schedule the vote');
   await see(page, 'Opens: 2 May 2090 09:00');
 
   await tap(page, 'Edit the draft');
-  await option(page, 'When the office opens it').click();
+  await press(option(page, 'When the office opens it'));
   await tap(page, 'Save the draft');
   await see(page, 'A vote can run for at most 180 days');
   await page.getByLabel('Closes, date').fill(dayOf(Date.now() + 7 * dayMs));
   await tap(page, 'Save the draft');
-  await tap(page, 'Open the vote');
-  await tap(dialog(page), 'Open the vote');
+  await tapAndConfirm(page, 'Open the vote');
   await see(page, 'This vote cannot be changed');
   const [vote] = await storedWhere('votes', 'estateId', estate.estateId);
   expect(vote).toMatchObject({ options: ['Now', 'Next year'], buildings: ['3'], voters: 'owners' });
@@ -211,8 +219,7 @@ test('the office drafts, schedules, edits and opens a vote, and then can only wa
   const draft = await draftVote(estate, { question: 'A mistake' });
   await tap(page, 'Back');
   await tap(page, 'A mistake');
-  await tap(page, 'Delete the draft');
-  await tap(dialog(page), 'Delete the draft');
+  await tapAndConfirm(page, 'Delete the draft');
   await expect(button(page, 'Redo the lobby?')).toBeVisible();
   expect(await stored(`votes/${draft.voteId}`)).toBeUndefined();
 });

@@ -52,7 +52,7 @@ describe('signing in', () => {
   test('a used code works again only for the request that used it, and not once it has expired', async () => {
     const input = { ...(await credentials()), requestId: randomId() };
     await signIn(input);
-    expect(await signIn(input)).toMatchObject({ token: expect.any(String) });
+    expect(await signIn(input)).toMatchObject({ token: expect.any(String), newcomer: true });
 
     for (const [other, call] of [
       [{ ...input, requestId: randomId() }],

@@ -68,7 +68,7 @@ export const redeemCode = ({ phone, code, requestId }: Proof, context: Context) 
     if (!challenge || challenge.expiresAt <= context.now) refuse('codeExpired');
 
     const useOf = (id: string) => keyedHash(context, phone, code, id, String(challenge.expiresAt));
-    if (requestId && challenge.usedBy === useOf(requestId)) return;
+    if (requestId && challenge.usedBy === useOf(requestId)) return { isRepeat: true };
     if (!challenge.triesLeft) refuse('codeExpired');
 
     const right = challenge.codeHash === keyedHash(context, phone, code);
@@ -77,6 +77,7 @@ export const redeemCode = ({ phone, code, requestId }: Proof, context: Context) 
     const use = right && requestId ? { usedBy: useOf(requestId) } : {};
     await writeIfUnchanged(db.batch(), snapshot, { triesLeft, failures, ...use }).commit();
     if (!right) refuse('wrongCode', { field: 'code', count: triesLeft });
+    return { isRepeat: false };
   });
 
 export async function forgetOldAttempts({ now }: Context) {

@@ -9,7 +9,7 @@ type Accounts = Handlers<'accounts'>;
 
 export const signIn: Accounts['signIn'] = async (input, context) => {
   const { phone, language, privacyVersion } = input;
-  await redeemCode(input, context);
+  const { isRepeat } = await redeemCode(input, context);
 
   const { user, access, customClaims } = await enrol(phone, language, context.now);
   const claims = claimsOf(access);
@@ -19,7 +19,9 @@ export const signIn: Accounts['signIn'] = async (input, context) => {
     user.privacyVersion >= privacyVersion ||
       users.doc(user.id).update({ privacyVersion, privacyAcceptedAt: context.now }),
   ]);
-  return { token, newcomer: user.privacyAcceptedAt === null && claims.estateId === null };
+  // The try whose answer was lost has recorded the acceptance already.
+  const isFirst = user.privacyAcceptedAt === null || isRepeat;
+  return { token, newcomer: isFirst && claims.estateId === null };
 };
 
 /** The app calls this when it sees that its token no longer matches its access document. */

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { minuteMs } from '../../../domain/dates';
 import type { Door } from '../../../domain/doors';
 import { Refusal } from '../../../domain/errors';
 import { passTokenIn } from '../../../domain/passes';
@@ -50,7 +51,7 @@ export function ScanPassSheet({ door, onClose }: { door: Door; onClose: () => vo
   // The camera can report a second code before the next render takes it away.
   const asking = useRef(false);
   // Scanning a pass again after a lost answer takes no second use.
-  const [withId] = useState(createRequestIds);
+  const [withId] = useState(() => createRequestIds(minuteMs));
 
   async function present(code: string) {
     if (asking.current) return;

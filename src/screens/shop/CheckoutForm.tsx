@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { deliveryFields } from '../../../domain/contracts/shop';
+import type { Refusal } from '../../../domain/errors';
 import { formatYuan } from '../../../domain/money';
 import { parsePhone } from '../../../domain/phone';
 import { shopLimits, totalFenOf, type SavedAddress, type Seller } from '../../../domain/shop';
@@ -19,6 +20,7 @@ import { useLive } from '../../hooks/useLive';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { call, newId } from '../../services/call';
 import { estateById } from '../../services/households';
+import { isUndecided } from '../../services/requestIds';
 import { freeSlotAmong, saveAddress, stillOnSale } from '../../services/shop';
 import { removeLine, type CartLine } from '../../stores/cart';
 import { useUid } from '../../stores/session';
@@ -46,6 +48,7 @@ export function CheckoutForm({ seller, lines, saved }: Props) {
   const [orderId] = useState(newId);
   const [choosing, setChoosing] = useState(false);
   const [keeping, setKeeping] = useState(false);
+  const [unanswered, setUnanswered] = useState(false);
 
   const { control, submit, setValue, clearErrors, formState } = useSchemaForm(deliveryFields, {
     address: known[0]?.address ?? '',
@@ -65,7 +68,12 @@ export function CheckoutForm({ seller, lines, saved }: Props) {
 
   const place = submit(async (delivery) => {
     if (keeping && worthSaving) await saveAddress(uid, { ...delivery, id: freeSlotAmong(saved) });
-    await call('shop', 'placeOrder', { ...delivery, estateId, merchantId, orderId, lines });
+    await call('shop', 'placeOrder', { ...delivery, estateId, merchantId, orderId, lines }).catch(
+      (refusal: Refusal) => {
+        setUnanswered(isUndecided(refusal));
+        throw refusal;
+      },
+    );
     leave(() => navigation.dispatch(StackActions.replace('Order', { orderId })));
     lines.forEach(removeLine);
     await pay.run();
@@ -96,8 +104,9 @@ export function CheckoutForm({ seller, lines, saved }: Props) {
       <LinesPanel
         lines={lines}
         remark={(line) =>
-          // The buyer's own order lowers the stock a moment before its reply comes.
-          !formState.isSubmitting && (
+          // The buyer's own order lowers the stock before its reply comes, if one ever does.
+          !formState.isSubmitting &&
+          !unanswered && (
             <LineChange line={line} onSale={onSale} onAccepted={() => clearErrors('root')} />
           )
         }

@@ -13,7 +13,7 @@ import { useLive } from '../../../hooks/useLive';
 import { largestArrears } from '../../../services/books';
 import { useArrearsTable } from './useArrearsTable';
 
-// On a phone the console's sections follow below, so the list is kept short.
+// A phone shows the worst few; the overdue figure opens them all.
 const shownOnPhone = 3;
 
 function NarrowRow({

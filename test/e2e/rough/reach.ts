@@ -1,0 +1,16 @@
+import { local } from '../../support/stack';
+import { test } from '@playwright/test';
+import { contracts } from '../../../domain/contracts';
+
+const areaAt = new Map(Object.keys(contracts).map((area) => [local.functionUrl(area), area]));
+
+export const isCall = (url) => areaAt.has(String(url));
+
+export function callIn(request) {
+  const { operation, input } = request.postDataJSON().data;
+  return { name: `${areaAt.get(request.url())}.${operation}`, input };
+}
+
+/** Notes an operation that was `called`, or a button that was `offered` or `tapped`. */
+export const noteReach = (type, ...names) =>
+  test.info().annotations.push(...names.map((description) => ({ type, description })));
