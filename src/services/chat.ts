@@ -27,11 +27,14 @@ import { countOf, fetched, liveDoc, liveList, plainDoc, refetched } from './live
 import { whileOnline } from './network';
 import { markOf } from './outbox/messageWrites';
 
-export const directChatsPerPage = 10;
+// Each costs three reads, and the list must open within 40 for someone who blocks 100 people too.
+export const directChatsPerPage = 5;
 // Counting this many costs one read.
 const countCap = 1000;
-// The most values that an `in` filter takes.
+// The most values that an `in` filter takes, and a `not-in` filter.
 const sendersPerQuery = 30;
+const sendersLeftOut = 10;
+const looksBack = 2;
 
 const newestIn = (roomId: string) =>
   query(collectionAt(`rooms/${roomId}/messages`), orderBy('sentAt', 'desc'));
@@ -42,21 +45,28 @@ export const messagesIn = (roomId: string) =>
     pageSize: 25,
   });
 
-/** The newest message of anyone who is not blocked. It looks further back only when it must. */
+/**
+ * The newest message of anyone who is not blocked. A query can leave out only a few senders, so
+ * each further look puts those whom it has met first.
+ */
+async function newestUnblocked(roomId: string, blockedIds: string[]) {
+  const met: string[] = [];
+  while (met.length <= looksBack) {
+    const leftOut = [...new Set([...met, ...blockedIds])].slice(0, sendersLeftOut);
+    const filters = met.length > 0 ? [where('senderId', 'not-in', leftOut)] : [];
+    const { docs } = await getDocs(query(newestIn(roomId), ...filters, limit(1)));
+    const [last = null] = docs.map(plainDoc<ChatMessage>);
+    if (!last || !blockedIds.includes(last.senderId)) return last;
+    met.push(last.senderId);
+  }
+  return null;
+}
+
 export const lastMessageIn = (roomId: string, blockedIds: string[]) =>
   refetched(
     `lastMessageIn:${roomId}:${blockedIds}`,
     () => [query(newestIn(roomId), limit(1))],
-    async () => {
-      for (const depth of [1, 4, 25]) {
-        const { docs } = await getDocs(query(newestIn(roomId), limit(depth)));
-        const last = docs
-          .map(plainDoc<ChatMessage>)
-          .find(({ senderId }) => !blockedIds.includes(senderId));
-        if (last || docs.length < depth) return last ?? null;
-      }
-      return null;
-    },
+    () => newestUnblocked(roomId, blockedIds),
     { mirrored: true },
   );
 

@@ -85,6 +85,16 @@ test('acceptance 11: a block hides messages, previews and counts for the blocker
   await expect(button(a, 'Bo. Psst')).toBeVisible();
 });
 
+test('the list of chats looks past any run of blocked messages', async ({ estate, open }) => {
+  const [ann, bo, cai] = await residents(estate, 'Ann', 'Bo', 'Cai');
+  await send(cai, estateRoom(estate), { text: 'Tea at four' });
+  await Promise.all(Array.from({ length: 26 }, () => send(bo, estateRoom(estate))));
+  const others = Array.from({ length: 20 }, (_, index) => `gone${index}`);
+  await db.doc(`blocks/${ann.uid}`).set({ blockedIds: [...others, bo.uid] });
+  const page = await open(ann, '/chat');
+  await expect(button(page, `${estate.name}, 1 new. Cai: Tea at four`)).toBeVisible();
+});
+
 test('a message is copied, taken back, or reported and dealt with by the office', async ({
   estate,
   open,

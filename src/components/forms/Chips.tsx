@@ -1,5 +1,6 @@
 import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
+import { Icon } from '../Icon';
 import type { Option } from '../modals/OptionSheet';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -19,9 +20,16 @@ export function Chip({ label, role, on, onPress }: ChipProps) {
       role={role}
       aria-checked={on}
       onPress={onPress}
-      className={`max-w-full items-center justify-center rounded-[14px] border border-line px-4 active:opacity-70 ${useTargetClass()} ${on ? 'bg-filled' : 'bg-surface'}`}
+      className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-[14px] border border-line px-4 active:opacity-70 ${useTargetClass()} ${on ? 'bg-filled' : 'bg-surface'}`}
     >
-      <Text variant="label" tone={on ? 'white' : 'ink'}>
+      {role === 'checkbox' && (
+        <Icon
+          name={on ? 'check-box' : 'check-box-outline-blank'}
+          tone={on ? 'white' : 'muted'}
+          size={16}
+        />
+      )}
+      <Text variant="label" tone={on ? 'white' : 'ink'} className="shrink">
         {label}
       </Text>
     </Tappable>

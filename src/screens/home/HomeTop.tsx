@@ -25,6 +25,9 @@ function partOfDay(now: number) {
   return hour < 12 ? 'morning' : 'afternoon';
 }
 
+// The title has room for about 20 Latin letters, and a Chinese character is as wide as two.
+const fitsTitle = (text: string) => text.replace(/[\u2e80-\uffff]/g, '--').length <= 20;
+
 export function HomeTop() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -38,9 +41,10 @@ export function HomeTop() {
     ? `${estate?.name ?? ''} ${formatAddress(home).replaceAll(' ', '\u00a0')}`.trim()
     : t('common.appName');
   const greeting = user && t(`home.greeting.${partOfDay(now)}`, { name: user.nickname });
-  // Large text leaves no room for a greeting.
+  // Where the estate's name does not fit beside the address, it takes the greeting's line.
+  const crowded = useLook().largeText || !fitsTitle(place);
   const [caption, title] =
-    useLook().largeText && home ? [estate?.name, formatAddress(home)] : [greeting, place];
+    crowded && home ? [estate?.name, formatAddress(home)] : [greeting, place];
 
   return (
     <View className="flex-row items-center gap-2">

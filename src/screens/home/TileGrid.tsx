@@ -1,7 +1,7 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { TintedIcon } from '../../components/Icon';
+import { Icon, TintedIcon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useLook } from '../../context/look';
@@ -22,18 +22,21 @@ export function TileGrid({ missing }: { missing?: string }) {
           <Tappable
             key={path}
             role="button"
+            aria-label={lock && `${t(label)} ${lock}`}
             onPress={() => linkTo(path)}
             className={`items-center gap-1.5 px-0.5 py-2.5 active:opacity-70 ${width}`}
           >
-            <TintedIcon size="tile" name={icon} tone={lock ? 'muted' : tone} />
+            <View>
+              <TintedIcon size="tile" name={icon} tone={lock ? 'muted' : tone} />
+              {lock ? (
+                <View className="absolute -bottom-1 -right-1.5 rounded-full bg-surface p-1">
+                  <Icon name="lock" tone="muted" size={14} />
+                </View>
+              ) : null}
+            </View>
             <Text variant="label" className="text-center">
               {t(label)}
             </Text>
-            {lock ? (
-              <Text variant="tag" tone="muted" className="text-center">
-                {lock}
-              </Text>
-            ) : null}
           </Tappable>
         );
       })}
