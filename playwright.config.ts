@@ -3,12 +3,12 @@ import { launchOptions } from './test/support/chromium';
 
 // The emulator scans a collection for every query, so a whole estate's data would slow other tests.
 const wholeEstate = /3,000 households/;
-const { ROUGH } = process.env;
+const rough = process.env.ROUGH;
 
 function specsToRun() {
-  if (ROUGH === 'outage') return { testMatch: /outage\.spec/ };
+  if (rough === 'outage') return { testMatch: /outage\.spec/ };
   // The tour taps nothing, and the other two bring about failures of their own.
-  if (ROUGH) return { testIgnore: /(outage|tour|afternoon|mishaps)\.spec/ };
+  if (rough) return { testIgnore: /(outage|tour|afternoon|mishaps)\.spec/ };
   return { testIgnore: /(outage|rareErrands)\.spec/ };
 }
 
@@ -26,12 +26,12 @@ export default defineConfig({
       timeout: 300_000,
     },
   ],
-  reporter: ROUGH ? [['list'], ['./test/e2e/rough/unreached.ts']] : 'list',
+  reporter: rough ? [['list'], ['./test/e2e/rough/unreached.ts']] : 'list',
   // That mode counts every document, so no other test may add one meanwhile.
-  workers: ROUGH === 'lost-answers' ? 1 : 2,
+  workers: rough === 'lost-answers' ? 1 : 2,
   fullyParallel: true,
   forbidOnly: true,
-  timeout: ROUGH ? 600_000 : 120_000,
+  timeout: rough ? 600_000 : 120_000,
   expect: { timeout: 20_000 },
   use: { launchOptions: launchOptions(), actionTimeout: 20_000, screenshot: 'only-on-failure' },
 });

@@ -5,19 +5,16 @@ import { refusalText } from '../i18n/format';
 import { useIsOffline } from '../stores/connection';
 import { LoadingRows } from './LoadingRows';
 import { Message } from './Message';
+import { Row } from './Row';
 
 /** Stands in for data that has not come: loading, offline, or failed with a retry. */
 export function Waiting({ live, rows }: { live: Live<unknown>; rows?: number }) {
   const { t } = useTranslation();
   if (useIsOffline()) {
-    return (
-      <Message
-        icon="cloud-off"
-        tone="warning"
-        title={t('common.offline.title')}
-        body={t('common.offline.body')}
-      />
-    );
+    const look = { icon: 'cloud-off', tone: 'warning', title: t('common.offline.title') } as const;
+    const body = t('common.offline.body');
+    // A screen of several parts would otherwise be filled with the same message.
+    return rows ? <Row {...look} detail={body} /> : <Message {...look} body={body} />;
   }
   if (!live.error) return <LoadingRows count={rows} />;
   return (

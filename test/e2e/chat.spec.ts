@@ -7,13 +7,16 @@ import { samplePicture } from '../support/files';
 import { rows, scrollToTop, timeline } from '../support/timeline';
 import {
   button,
+  choose,
   choosePictures,
   dialog,
   expect,
+  goTo,
   restartOffline,
   see,
   shown,
   tap,
+  tapAndConfirm,
   test,
   type,
 } from './fixtures';
@@ -56,7 +59,7 @@ test('acceptance 11: a block hides messages, previews and counts for the blocker
   await expect(rows(a)).toHaveCount(2);
 
   await tap(a, 'Back');
-  await a.getByRole('tab', { name: 'Chat', exact: true }).click();
+  await goTo(a, 'Chat');
   await say(c, 'Tea at four');
   await see(b, 'Tea at four');
   await say(b, 'Me too');
@@ -121,11 +124,10 @@ test('a message is copied, taken back, or reported and dealt with by the office'
   await say(b, 'Buy my pills');
   await tap(a, 'Buy my pills');
   await tap(a, 'Report this message');
-  await a.getByRole('radio', { name: 'Advert or scam' }).click();
+  await choose(a, 'Advert or scam');
   await tap(a, 'Send the report');
   await tap(office, 'Buy my pills');
-  await tap(office, 'Hide the message');
-  await tap(dialog(office), 'Hide the message');
+  await tapAndConfirm(office, 'Hide the message');
   await see(a, 'The office hid a message');
   await expect(timeline(a)).not.toContainText(/pills|Oops/);
 
@@ -137,7 +139,7 @@ test('a message is copied, taken back, or reported and dealt with by the office'
   await tap(b, /^Send$/);
   await see(a, 'Let me explain');
   await tap(office, /^Back$/);
-  await office.getByRole('radio', { name: 'Hidden' }).click();
+  await choose(office, 'Hidden');
   await see(office, 'Buy my pills');
 });
 

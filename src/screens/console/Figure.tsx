@@ -18,7 +18,7 @@ export function Figure({ icon, tone, value, label, onPress }: Props) {
     <Tappable
       role="button"
       onPress={onPress}
-      className="min-w-56 max-w-full grow flex-row items-center gap-3 rounded-panel border border-line bg-surface p-4 active:opacity-70"
+      className="min-w-56 max-w-full grow basis-56 flex-row items-center gap-3 rounded-panel border border-line bg-surface p-4 active:opacity-70"
     >
       <TintedIcon name={icon} tone={tone} />
       <View className="shrink">

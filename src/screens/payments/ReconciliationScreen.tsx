@@ -49,11 +49,13 @@ export function ReconciliationScreen({ navigation, route }: ScreenProps<'Reconci
             />
           </View>
           <IconButton
+            repeats
             icon="chevron-left"
             label={t('books.earlier')}
             onPress={() => show(addDays(until, -daysShown))}
           />
           <IconButton
+            repeats
             icon="chevron-right"
             label={t('books.later')}
             disabled={until >= today}

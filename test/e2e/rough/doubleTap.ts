@@ -1,7 +1,8 @@
 import { noteReach } from './reach';
 
 // These take every quick tap, so a journey's quantities would be off.
-const counting = /^(Add .* to the cart|One more of|One fewer of|Next photo|Previous photo)/;
+const counting =
+  /^(Add .* to the cart|One more of|One fewer of|(Next|Previous) photo|(Earlier|Later) days)/;
 
 /** Taps twice at once, and a third time once whatever the first tap opened is under the finger. */
 export async function doubleTap(control) {
