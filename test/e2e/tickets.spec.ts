@@ -81,7 +81,7 @@ test('a ticket with photos survives failures, and is answered, closed, rated and
   await choose(page, '4 stars');
   await see(office, '4 stars');
   await tap(office, /^Back$/);
-  await choose(office, 'Closed');
+  await choose(office, /^Closed$/);
   await expect(queue).toHaveText([/Rubbish/]);
   await tap(page, 'Reopen');
   await choose(office, 'Mine');

@@ -4,15 +4,17 @@ import { callIn, isCall, noteReach } from './reach';
 
 // Nobody waits for these: the app asks again by itself, or does without.
 const unattended =
-  /^(accounts\.refreshClaims|bills\.advanceRun|doors\.check|households\.rosterMatches)$/;
+  /^(accounts\.refreshClaims|bills\.advanceRun|doors\.check|households\.rosterMatches|votes\.findReceipt)$/;
 // A second tap opens the door again, since it may have locked meanwhile.
 const askedAnew = /^doors\.open/;
-// A repeat is told that the text has been sent, or that the account is gone.
-const refusedOnRepeat = /^accounts\.(sendCode|deleteAccount)$/;
+// A repeat is told that the text was sent or the account is gone, or is audited as a second save.
+const deliveredOnce = /^(accounts\.(sendCode|deleteAccount)|households\.editEstate)$/;
 // A repeat says that nothing was left to do, where a journey expects the first try's count.
 const countsItsWork = /^(bills\.remind|households\.approveMatches)$/;
 // The run's screen goes on writing bills meanwhile.
 const startsWork = /^bills\.(start|void)Run$/;
+// These fail on another screen than the one that asked.
+const retryButtons = { 'households.importRoster': 'Go on importing', 'shop.payOrder': /^Pay ¥/ };
 
 async function documentCounts() {
   const mayGrow = ['allowances', 'audit'];
@@ -34,7 +36,7 @@ async function deliverBoth(first, route, { journeyWaits }) {
     data: first.postData(),
     headers: first.headers(),
   });
-  if (!lost.ok() || refusedOnRepeat.test(name)) return route.fulfill({ response: lost });
+  if (!lost.ok() || deliveredOnce.test(name)) return route.fulfill({ response: lost });
 
   const before = journeyWaits && !startsWork.test(name) && (await documentCounts());
   const again = await route.fetch();
@@ -99,7 +101,7 @@ export async function tapAndRetry(control) {
     // A ballot is sent again with no tap.
     await expect.poll(() => !line.cut || shows(), `${name} shows its failure`).toBe(true);
 
-    const tryAgain = page.getByRole('button', { name: 'Try again' });
+    const tryAgain = page.getByRole('button', { name: retryButtons[name] ?? 'Try again' });
     if (!line.cut) return line.retried;
     if (await tryAgain.isVisible()) await tryAgain.click();
     else {
