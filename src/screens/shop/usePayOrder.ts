@@ -2,6 +2,6 @@ import { useCheckout } from '../../hooks/useCheckout';
 import { call } from '../../services/call';
 
 export function usePayOrder(orderId: string, shownFen: number) {
-  const checkout = useCheckout();
+  const checkout = useCheckout(orderId);
   return () => checkout((paymentId) => call('shop', 'payOrder', { paymentId, orderId, shownFen }));
 }
