@@ -1,10 +1,11 @@
 import { CommonActions, StackActions, useNavigation, useRoute } from '@react-navigation/native';
-import { Fragment } from 'react';
+import { Fragment, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
 import { CountBadge } from '../components/Tag';
+import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { useTargetClass } from '../components/tones';
 import { useWorkplace } from '../context/place';
@@ -23,7 +24,7 @@ function MenuLink({ icon, label, badge, current, onPress }: LinkProps) {
   const { t } = useTranslation();
   const count = useMenuBadge({ badge });
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={count ? t('common.badge', { label, count }) : label}
       aria-current={current ? 'page' : undefined}
@@ -35,9 +36,12 @@ function MenuLink({ icon, label, badge, current, onPress }: LinkProps) {
         {label}
       </Text>
       <CountBadge count={count} />
-    </Pressable>
+    </Tappable>
   );
 }
+
+// Every screen draws a menu of its own, which must open where the last one stood.
+let scrolledTo = 0;
 
 export function SideMenu({ menu }: { menu: MenuEntry[] }) {
   const { t } = useTranslation();
@@ -46,6 +50,7 @@ export function SideMenu({ menu }: { menu: MenuEntry[] }) {
   const { top } = useSafeAreaInsets();
   const { estateId, duty } = useWorkplace();
   const estate = useLive(estateById(estateId)).data;
+  const list = useRef<ScrollView>(null);
 
   // Sections replace one another, so the stack does not grow over a day's work.
   const open = (name: string) =>
@@ -66,7 +71,14 @@ export function SideMenu({ menu }: { menu: MenuEntry[] }) {
           {[estate?.name, t(`console.roles.${duty ?? 'merchant'}`)].filter(Boolean).join(' · ')}
         </Text>
       </View>
-      <ScrollView>
+      <ScrollView
+        ref={list}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => {
+          if (navigation.isFocused()) scrolledTo = nativeEvent.contentOffset.y;
+        }}
+        onContentSizeChange={() => list.current?.scrollTo({ y: scrolledTo, animated: false })}
+      >
         <View className="gap-0.5 px-3 pb-4">
           {menu.map(({ route, group, icon, label, badge }, index) => (
             <Fragment key={route}>

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { wallClock } from '../../../domain/dates';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/modals/Sheet';
+import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useLook } from '../../context/look';
 import { useLive } from '../../hooks/useLive';
@@ -24,6 +25,9 @@ function partOfDay(now: number) {
   return hour < 12 ? 'morning' : 'afternoon';
 }
 
+// The title has room for about 20 Latin letters, and a Chinese character is as wide as two.
+const fitsTitle = (text: string) => text.replace(/[\u2e80-\uffff]/g, '--').length <= 20;
+
 export function HomeTop() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -37,14 +41,15 @@ export function HomeTop() {
     ? `${estate?.name ?? ''} ${formatAddress(home).replaceAll(' ', '\u00a0')}`.trim()
     : t('common.appName');
   const greeting = user && t(`home.greeting.${partOfDay(now)}`, { name: user.nickname });
-  // Large text leaves no room for a greeting.
+  // Where the estate's name does not fit beside the address, it takes the greeting's line.
+  const crowded = useLook().largeText || !fitsTitle(place);
   const [caption, title] =
-    useLook().largeText && home ? [estate?.name, formatAddress(home)] : [greeting, place];
+    crowded && home ? [estate?.name, formatAddress(home)] : [greeting, place];
 
   return (
     <View className="flex-row items-center gap-2">
       <View role="heading" aria-level={1} className="flex-1">
-        <Pressable
+        <Tappable
           role="button"
           aria-label={`${place}. ${t('households.switch')}`}
           onPress={() => setSwitching(true)}
@@ -61,7 +66,7 @@ export function HomeTop() {
             </Text>
             <Icon name="expand-more" />
           </View>
-        </Pressable>
+        </Tappable>
       </View>
       <IconButton
         icon="qr-code-scanner"
