@@ -1,11 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Live } from '../hooks/useLive';
-import { Button } from './Button';
 import { Waiting } from './Loaded';
 import { Message, type MessageProps } from './Message';
+import { MoreButton } from './MoreButton';
 
 export interface LiveListProps<Item> {
   live: Live<Item[]>;
@@ -25,7 +24,6 @@ interface Layout {
 /** A list with all its states, which draws only the rows in view and reads on as it is scrolled. */
 export function LiveList<Item extends { id: string }>(props: LiveListProps<Item> & Layout) {
   const { live, renderItem, empty, header, joined, columnClass = '', bottomRoom = 0 } = props;
-  const { t } = useTranslation();
   return (
     <FlashList
       data={live.data ?? []}
@@ -46,14 +44,7 @@ export function LiveList<Item extends { id: string }>(props: LiveListProps<Item>
       }
       ListFooterComponent={
         <View className={columnClass} style={{ paddingBottom: bottomRoom }}>
-          {live.hasMore && (
-            <Button
-              kind="plain"
-              needsNetwork
-              label={t('common.showMore')}
-              onPress={live.loadMore}
-            />
-          )}
+          <MoreButton live={live} />
         </View>
       }
       onEndReached={live.loadMore}

@@ -7,6 +7,7 @@ import { Facts } from '../../components/Facts';
 import { Attachments } from '../../components/files/Attachments';
 import { Chips } from '../../components/forms/Chips';
 import { Loaded } from '../../components/Loaded';
+import { ConfirmButton } from '../../components/modals/ConfirmButton';
 import { Page } from '../../components/Page';
 import { Panel, SectionTitle } from '../../components/Panel';
 import { Text } from '../../components/Text';
@@ -23,14 +24,7 @@ import { contentInWords } from './wording';
 
 function Verdict({ report: { id: reportId, estateId, status } }: { report: Report }) {
   const { t } = useTranslation();
-  const { confirm, toast } = useFeedback();
-
-  async function hide() {
-    const question = { title: t('chat.reports.hideTitle'), body: t('chat.reports.hideBody') };
-    if (!(await confirm({ ...question, action: t('chat.reports.hide'), danger: true }))) return;
-    await call('chat', 'hide', { estateId, reportId });
-    toast(t('chat.reports.hid'));
-  }
+  const { toast } = useFeedback();
 
   async function dismiss() {
     await call('chat', 'dismiss', { estateId, reportId });
@@ -39,13 +33,13 @@ function Verdict({ report: { id: reportId, estateId, status } }: { report: Repor
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Button
+      <ConfirmButton
+        danger
         kind="danger"
         icon="visibility-off"
         className="grow"
-        needsNetwork
-        label={t('chat.reports.hide')}
-        onPress={hide}
+        words={t('chat.reports.hide', { returnObjects: true })}
+        onConfirm={() => call('chat', 'hide', { estateId, reportId })}
       />
       {status === 'open' && (
         <Button

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View, type NativeScrollEvent } from 'react-native';
 import type { ChatMessage } from '../../../domain/chat';
 import { dayOf } from '../../../domain/dates';
-import { Button } from '../../components/Button';
 import { Aside } from '../../components/conversation/Bubble';
 import { IconButton } from '../../components/IconButton';
+import { MoreButton } from '../../components/MoreButton';
 import { useColumnClass } from '../../components/Page';
 import type { Live } from '../../hooks/useLive';
 import { formatNearDay } from '../../i18n/format';
@@ -77,9 +77,7 @@ export function Timeline({ roomId, live, lines, ...handlers }: Props) {
         ListHeaderComponent={
           // Its height never changes, or the rows would shift when the last page arrives.
           <View className={`h-20 justify-center ${column}`}>
-            {live.hasMore && (
-              <Button kind="plain" needsNetwork label={t('chat.earlier')} onPress={live.loadMore} />
-            )}
+            <MoreButton live={live} label={t('chat.earlier')} />
           </View>
         }
         maintainVisibleContentPosition={anchoring}

@@ -6,16 +6,15 @@ import { doorFields } from '../../../domain/contracts/doors';
 import { doorLimits, type Door } from '../../../domain/doors';
 import { everyBuilding } from '../../../domain/notices';
 import { defaultThresholdDbm } from '../../../domain/proximity';
-import { Button } from '../../components/Button';
 import { CheckChipsField } from '../../components/forms/CheckChipsField';
-import { FormError } from '../../components/forms/FormError';
 import { SelectField } from '../../components/forms/Select';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { TextField } from '../../components/forms/TextField';
 import { Toggle } from '../../components/forms/Toggle';
-import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { Panel, SectionTitle } from '../../components/Panel';
 import { Row } from '../../components/Row';
+import { UnloadedPage } from '../../components/UnloadedPage';
 import { useFeedback } from '../../context/feedback';
 import { useWorkplace } from '../../context/place';
 import { useBuildingOptions } from '../../hooks/useBuildingOptions';
@@ -80,12 +79,7 @@ function DoorForm({ door }: { door?: Door }) {
   return (
     <Page
       title={t(door ? 'doors.office.edit' : 'doors.office.add')}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button needsNetwork label={t('common.save')} onPress={save} />
-        </>
-      }
+      footer={<SubmitBar control={control} label={t('common.save')} onPress={save} />}
     >
       <Panel>
         <TextField control={control} name="name" label={t('doors.fields.name')} />
@@ -133,9 +127,5 @@ export function EditDoorScreen({ route }: ScreenProps<'EditDoor'>) {
   const live = useLive(doorId ? doorById(doorId) : null);
   if (!doorId) return <DoorForm />;
   if (live.data) return <DoorForm key={doorId} door={live.data} />;
-  return (
-    <Page title={t('doors.office.edit')}>
-      <Loaded live={live}>{() => null}</Loaded>
-    </Page>
-  );
+  return <UnloadedPage title={t('doors.office.edit')} live={live} />;
 }

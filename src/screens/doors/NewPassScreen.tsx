@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { passFields } from '../../../domain/contracts/doors';
 import { opensFor } from '../../../domain/doors';
 import { passLimits } from '../../../domain/passes';
-import { Button } from '../../components/Button';
 import { CheckChipsField } from '../../components/forms/CheckChipsField';
 import { ChipsField } from '../../components/forms/Chips';
-import { FormError } from '../../components/forms/FormError';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { TextField } from '../../components/forms/TextField';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
@@ -45,12 +44,7 @@ export function NewPassScreen({ navigation }: ScreenProps<'NewPass'>) {
   return (
     <Page
       title={t('doors.pass.new')}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button needsNetwork label={t('doors.pass.issue')} onPress={issue} />
-        </>
-      }
+      footer={<SubmitBar control={control} label={t('doors.pass.issue')} onPress={issue} />}
     >
       <Panel>
         <Loaded live={doors} rows={1}>

@@ -4,11 +4,11 @@ import { endingOf, passLink, type VisitorPass } from '../../../domain/passes';
 import { Button } from '../../components/Button';
 import { Loaded } from '../../components/Loaded';
 import { Message } from '../../components/Message';
+import { ConfirmButton } from '../../components/modals/ConfirmButton';
 import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
 import { QrCode } from '../../components/QrCode';
 import { Text } from '../../components/Text';
-import { useFeedback } from '../../context/feedback';
 import { useHome } from '../../context/place';
 import { useCopy } from '../../hooks/useCopy';
 import { useLive } from '../../hooks/useLive';
@@ -29,19 +29,20 @@ function unlessClosed(error: Error) {
 
 function GoodPass({ pass }: { pass: VisitorPass }) {
   const { t } = useTranslation();
-  const { confirm, toast } = useFeedback();
   const copy = useCopy();
   const doors = useLive(myDoors(useAccess(), pass.estateId)).data ?? [];
   const link = passLink(serverUrl(), pass.token);
   const share = () =>
     Share.share({ message: t('doors.pass.message', { link }) }).catch(unlessClosed);
 
-  async function revoke() {
-    const question = { title: t('doors.pass.revokeTitle'), body: t('doors.pass.revokeBody') };
-    if (!(await confirm({ ...question, action: t('doors.pass.revoke'), danger: true }))) return;
-    await call('doors', 'revokePass', { householdId: pass.householdId, passId: pass.id });
-    toast(t('doors.pass.revoked'));
-  }
+  const revoking = {
+    action: t('doors.pass.revoke'),
+    title: t('doors.pass.revokeTitle'),
+    body: t('doors.pass.revokeBody'),
+    done: t('doors.pass.revoked'),
+  };
+  const revoke = () =>
+    call('doors', 'revokePass', { householdId: pass.householdId, passId: pass.id });
 
   return (
     <>
@@ -70,7 +71,7 @@ function GoodPass({ pass }: { pass: VisitorPass }) {
         label={t('doors.pass.copy')}
         onPress={() => copy(link)}
       />
-      <Button kind="softDanger" needsNetwork label={t('doors.pass.revoke')} onPress={revoke} />
+      <ConfirmButton danger words={revoking} onConfirm={revoke} />
     </>
   );
 }

@@ -5,9 +5,9 @@ import { households } from '../../../domain/contracts/households';
 import { sortNaturally } from '../../../domain/households';
 import { Button } from '../../components/Button';
 import { ChipsField } from '../../components/forms/Chips';
-import { FormError } from '../../components/forms/FormError';
 import { Labelled } from '../../components/forms/Labelled';
 import { SelectField } from '../../components/forms/Select';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { TextField } from '../../components/forms/TextField';
 import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
@@ -66,12 +66,7 @@ export function JoinEstateScreen({
   return (
     <Page
       title={t('households.join.title')}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button needsNetwork label={t('households.join.submit')} onPress={apply} />
-        </>
-      }
+      footer={<SubmitBar control={control} label={t('households.join.submit')} onPress={apply} />}
     >
       <Text tone="muted" className="px-1">
         {t('households.join.intro')}

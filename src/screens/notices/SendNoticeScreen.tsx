@@ -3,11 +3,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { noticeFields } from '../../../domain/contracts/notices';
 import { audienceKinds } from '../../../domain/notices';
-import { Button } from '../../components/Button';
 import { CheckChipsField } from '../../components/forms/CheckChipsField';
 import { ChipsField } from '../../components/forms/Chips';
-import { FormError } from '../../components/forms/FormError';
 import { HouseholdField } from '../../components/forms/HouseholdField';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { TextField } from '../../components/forms/TextField';
 import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
@@ -60,12 +59,7 @@ export function SendNoticeScreen({ navigation }: ScreenProps<'SendNotice'>) {
   return (
     <Page
       title={t('notices.send.title')}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button needsNetwork label={t('notices.send.submit')} onPress={send} />
-        </>
-      }
+      footer={<SubmitBar control={control} label={t('notices.send.submit')} onPress={send} />}
     >
       <Panel>
         <ChipsField

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Loaded } from '../../components/Loaded';
-import { Page } from '../../components/Page';
+import { UnloadedPage } from '../../components/UnloadedPage';
 import { useWorkplace } from '../../context/place';
 import { useLive } from '../../hooks/useLive';
 import type { ScreenProps } from '../../navigation/routeTable';
@@ -15,9 +14,5 @@ export function ComposePostingScreen({ route }: ScreenProps<'ComposePosting'>) {
   const title = t(supersedesId ? 'postings.compose.correct' : 'postings.compose.title');
 
   if (!supersedesId || original.data) return <PostingForm title={title} original={original.data} />;
-  return (
-    <Page title={title}>
-      <Loaded live={original}>{() => null}</Loaded>
-    </Page>
-  );
+  return <UnloadedPage title={title} live={original} />;
 }

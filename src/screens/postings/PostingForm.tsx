@@ -6,6 +6,7 @@ import { postingCategories, postingLimits, type Posting } from '../../../domain/
 import { Button } from '../../components/Button';
 import { attachments, AttachmentsField } from '../../components/forms/AttachmentsField';
 import { ChipsField } from '../../components/forms/Chips';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { TextField } from '../../components/forms/TextField';
 import { Banner } from '../../components/Message';
 import { Sheet } from '../../components/modals/Sheet';
@@ -73,7 +74,15 @@ export function PostingForm({ title, original }: Props) {
   return (
     <Page
       title={title}
-      footer={<Button icon="visibility" label={t('postings.compose.preview')} onPress={preview} />}
+      footer={
+        <SubmitBar
+          control={control}
+          needsNetwork={false}
+          icon="visibility"
+          label={t('postings.compose.preview')}
+          onPress={preview}
+        />
+      }
     >
       {original && (
         <Banner

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Household } from '../../../domain/households';
 import { Button } from '../../components/Button';
 import { Loaded } from '../../components/Loaded';
+import { MoreButton } from '../../components/MoreButton';
 import { SectionTitle } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { useLive } from '../../hooks/useLive';
@@ -32,9 +33,7 @@ export function HouseholdTickets({ household }: { household: Household }) {
           ))
         }
       </Loaded>
-      {live.hasMore && (
-        <Button kind="plain" needsNetwork label={t('common.showMore')} onPress={live.loadMore} />
-      )}
+      <MoreButton live={live} />
       <Button
         kind="soft"
         icon="add"

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Side, Ticket, TicketMessage } from '../../../domain/tickets';
-import { Button } from '../../components/Button';
 import { Aside, Bubble } from '../../components/conversation/Bubble';
 import { Loaded } from '../../components/Loaded';
+import { MoreButton } from '../../components/MoreButton';
 import { Text } from '../../components/Text';
 import { useLive } from '../../hooks/useLive';
 import { formatMoment } from '../../i18n/format';
@@ -49,9 +49,7 @@ export function Thread({ ticket, side, onNewWords }: Props) {
     <Loaded live={live} rows={1}>
       {(newestFirst) => (
         <>
-          {live.hasMore && (
-            <Button kind="plain" needsNetwork label={t('chat.earlier')} onPress={live.loadMore} />
-          )}
+          <MoreButton live={live} label={t('chat.earlier')} />
           {newestFirst.length === 0 && <Aside text={t(`tickets.thread.empty.${side}`)} />}
           {[...newestFirst].reverse().map(draw)}
         </>

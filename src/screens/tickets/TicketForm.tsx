@@ -3,11 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ticketFields } from '../../../domain/contracts/tickets';
 import { ticketCategories, ticketLimits, type Side } from '../../../domain/tickets';
-import { Button } from '../../components/Button';
 import { attachments, AttachmentsField } from '../../components/forms/AttachmentsField';
 import { ChipsField } from '../../components/forms/Chips';
-import { FormError } from '../../components/forms/FormError';
 import { HouseholdField } from '../../components/forms/HouseholdField';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { TextField } from '../../components/forms/TextField';
 import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
@@ -50,12 +49,7 @@ export function TicketForm({ side, estateId, householdId = '', category }: Props
   return (
     <Page
       title={t('tickets.new')}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button needsNetwork label={t('tickets.form.submit')} onPress={send} />
-        </>
-      }
+      footer={<SubmitBar control={control} label={t('tickets.form.submit')} onPress={send} />}
     >
       <Panel>
         {side === 'office' && (

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Loaded } from '../../components/Loaded';
-import { Page } from '../../components/Page';
+import { UnloadedPage } from '../../components/UnloadedPage';
 import { useWorkplace } from '../../context/place';
 import { useLive } from '../../hooks/useLive';
 import type { ScreenProps } from '../../navigation/routeTable';
@@ -15,9 +14,5 @@ export function VoteDraftScreen({ route }: ScreenProps<'VoteDraft'>) {
   const title = t(voteId ? 'votes.draft.edit' : 'votes.draft.create');
 
   if (!voteId || draft.data) return <VoteForm title={title} draft={draft.data} />;
-  return (
-    <Page title={title}>
-      <Loaded live={draft}>{() => null}</Loaded>
-    </Page>
-  );
+  return <UnloadedPage title={title} live={draft} />;
 }

@@ -7,10 +7,9 @@ import { voteFields } from '../../../domain/contracts/votes';
 import { dayMs, dayOf, hourMs, startOf } from '../../../domain/dates';
 import { everyBuilding } from '../../../domain/notices';
 import { resultRules, voterKinds, type Vote } from '../../../domain/votes';
-import { Button } from '../../components/Button';
 import { CheckChipsField } from '../../components/forms/CheckChipsField';
 import { ChipsField } from '../../components/forms/Chips';
-import { FormError } from '../../components/forms/FormError';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { TextField } from '../../components/forms/TextField';
 import { Banner } from '../../components/Message';
 import { Page } from '../../components/Page';
@@ -61,12 +60,7 @@ export function VoteForm({ title, draft }: { title: string; draft?: Vote | null 
   return (
     <Page
       title={title}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button needsNetwork label={t('votes.draft.save')} onPress={save} />
-        </>
-      }
+      footer={<SubmitBar control={control} label={t('votes.draft.save')} onPress={save} />}
     >
       {draft?.status === 'scheduled' && (
         <Banner icon="schedule" tone="warning" text={t('votes.draft.unschedules')} />
