@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ListPage } from '../../components/ListPage';
-import { Row } from '../../components/Row';
 import { useFeedback } from '../../context/feedback';
 import { useLive } from '../../hooks/useLive';
-import { formatMoment } from '../../i18n/format';
-import type { ScreenProps } from '../../navigation/routeTable';
 import { markAllRead, noticesFor, unreadCount } from '../../services/notices';
+import { NoticeRow } from './NoticeRow';
 import { useIsUnread } from './useIsUnread';
 import { useReader } from './useReader';
-import { wordNotice } from './wording';
 
-export function NoticesScreen({ navigation }: ScreenProps<'Notices'>) {
+export function NoticesScreen() {
   const { t } = useTranslation();
   const { toast } = useFeedback();
   const reader = useReader();
@@ -41,19 +38,7 @@ export function NoticesScreen({ navigation }: ScreenProps<'Notices'>) {
         title: t('notices.emptyTitle'),
         body: t('notices.emptyBody'),
       }}
-      renderItem={(notice, place) => {
-        const { icon, tone, title } = wordNotice(notice);
-        return (
-          <Row
-            icon={icon}
-            tone={tone}
-            title={title}
-            detail={formatMoment(notice.sentAt)}
-            tag={isUnread(notice, place) ? { label: t('notices.unread'), tone: 'bad' } : undefined}
-            onPress={() => navigation.navigate('Notice', { noticeId: notice.id })}
-          />
-        );
-      }}
+      renderItem={(notice, place) => <NoticeRow notice={notice} unread={isUnread(notice, place)} />}
     />
   );
 }
