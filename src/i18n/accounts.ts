@@ -3,6 +3,10 @@ import { defineStrings } from './define';
 export const accounts = defineStrings(
   {
     tagline: 'Your estate, in one place',
+    welcome: {
+      title: 'Welcome home',
+      body: 'Sign in to pay bills, open doors, vote and meet your neighbours.',
+    },
     signIn: 'Sign in',
     signInHint: 'We will text you a code. A new number gets a new account.',
     phone: 'Mobile number',
@@ -17,6 +21,7 @@ export const accounts = defineStrings(
     nickname: 'Nickname',
     nicknameHint: 'This is the name that neighbours see.',
     editNickname: 'Change nickname',
+    chooseNickname: { title: 'Choose a nickname', body: 'Neighbours see you as “{{nickname}}”.' },
     display: 'Display',
     language: 'Language',
     theme: 'Theme',
@@ -75,6 +80,7 @@ export const accounts = defineStrings(
   },
   {
     tagline: '小区里的事，都在这里',
+    welcome: { title: '欢迎回家', body: '登录后即可缴费、开门、投票，和邻居聊天。' },
     signIn: '登录',
     signInHint: '我们会发短信验证码给你，新号码将自动注册。',
     phone: '手机号',
@@ -89,6 +95,7 @@ export const accounts = defineStrings(
     nickname: '昵称',
     nicknameHint: '邻居看到的就是这个名字。',
     editNickname: '修改昵称',
+    chooseNickname: { title: '起个昵称', body: '邻居现在看到的是“{{nickname}}”。' },
     display: '显示',
     language: '语言',
     theme: '外观',

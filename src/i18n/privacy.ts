@@ -5,11 +5,9 @@ export const privacy = defineStrings(
   {
     title: 'Privacy statement',
     accept: 'Accept and continue',
+    summary:
+      'Tongyuan keeps only what running your estate needs. Neighbours see your nickname, picture and building, never your phone number or unit. There are no adverts and no trackers, and your position is never read.',
     sections: {
-      short: {
-        title: 'In short',
-        body: 'Tongyuan keeps only what running your estate needs. Neighbours see your nickname, picture and building, never your phone number or unit. There are no adverts and no trackers, and your position is never read.',
-      },
       account: {
         title: 'Your account and household',
         body: 'Until you delete your account we keep your phone number, nickname and picture, the name and household that you apply with, what you have read, and whom you block. Your household sees that you belong to it. The office sees your name, number and household, also after you leave, and how many people opened a notice. Separately, it keeps its own list of owners. To stop guessing, each request for a code leaves a scrambled form of the number and network address for up to 8 days.',
@@ -51,11 +49,9 @@ export const privacy = defineStrings(
   {
     title: '隐私声明',
     accept: '同意并继续',
+    summary:
+      '同院只保存管理小区所必需的信息。邻居只能看到你的昵称、头像和楼栋，看不到手机号和房号。没有广告，没有追踪，也从不读取你的位置。',
     sections: {
-      short: {
-        title: '简要说明',
-        body: '同院只保存管理小区所必需的信息。邻居只能看到你的昵称、头像和楼栋，看不到手机号和房号。没有广告，没有追踪，也从不读取你的位置。',
-      },
       account: {
         title: '账号与房屋',
         body: '在你注销账号之前，我们会保存你的手机号、昵称、头像、申请入住时填写的姓名和房号、已读记录和黑名单。同户成员可以看到你属于本户。物业可以看到你的姓名、手机号和房号（搬离后也是如此），以及每条通知有多少人打开过。物业另有一份自己的业主名册。为防止验证码被猜测，每次获取验证码时的手机号和网络地址会以加密摘要的形式保存，最多 8 天。',

@@ -10,7 +10,7 @@ import { sendCode, signOut, userById } from '../../services/accounts';
 import { call } from '../../services/call';
 import { useUid } from '../../stores/session';
 import { CodeStep } from './CodeStep';
-import { Paragraphs } from './PrivacyStatement';
+import { Explanations } from './Explanations';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
@@ -29,7 +29,10 @@ export function DeleteAccountScreen() {
 
   return (
     <Page title={t('accounts.deletion.title')}>
-      <Paragraphs sections={t('accounts.deletion.sections', { returnObjects: true })} />
+      <Explanations
+        looks={{ goes: ['delete-forever', 'bad'], stays: ['inventory-2', 'muted'] }}
+        sections={t('accounts.deletion.sections', { returnObjects: true })}
+      />
       <Loaded live={me} rows={1}>
         {({ phone }) =>
           sent ? (

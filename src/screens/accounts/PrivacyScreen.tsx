@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/Page';
+import { Text } from '../../components/Text';
 import { useCurrentHome } from '../../stores/session';
 import { OfficeContact } from '../households/OfficeContact';
 import { PrivacyStatement } from './PrivacyStatement';
@@ -9,6 +10,9 @@ export function PrivacyScreen() {
   const home = useCurrentHome();
   return (
     <Page title={t('privacy.title')}>
+      <Text variant="strong" className="px-1">
+        {t('privacy.summary')}
+      </Text>
       <PrivacyStatement />
       {home && <OfficeContact estateId={home.estateId} />}
     </Page>

@@ -1,28 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Panel } from '../../components/Panel';
-import { Text } from '../../components/Text';
+import { Explanations } from './Explanations';
 
-export function Paragraphs({
-  sections,
-}: {
-  sections: Record<string, { title: string; body: string }>;
-}) {
-  return (
-    <Panel>
-      {Object.values(sections).map(({ title, body }) => (
-        <View key={title} className="gap-1 p-1">
-          <Text role="heading" aria-level={2} variant="strong">
-            {title}
-          </Text>
-          <Text tone="muted">{body}</Text>
-        </View>
-      ))}
-    </Panel>
-  );
-}
-
+/** All but the summary, which each screen sets above it in its own way. */
 export function PrivacyStatement() {
   const { t } = useTranslation();
-  return <Paragraphs sections={t('privacy.sections', { returnObjects: true })} />;
+  return (
+    <Explanations
+      sections={t('privacy.sections', { returnObjects: true })}
+      looks={{
+        account: ['person', 'accent'],
+        money: ['receipt-long', 'warning'],
+        talk: ['forum', 'bad'],
+        gates: ['meeting-room', 'good'],
+        votes: ['how-to-vote', 'violet'],
+        shared: ['cloud-queue', 'sky'],
+        phone: ['smartphone', 'accent'],
+        rights: ['tune', 'good'],
+        contact: ['support-agent', 'sky'],
+      }}
+    />
+  );
 }

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/Page';
-import { SectionTitle } from '../../components/Panel';
 import { signIn } from '../../services/accounts';
 import { Brand } from './Brand';
 import { ReadingSettings } from './DisplaySettings';
+import { Headline } from './Headline';
 import { PhoneAndCode } from './PhoneAndCode';
 
 export function SignInScreen() {
@@ -11,7 +11,11 @@ export function SignInScreen() {
   return (
     <Page title={t('accounts.signIn')} top={<Brand />}>
       <ReadingSettings />
-      <SectionTitle>{t('accounts.signIn')}</SectionTitle>
+      <Headline
+        icon="waving-hand"
+        title={t('accounts.welcome.title')}
+        body={t('accounts.welcome.body')}
+      />
       <PhoneAndCode
         hint={t('accounts.signInHint')}
         action={t('accounts.signIn')}

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
-import { SectionTitle } from '../../components/Panel';
 import { acceptPrivacy } from '../../services/accounts';
 import { Brand } from './Brand';
 import { ReadingSettings } from './DisplaySettings';
+import { Headline } from './Headline';
 import { PrivacyStatement } from './PrivacyStatement';
 
 export function WelcomeScreen() {
@@ -16,7 +16,7 @@ export function WelcomeScreen() {
       footer={<Button needsNetwork label={t('privacy.accept')} onPress={acceptPrivacy} />}
     >
       <ReadingSettings />
-      <SectionTitle>{t('privacy.title')}</SectionTitle>
+      <Headline icon="shield" title={t('privacy.title')} body={t('privacy.summary')} />
       <PrivacyStatement />
     </Page>
   );
