@@ -18,6 +18,12 @@ export interface User {
   createdAt: number;
 }
 
+/** A new account's nickname is one of these and four digits. */
+export const stockNicknames = { zh: '邻居', en: 'Neighbour ' };
+
+export const isStockNickname = (nickname: string) =>
+  Object.values(stockNicknames).some((start) => new RegExp(`^${start}\\d{4}$`).test(nickname));
+
 export function parseSignInCode(text: string): string | null {
   const code = text.normalize('NFKC').replace(/[\s-]/g, '');
   return code.length === signInCode.digits && /^\d+$/.test(code) ? code : null;

@@ -1,4 +1,5 @@
 import { noAccess, withStanding, type Standing } from '../../../domain/access';
+import { stockNicknames } from '../../../domain/accounts';
 import type { Language } from '../../../domain/fields';
 import { retryOnConflict } from '../shared/conflicts';
 import { found } from '../shared/documents';
@@ -6,8 +7,6 @@ import { db } from '../shared/firebase';
 import { randomCode } from '../shared/ids';
 import { deleteIdentity, identityOf } from './identity';
 import { accessOf, erasures, users } from './store';
-
-const neighbour = { zh: '邻居', en: 'Neighbour ' };
 
 async function lookUp(phone: string) {
   const { uid, customClaims } = await identityOf(phone);
@@ -34,7 +33,7 @@ export function enrol(phone: string, language: Language, now: number) {
     const user = {
       id: uid,
       phone,
-      nickname: neighbour[language] + randomCode({ alphabet: '123456789', length: 4 }),
+      nickname: stockNicknames[language] + randomCode({ alphabet: '123456789', length: 4 }),
       avatarId: null,
       privacyVersion: 0,
       privacyAcceptedAt: null,

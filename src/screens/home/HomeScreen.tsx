@@ -1,38 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Loaded, Waiting } from '../../components/Loaded';
+import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
-import { GradientPanel } from '../../components/Panel';
-import { Text } from '../../components/Text';
 import { useLive } from '../../hooks/useLive';
 import { outstandingBills } from '../../services/bills';
 import { useCurrentHome, useSession } from '../../stores/session';
 import { BalancePanel } from '../bills/BalancePanel';
 import { Workplaces } from '../console/Workplaces';
-import { useMissingHome } from '../households/useMissingHome';
 import { HomeTop } from './HomeTop';
 import { TileGrid } from './TileGrid';
 import { TodoList } from './TodoList';
-
-function WithoutHome() {
-  const { live, missing } = useMissingHome();
-  if (!missing) return <Waiting live={live} />;
-  return (
-    <>
-      <Workplaces />
-      <GradientPanel tone="accent">
-        <Text role="heading" aria-level={2} variant="headline" tone="white">
-          {missing.title}
-        </Text>
-        <Text tone="white">{missing.body}</Text>
-        {missing.action && <Button kind="white" {...missing.action} />}
-      </GradientPanel>
-      <TileGrid missing={missing.inBrief} />
-    </>
-  );
-}
+import { WithoutHome } from './WithoutHome';
 
 export function HomeScreen() {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { LoadingRows } from '../../components/LoadingRows';
 import { SectionTitle } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { useIsOffline } from '../../stores/connection';
+import { useAccountTodos } from '../accounts/useAccountTodos';
 import { useBillTodos } from '../bills/useBillTodos';
 import { useParkingTodos } from '../parking/useParkingTodos';
 import { useOrderTodos } from '../shop/useOrderTodos';
@@ -22,6 +23,7 @@ export function TodoList({ home }: { home: Home }) {
     useParkingTodos(home),
     useOrderTodos(),
     useTicketTodos(home),
+    useAccountTodos(home),
   ];
   const todos = byArea.flatMap((list) => list ?? []).slice(0, shownTodos);
   const loading = byArea.includes(undefined) && !offline;
