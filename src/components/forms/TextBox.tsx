@@ -28,7 +28,7 @@ export function TextBox({ label, invalid, className = '', ...props }: TextBoxPro
       keyboardAppearance={scheme}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       style={typeface}
-      className={`placeholder:text-muted ${useBoxClass(invalid)} ${useBoxTextClass()} ${className}`}
+      className={`placeholder:text-muted web:outline-accent ${useBoxClass(invalid)} ${useBoxTextClass()} ${className}`}
       {...props}
     />
   );

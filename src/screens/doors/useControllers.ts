@@ -25,9 +25,11 @@ export function useControllers() {
     return data.onlineIds.includes(id) ? 'online' : 'offline';
   }
 
-  const tagOf = (door: Door): TagProps => ({
-    label: t(`doors.states.${stateOf(door)}`),
-    tone: tones[stateOf(door)],
-  });
+  function tagOf(door: Door): TagProps {
+    const state = stateOf(door);
+    const asking = state === 'unknown' && !error;
+    return { label: t(asking ? 'common.loading' : `doors.states.${state}`), tone: tones[state] };
+  }
+
   return { tagOf, error };
 }

@@ -16,13 +16,17 @@ function tagCell(posting: Posting) {
 export function OfficePostingsScreen({ navigation }: ScreenProps<'OfficePostings'>) {
   const { t } = useTranslation();
   const categoryOf = ({ category }: Posting) => t(`postings.categories.${category}`);
-  const compose = () => navigation.navigate('ComposePosting');
+  const compose = {
+    label: t('postings.compose.title'),
+    onPress: () => navigation.navigate('ComposePosting'),
+  };
   return (
     <TablePage
-      {...useFeed(useWorkplace().estateId, t('postings.officeEmptyBody'))}
-      actions={[
-        { icon: 'add', primary: true, label: t('postings.compose.title'), onPress: compose },
-      ]}
+      {...useFeed(useWorkplace().estateId, {
+        body: t('postings.officeEmptyBody'),
+        action: compose,
+      })}
+      actions={[{ ...compose, icon: 'add', primary: true }]}
       columns={[
         { title: t('postings.fields.title'), share: 3, cell: ({ title }) => title },
         { title: t('postings.fields.category'), cell: categoryOf },

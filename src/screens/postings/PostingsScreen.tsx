@@ -23,7 +23,7 @@ export function PostingsScreen({ navigation }: ScreenProps<'Postings'>) {
 
   return (
     <ListPage
-      {...useFeed(estateId, t('postings.emptyBody'))}
+      {...useFeed(estateId, { body: t('postings.emptyBody') })}
       actions={hasRole(useAccess(), estateId, 'office') ? [compose] : []}
       renderItem={(posting) => (
         <PostingCard

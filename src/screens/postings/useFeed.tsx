@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips } from '../../components/forms/Chips';
+import type { MessageProps } from '../../components/Message';
 import { useLive } from '../../hooks/useLive';
 import { postingFilters, postingsOf, type PostingFilter } from '../../services/postings';
 
 /** An estate's postings, with the chips that filter them. */
-export function useFeed(estateId: string, emptyBody: string) {
+export function useFeed(estateId: string, empty: Pick<MessageProps, 'body' | 'action'>) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<PostingFilter>('all');
   const options = postingFilters.map((value) => ({
@@ -23,6 +24,6 @@ export function useFeed(estateId: string, emptyBody: string) {
         onChange={setFilter}
       />
     ),
-    empty: { icon: 'campaign', title: t('postings.emptyTitle'), body: emptyBody } as const,
+    empty: { icon: 'campaign', title: t('postings.emptyTitle'), ...empty } as const,
   };
 }
