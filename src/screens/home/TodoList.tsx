@@ -13,9 +13,27 @@ import { useVoteTodos } from '../votes/useVoteTodos';
 
 const shownTodos = 5;
 
-export function TodoList({ home }: { home: Home }) {
+/** While an area has not answered, an empty list does not mean that nothing is due. */
+function NoTodos({ known }: { known: boolean }) {
   const { t } = useTranslation();
   const offline = useIsOffline();
+  if (known)
+    return (
+      <Row icon="task-alt" tone="good" title={t('home.allDone')} detail={t('home.allDoneBody')} />
+    );
+  if (!offline) return <LoadingRows count={1} />;
+  return (
+    <Row
+      icon="cloud-off"
+      tone="warning"
+      title={t('common.offline.title')}
+      detail={t('common.offline.body')}
+    />
+  );
+}
+
+export function TodoList({ home }: { home: Home }) {
+  const { t } = useTranslation();
   const byArea = [
     // The most pressing first.
     useBillTodos(home),
@@ -26,7 +44,6 @@ export function TodoList({ home }: { home: Home }) {
     useAccountTodos(home),
   ];
   const todos = byArea.flatMap((list) => list ?? []).slice(0, shownTodos);
-  const loading = byArea.includes(undefined) && !offline;
 
   return (
     <>
@@ -34,17 +51,7 @@ export function TodoList({ home }: { home: Home }) {
       {todos.map(({ id, ...row }) => (
         <Row key={id} {...row} />
       ))}
-      {todos.length === 0 &&
-        (loading ? (
-          <LoadingRows count={1} />
-        ) : (
-          <Row
-            icon="task-alt"
-            tone="good"
-            title={t('home.allDone')}
-            detail={t('home.allDoneBody')}
-          />
-        ))}
+      {todos.length === 0 && <NoTodos known={!byArea.includes(undefined)} />}
     </>
   );
 }
