@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useLook } from '../context/look';
-import { TintedIcon, type IconName } from './Icon';
+import { Icon, TintedIcon, type IconName } from './Icon';
 import { CountBadge } from './Tag';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -15,12 +15,13 @@ interface Props {
   label: string;
   spokenLabel?: string;
   badge?: number;
+  locked?: boolean;
   /** How many share a row. With large text, two do. */
   abreast: keyof typeof widths;
   onPress: () => unknown;
 }
 
-/** A way into a screen. Its children go under its label. */
+/** A way into a screen. */
 export function Tile({
   icon,
   tone,
@@ -29,8 +30,8 @@ export function Tile({
   badge = 0,
   abreast,
   onPress,
-  children,
-}: PropsWithChildren<Props>) {
+  locked = false,
+}: Props) {
   const { fontScale } = useWindowDimensions();
   const width = widths[useLook().largeText || fontScale > 1.2 ? 2 : abreast];
   return (
@@ -41,13 +42,17 @@ export function Tile({
       className={`items-center gap-1.5 px-0.5 py-2.5 active:opacity-70 ${width}`}
     >
       <View>
-        <TintedIcon size="tile" name={icon} tone={tone} />
+        <TintedIcon size="tile" name={icon} tone={locked ? 'muted' : tone} />
+        {locked && (
+          <View className="absolute -bottom-1 -right-1.5 rounded-full bg-surface p-1">
+            <Icon name="lock" tone="muted" size={14} />
+          </View>
+        )}
         <CountBadge count={badge} className="absolute -right-2 -top-1.5" />
       </View>
       <Text variant="label" className="text-center">
         {label}
       </Text>
-      {children}
     </Tappable>
   );
 }

@@ -6,7 +6,18 @@ import { discardBooks, fenIn, rowsOfWorkbook, sum, totalOf } from '../support/bi
 import { deskSize } from '../support/browser';
 import { storedWhere } from '../support/estate';
 import { flatAt, largeRoster } from '../support/rosters';
-import { atCashier, button, dialog, expect, see, tap, test, type } from './fixtures';
+import {
+  atCashier,
+  button,
+  choose,
+  dialog,
+  downloaded,
+  expect,
+  see,
+  tap,
+  test,
+  type,
+} from './fixtures';
 import { upload } from './paperwork';
 
 // At ¥1.85 for each m², with the one area that the office corrects.
@@ -20,8 +31,8 @@ const expectedFen = sum(
 
 async function exported(page, report) {
   await tap(page, 'Export');
-  await dialog(page).getByRole('radio', { name: report }).click();
-  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Save as xlsx')]);
+  await choose(dialog(page), report);
+  const download = await downloaded(page, 'Save as xlsx');
   return rowsOfWorkbook(await readFile(await download.path()));
 }
 
@@ -35,10 +46,7 @@ test('an empty estate imports 3,000 households and bills them, one pays, and the
   });
   const households = db.collection('households').where('estateId', '==', estate.estateId).count();
   await tap(office, 'Import households');
-  const [template] = await Promise.all([
-    office.waitForEvent('download'),
-    tap(office, 'Get the template'),
-  ]);
+  const template = await downloaded(office, 'Get the template');
   expect(template.suggestedFilename()).toBe('Households template.xlsx');
 
   await upload(office, Buffer.alloc(5 * 2 ** 20 + 1));

@@ -5,11 +5,10 @@ import { inDays, issueBill, payAll } from '../support/bills';
 import { deskSize } from '../support/browser';
 import { provider } from '../support/provider';
 import { csvOf } from '../support/rosters';
-import { button, dialog, expect, see, tap, test, type } from './fixtures';
+import { button, choose, dialog, expect, see, tap, test, tick, type } from './fixtures';
 import { printed, upload } from './paperwork';
 
 const atDesk = { viewport: deskSize };
-const choose = (scope, name, role = 'radio') => scope.getByRole(role, { name }).click();
 
 test('opening arrears come from a sheet once, lead the overview, and get a reminder', async ({
   estate,
@@ -58,7 +57,7 @@ test('a one-off bill for many is part settled at the desk, then voided and corre
   async function preview(amount) {
     await choose(office, 'By household');
     await tap(office, 'Who is billed');
-    for (const unit of ['101', '102']) await choose(office, `Building 1, ${unit}`, 'checkbox');
+    for (const unit of ['101', '102']) await tick(office, `Building 1, ${unit}`);
     await tap(office, 'Done · 2 households');
     await type(office, 'Item 1', 'Pipe');
     await type(office, 'Amount 1', amount);
@@ -73,7 +72,7 @@ test('a one-off bill for many is part settled at the desk, then voided and corre
   await tap(office, 'Front desk');
   await tap(office, 'Find the household');
   await tap(dialog(office), 'Building 1, 101');
-  await choose(office, 'Service fee', 'checkbox');
+  await tick(office, 'Service fee');
   await tap(office, 'Record cash or a transfer');
   await tap(office, 'I have received ¥50.00');
   const receipt = await printed(office, 'Print the receipt');

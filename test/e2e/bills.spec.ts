@@ -8,11 +8,13 @@ import { showToCamera } from './camera';
 import {
   atCashier,
   button,
+  choose,
   dialog,
   expect,
   restartOffline,
   see,
   tap,
+  tapAndConfirm,
   test,
   type,
 } from './fixtures';
@@ -70,12 +72,11 @@ test('acceptance 5: a temporary bill of 500 fen reaches Bills, and a notice is p
     `/office/households/${resident.householdId}`,
   );
   await tap(office, 'Issue a bill');
-  await office.getByRole('radio', { name: 'One-off' }).click();
+  await choose(office, 'One-off');
   await type(office, 'Title', 'Spare door card');
   await type(office, 'Item 1', 'Card');
   await type(office, 'Amount 1', '5');
-  await tap(office, 'Issue bill');
-  await tap(dialog(office), 'Issue bill');
+  await tapAndConfirm(office, 'Issue bill');
   await see(office, 'Bill issued');
 
   await expect(button(page, /Spare door card.*One-off.*¥5.00/)).toBeVisible({ timeout: 5000 });
@@ -154,8 +155,7 @@ test('a removal locks the screens and wipes the mirror; so does signing out', as
   expect(await onPhone(page)).not.toContain('Water');
 
   await page.goto('/me');
-  await tap(page, 'Sign out');
-  await tap(dialog(page), 'Sign out');
+  await tapAndConfirm(page, 'Sign out');
   await see(page, 'Accept and continue');
   await expect.poll(() => onPhone(page)).not.toContain(resident.uid);
 });

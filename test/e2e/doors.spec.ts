@@ -3,11 +3,22 @@ import { storedWhere } from '../support/estate';
 import { local } from '../support/stack';
 import { accessFaults } from './access';
 import { showToCamera } from './camera';
-import { button, dialog, expect, restartOffline, see, tap, test, type } from './fixtures';
+import {
+  button,
+  choose,
+  dialog,
+  expect,
+  goTo,
+  restartOffline,
+  see,
+  tap,
+  tapAndConfirm,
+  test,
+  tick,
+  type,
+} from './fixtures';
 
 const autoOpen = (page) => page.getByRole('switch', { name: 'Auto open' });
-const tick = (page, name) => page.getByRole('checkbox', { name }).click();
-const goTo = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 
 test('acceptance 8: walking up opens the door from any screen, and once in 30 s', async ({
   estate,
@@ -88,8 +99,7 @@ test("a pass goes from a resident to a visitor's browser and the guard's camera"
   await see(guard, 'Visiting Building 1, 101');
   await see(host, '1 use left');
 
-  await tap(host, 'Revoke');
-  await tap(dialog(host), 'Revoke');
+  await tapAndConfirm(host, 'Revoke');
   await see(host, 'This pass was revoked.');
   await tap(guard, 'Scan the next pass');
   await see(guard, 'This pass was revoked.');
@@ -122,7 +132,7 @@ test('the office adds a door, and a resident sees that it looked up their openin
 
   await tap(office, 'Signal threshold');
   await office.getByRole('searchbox').fill('62');
-  await office.getByRole('radio', { name: '−62 dBm' }).click();
+  await choose(office, '−62 dBm');
   await tap(office, /^Save$/);
   const doors = () => storedWhere('doors', 'estateId', estateId);
   await expect

@@ -2,18 +2,24 @@ import { newPerson, newPhone } from '../support/people';
 import { deskSize } from '../support/browser';
 import { steer } from '../support/stack';
 import { showToCamera } from './camera';
-import { atCashier, button, dialog, expect, see, tap, test, type } from './fixtures';
+import {
+  atCashier,
+  button,
+  choose,
+  dialog,
+  enterCode,
+  expect,
+  see,
+  tap,
+  tapAndConfirm,
+  test,
+  type,
+} from './fixtures';
 
 async function askForCode(page, phone) {
   await tap(page, 'Accept and continue');
   await type(page, 'Mobile number', phone.slice(3));
   await tap(page, 'Send code');
-}
-
-async function enterCode(page, phone) {
-  await see(page, 'We sent a code');
-  await type(page, '6-digit code', (await steer(`/inbox/${phone}`)).code);
-  await tap(page, 'Sign in');
 }
 
 test('acceptance 1: a first launch shows the privacy statement, and a new number lands on Join Estate', async ({
@@ -23,7 +29,7 @@ test('acceptance 1: a first launch shows the privacy statement, and a new number
   await expect(page.getByRole('heading', { name: 'Privacy statement' })).toBeVisible();
   await expect(page.getByRole('textbox')).toHaveCount(0);
   await askForCode(page, phone);
-  await enterCode(page, phone);
+  await enterCode(page, phone, 'Sign in');
   await expect(page.getByRole('heading', { name: 'Join Estate' })).toBeVisible();
 
   await page.reload();
@@ -60,14 +66,14 @@ test('a newcomer signs in, joins, is approved, is billed and pays', async ({ est
 
   const [page, phone] = [await open(), newPhone()];
   await askForCode(page, phone);
-  await enterCode(page, phone);
+  await enterCode(page, phone, 'Sign in');
   await tap(page, 'Estate:');
   await page.getByRole('searchbox').fill(estate.name.toUpperCase());
   await tap(page, estate.name);
   await tap(page, 'Building:');
-  await page.getByRole('radio', { name: 'Building 3' }).click();
+  await choose(page, 'Building 3');
   await tap(page, 'Unit:');
-  await page.getByRole('radio', { name: '1202' }).click();
+  await choose(page, '1202');
   await type(page, 'Your name', 'Lin');
   await type(page, 'Invite code', 'AAAA-AAAA');
   await tap(page, 'Apply to join');
@@ -96,8 +102,7 @@ test('a newcomer signs in, joins, is approved, is billed and pays', async ({ est
   await tap(office, 'Issue bill');
   await see(office, 'must be from ¥0.01');
   await type(office, 'Amount 1', '￥１９.９０');
-  await tap(office, 'Issue bill');
-  await tap(dialog(office), 'Issue bill');
+  await tapAndConfirm(office, 'Issue bill');
   await expect(button(office, /Building 3, 1202.*¥19.90/)).toBeVisible();
 
   await see(page, '¥19.90');

@@ -5,7 +5,7 @@ import { deskSize } from '../support/browser';
 import { newCarPark } from '../support/parking';
 import { local, steer } from '../support/stack';
 import { accessFaults } from './access';
-import { atCashier, button, dialog, expect, see, tap, test, type } from './fixtures';
+import { atCashier, button, choose, dialog, expect, flip, see, tap, test, type } from './fixtures';
 import { printed } from './paperwork';
 
 const drive = ({ estateId, gateId }, direction, plate) =>
@@ -47,7 +47,7 @@ test('a resident’s car is added, approved, given a permit, paid for and remove
   await tap(page, 'Send for approval');
   await see(page, 'Type the whole plate');
   await tap(page, 'Province');
-  await page.getByRole('radio', { name: '沪' }).click();
+  await choose(page, '沪');
   await tap(page, 'Send for approval');
   await expect(button(page, /沪A·D12345.*Pending/)).toBeVisible();
 
@@ -57,7 +57,7 @@ test('a resident’s car is added, approved, given a permit, paid for and remove
   await tap(office, '沪A·D12345');
   await tap(dialog(office), 'Approve');
   await expect(button(page, /沪A·D12345.*Approved/)).toBeVisible();
-  await office.getByRole('radio', { name: 'Approved' }).click();
+  await choose(office, 'Approved');
   await office.getByRole('searchbox').fill('345');
   await tap(office.getByRole('main'), '沪A·D12345');
   await tap(office, 'Give a permit');
@@ -93,7 +93,7 @@ test('a resident’s car is added, approved, given a permit, paid for and remove
   await see(page, '20 spaces free');
 
   await office.goto('/office/parking');
-  await office.getByRole('radio', { name: 'Settled' }).click();
+  await choose(office, 'Settled');
   await office.getByRole('searchbox').fill('999');
   await see(office, 'No match');
   await office.getByRole('searchbox').fill('b54');
@@ -149,7 +149,7 @@ test('the guard mends a misread plate, the visitor pays at the exit, and another
 
   await tap(guard, 'Record entry or exit');
   await type(dialog(guard), 'Plate', '浙A00120');
-  await guard.getByRole('switch', { name: 'It passed earlier' }).click();
+  await flip(guard, 'It passed earlier');
   await guard.getByLabel('Day', { exact: true }).fill(inDays(-1));
   await tap(dialog(guard), 'Save');
   await see(guard, '99 spaces free');

@@ -5,14 +5,19 @@ import { deskSize } from '../support/browser';
 import { stored } from '../support/estate';
 import { samplePicture } from '../support/files';
 import { newPhone } from '../support/people';
-import { steer } from '../support/stack';
-import { button, choosePictures, dialog, expect, see, tap, test, type } from './fixtures';
-
-async function enterCode(page, phone, action) {
-  await see(page, 'We sent a code');
-  await type(page, '6-digit code', (await steer(`/inbox/${phone}`)).code);
-  await tap(page, action);
-}
+import {
+  button,
+  choosePictures,
+  dialog,
+  downloaded,
+  enterCode,
+  expect,
+  see,
+  tap,
+  tapAndConfirm,
+  test,
+  type,
+} from './fixtures';
 
 test('a resident changes their picture, nickname and number, downloads their data and leaves', async ({
   estate,
@@ -35,10 +40,7 @@ test('a resident changes their picture, nickname and number, downloads their dat
   await tap(page, 'Send code');
   await enterCode(page, phone, 'Use this number');
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    tap(page, 'Download my data'),
-  ]);
+  const download = await downloaded(page, 'Download my data');
   const archive = unzipSync(await readFile(await download.path()));
   const { profile, memberships } = JSON.parse(strFromU8(archive['data.json']));
   expect([profile.nickname, profile.phone, memberships[0].unit]).toEqual([
@@ -51,8 +53,7 @@ test('a resident changes their picture, nickname and number, downloads their dat
   await page.goto('/me');
   await tap(page, 'Members of');
   await see(page, 'Granny');
-  await tap(page, 'Leave this household');
-  await tap(dialog(page), 'Leave this household');
+  await tapAndConfirm(page, 'Leave this household');
   await see(page, 'You have left');
   expect((await stored(`access/${resident.uid}`)).homes).toEqual({});
 });

@@ -4,7 +4,7 @@ import { stored } from '../support/estate';
 import { newPerson, newPhone } from '../support/people';
 import { csvOf } from '../support/rosters';
 import { showToCamera } from './camera';
-import { button, dialog, expect, see, tap, test, type } from './fixtures';
+import { button, choose, dialog, expect, flip, see, tap, test, type } from './fixtures';
 import { printed, upload } from './paperwork';
 
 test('owners are approved together, slips scan, and a tenant moves out', async ({
@@ -38,8 +38,8 @@ test('owners are approved together, slips scan, and a tenant moves out', async (
   await tap(newcomer, 'Scan the invite QR');
   await expect(button(newcomer, 'Unit: 1202')).toBeVisible();
 
-  await page.getByRole('radio', { name: 'What is owed' }).click();
-  await page.getByRole('switch', { name: 'Only households that owe' }).click();
+  await choose(page, 'What is owed');
+  await flip(page, 'Only households that owe');
   await expect((await printed(page, 'Print 1 slip')).getByRole('article')).toHaveText(
     /Building 3, 1202.*¥120.00.*<b>Water<\/b>/s,
   );
@@ -79,7 +79,7 @@ test('a manager runs the team and the settings, and the audit log tells of it', 
 
   await tap(page, 'Add a colleague');
   await type(page, 'Mobile number', phone);
-  await page.getByRole('radio', { name: 'Guard' }).click();
+  await choose(page, 'Guard');
   await tap(dialog(page), 'Appoint');
   await tap(page.getByRole('dialog', { name: 'as Guard?' }), 'Appoint');
   await tap(page, /Not signed in yet.*Guard/);

@@ -19,22 +19,19 @@ import { accessFaults } from './access';
 import {
   atCashier,
   button,
+  choose,
   choosePictures,
   dialog,
+  downloaded,
   expect,
+  flip,
   see,
   shown,
   tap,
+  tapAndConfirm,
   test,
   type,
 } from './fixtures';
-
-const choose = (scope, name) => scope.getByRole('radio', { name }).click();
-
-async function tapAndConfirm(page, name) {
-  await tap(page, name);
-  await tap(dialog(page), name);
-}
 
 /** Stores copies of a document, so that those before it are no longer on a list's first page. */
 async function crowd(collection, doc, count) {
@@ -132,7 +129,7 @@ test('acceptance 12: an order left unpaid for 15 minutes is cancelled, and its s
   await tap(page, 'Order and pay');
   await see(page, 'Fill this in');
   await type(page, 'Address', '5 Canal Street');
-  await page.getByRole('switch', { name: 'Save for next time' }).click();
+  await flip(page, 'Save for next time');
   await atCashier(page, 'Order and pay', 'Cancel');
   await tap(page, 'Done');
   await expect(page.getByRole('timer')).toHaveText(/^1\d:\d\d$/);
@@ -196,7 +193,7 @@ test('the cart groups by merchant, and checkout names each line that changed', a
   await see(page, '“Red apples” now costs ¥25.00, not ¥19.90');
   await see(page, '“Pears” has only 1 left');
   await type(page, 'Contact number', '13800138000');
-  await page.getByRole('switch', { name: 'Save for next time' }).click();
+  await flip(page, 'Save for next time');
   await tap(page, 'Order and pay');
   await expect(page.getByRole('alert').filter({ hasText: '“Plums” is no longer' })).toHaveCount(2);
   await expectAccessible(page);
@@ -246,7 +243,7 @@ test('a manager appoints a merchant, refunds from their statement, and removes t
   await tap(office, 'Statements');
   await see(office, '2 sales');
   await see(office, '1 refund');
-  const [file] = await Promise.all([office.waitForEvent('download'), tap(office, 'Export')]);
+  const file = await downloaded(office, 'Export');
   expect(await readFile(await file.path(), 'utf8')).toMatch(
     /Sale,59.70.*Sale,19.90.*Refund,-19.90$/s,
   );

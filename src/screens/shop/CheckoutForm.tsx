@@ -8,7 +8,7 @@ import { formatYuan } from '../../../domain/money';
 import { parsePhone } from '../../../domain/phone';
 import { shopLimits, totalFenOf, type SavedAddress, type Seller } from '../../../domain/shop';
 import { Button } from '../../components/Button';
-import { FormError } from '../../components/forms/FormError';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { TextField } from '../../components/forms/TextField';
 import { Toggle } from '../../components/forms/Toggle';
 import { OptionSheet } from '../../components/modals/OptionSheet';
@@ -90,14 +90,11 @@ export function CheckoutForm({ seller, lines, saved }: Props) {
     <Page
       title={t('shop.checkout.title')}
       footer={
-        <>
-          <FormError control={control} />
-          <Button
-            needsNetwork
-            label={t('shop.checkout.submit', { amount: formatYuan(totalFen) })}
-            onPress={place}
-          />
-        </>
+        <SubmitBar
+          control={control}
+          label={t('shop.checkout.submit', { amount: formatYuan(totalFen) })}
+          onPress={place}
+        />
       }
     >
       <SectionTitle>{useShopName(seller)}</SectionTitle>
