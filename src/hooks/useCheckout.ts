@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useId } from 'react';
 import { minuteMs } from '../../domain/dates';
 import type { Refusal } from '../../domain/errors';
 import type { Checkout } from '../../domain/payments';
@@ -10,15 +9,14 @@ import { createRequestIds } from '../services/requestIds';
 const withId = createRequestIds(5 * minuteMs);
 
 /**
- * Starts a payment, opens the cashier, and leaves the result screen waiting behind it. Name the
- * item if the retry can come from another screen.
+ * Starts a payment, opens the cashier, and leaves the result screen waiting behind it. `subject`
+ * names what is paid for, since a retry must not take up the payment of something else.
  */
-export function useCheckout(itemId?: string) {
+export function useCheckout(subject: string) {
   const navigation = useNavigation();
-  const buttonId = useId();
 
   return async (start: (paymentId: string) => Promise<Checkout>) => {
-    const attempt = () => withId(itemId ?? buttonId, start);
+    const attempt = () => withId(subject, start);
     // If the total has changed since, that payment is of no use.
     const checkout = await attempt().catch((refusal: Refusal) =>
       refusal.code === 'alreadySaved' ? attempt() : Promise.reject(refusal),

@@ -20,7 +20,7 @@ interface Props {
 export function BalancePanel({ home: { householdId }, bills, withQr }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const checkout = useCheckout();
+  const checkout = useCheckout(bills.map(({ id }) => id).join());
   const now = useNow();
 
   const payAll = () =>

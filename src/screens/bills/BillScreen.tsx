@@ -14,7 +14,7 @@ import { BillDetails } from './BillDetails';
 
 function PayButton({ bill: { id: billId, householdId, totalFen } }: { bill: Bill }) {
   const { t } = useTranslation();
-  const checkout = useCheckout();
+  const checkout = useCheckout(billId);
   const pay = () =>
     checkout((paymentId) =>
       call('bills', 'payOne', { paymentId, householdId, billId, shownFen: totalFen }),

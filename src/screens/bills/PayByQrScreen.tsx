@@ -15,7 +15,7 @@ import { call } from '../../services/call';
 export function PayByQrScreen({ route }: ScreenProps<'PayByQr'>) {
   const { t } = useTranslation();
   const { token } = route.params;
-  const checkout = useCheckout();
+  const checkout = useCheckout(token);
   const live = useLive(qrBalance(token));
   const shownFen = live.data?.totalFen ?? 0;
 

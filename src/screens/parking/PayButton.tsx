@@ -17,7 +17,7 @@ interface Props extends Pick<ButtonProps, 'kind' | 'className'> {
 export function PayButton({ sessionId, shownFen, ...look }: Props) {
   const { t } = useTranslation();
   const { householdId } = useHome();
-  const checkout = useCheckout();
+  const checkout = useCheckout(sessionId);
   const pay = () =>
     checkout((paymentId) =>
       call('parking', 'pay', { paymentId, householdId, sessionId, shownFen }),
