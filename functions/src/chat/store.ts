@@ -24,7 +24,8 @@ export const mutes = collectionOf<Mute>('mutes');
 export const messagesIn = (roomId: string) =>
   collectionOf<StoredMessage>(`rooms/${roomId}/messages`);
 
-const allMessages = db.collectionGroup('messages') as Query<StoredMessage, StoredMessage>;
+const everyRoom: Query = db.collectionGroup('messages');
+const allMessages = everyRoom as Query<StoredMessage, StoredMessage>;
 
 export const messagesFrom = (uid: string) => allMessages.where('senderId', '==', uid);
 
