@@ -109,9 +109,23 @@ test.each([
   ['1,101,\xa4\x42\xa4\x40', { ownerName: '丁一' }],
   ['1,101,\xd5\xc5\xce\xb0', { ownerName: '张伟' }],
   ['1,101,\xea\x90\xb4\xf3\xce\xc4', { ownerName: '陳大文' }],
+  ['1,101,\xbb\xc6\xba\xec', { ownerName: '黄红' }],
+  ['1,101,\xbb\xc6\xbb\xd4\n1,102,\xc2\xde\xb9\xfa\xac\x42', { ownerName: '黄辉' }],
   ['1,101,S\xf8ren', { ownerName: 'Søren' }],
 ])('Big5 is told from GBK by one word: %j', async (row, cells) => {
-  expect((await readRoster(underEnglishHeadings(row))).rows).toMatchObject([{ cells }]);
+  expect((await readRoster(underEnglishHeadings(row))).rows[0]).toMatchObject({ cells });
+});
+
+test('Windows-1252 keeps the characters that Latin-1 lacks', async () => {
+  const { rows } = await readRoster(underEnglishHeadings('1,101,Ann O\x92Brien'));
+  expect(rows).toMatchObject([{ cells: { ownerName: 'Ann O’Brien' } }]);
+});
+
+test('a rare character does not turn a GBK name into Big5', async () => {
+  await expect(readRoster(underEnglishHeadings('1,101,\xba\xee\xac\x42'))).rejects.toMatchObject({
+    code: 'sheetEncodingUnclear',
+    values: { other: '侯珺' },
+  });
 });
 
 test('a word that is everyday text in both Big5 and GBK is not guessed at', async () => {
@@ -120,6 +134,13 @@ test('a word that is everyday text in both Big5 and GBK is not guessed at', asyn
     values: { one: '朝', other: '陳' },
   });
 });
+
+test.each(['<!-- <row> -->', '<x><![CDATA[a<b "c]]></x>'])(
+  'markup inside %s is not taken for a damaged workbook',
+  async (markup) => {
+    expect(await households(withRows(markup))).toEqual(expected);
+  },
+);
 
 test('each problem is named by the row that the spreadsheet shows', async () => {
   expect((await readRoster(sample('refuse-bad-rows.csv'))).problems).toMatchObject([

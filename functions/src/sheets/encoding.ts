@@ -1,6 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { sheetLimits } from '../../../domain/sheets';
 import { decodeShort } from './shortText';
+import { textIn } from './textIn';
 
 const includeEncodings = 'utf-8 utf-8-sig utf-16 utf-16-le utf-16-be gb18030 big5 cp1252'.split(
   ' ',
@@ -23,5 +24,5 @@ export async function decode(file: Uint8Array) {
   const { encoding } = chardet.detect(bytes, { includeEncodings, maxBytes: sheetLimits.bytes });
   // TextDecoder spells these otherwise, and takes plain UTF-16 for little-endian.
   const label = bytes[0] === 0xfe ? 'utf-16be' : encoding?.replace(/-sig$|-(?=[lb]e$)/i, '');
-  return new TextDecoder(label ?? 'gb18030', { fatal: true }).decode(bytes);
+  return textIn(label ?? 'gb18030', bytes, { fatal: true });
 }

@@ -13,6 +13,19 @@ const limits = {
 
 const [open, close, slash, bang, question, doubleQuote, singleQuote] = Buffer.from(`<>/!?"'`);
 
+const plainStretches = [
+  ['<![CDATA[', ']]>'],
+  ['<!--', '-->'],
+] as const;
+
+/** Where a comment or CDATA section that begins here ends. A `<` in it opens no tag. */
+function endOfPlainStretch(xml: Buffer, at: number) {
+  const start = xml.toString('latin1', at, at + 9);
+  const ending = plainStretches.find(([opening]) => start.startsWith(opening))?.[1];
+  const end = ending ? xml.indexOf(ending, at) : at;
+  return end < 0 ? refuse('sheetUnreadable') : end;
+}
+
 /** Counts the elements of one XML file, in a pass that is far quicker than parsing it. */
 function countElements(xml: Buffer, max: number) {
   let [count, depth, attributes, tagAt] = [0, 0, 0, 0];
@@ -29,6 +42,7 @@ function countElements(xml: Buffer, max: number) {
       tagAt = at;
       attributes = 0;
       if (next === slash) depth--;
+      if (next === bang) at = endOfPlainStretch(xml, at);
       if (inTag && (++count > max || ++depth > limits.depth)) refuse('sheetUnpacksTooLarge');
     } else if (!inTag) continue;
     else if (quote) quote = byte === quote ? undefined : quote;

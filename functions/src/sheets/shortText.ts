@@ -1,4 +1,5 @@
 import { refuse } from '../../../domain/errors';
+import { textIn } from './textIn';
 
 // A few words are too little for a detector's statistics: it takes one Big5 name in four for
 // something else. But in the wrong encoding, most words hold a character that nobody uses.
@@ -24,11 +25,16 @@ const everydayCharacters = () =>
 
 const everydayWestern = /(?<=[a-z])[À-ÿ’²]{1,2}|[À-ÿ]{1,2}(?=[a-z])|[¥€£°–\xa0]/gi;
 const addressWords = /[栋棟楼樓幢座室号號房区區东東西南北单單元户戶费費㎡]/g;
+// The commonest surnames, then the traditional forms of those that have one.
+const surnames =
+  '王李张刘陈杨黄赵吴周徐孙马朱胡郭何高林罗郑梁谢宋唐许韩冯邓曹彭曾肖田董袁潘于蒋蔡余杜叶程苏魏吕丁任沈姚卢姜崔钟谭陆汪范金石廖贾夏韦方白邹孟熊秦邱江尹薛' +
+  '張劉陳楊黃趙吳孫馬羅鄭謝許韓馮鄧蕭蔣葉蘇呂盧鍾譚陸賈韋鄒';
+const startOfAName = new RegExp(`(?<!\\p{sc=Han})[${surnames}](?=\\p{sc=Han})`, 'gu');
 const insideAWord = /[a-z]\p{sc=Han}|\p{sc=Han}[a-z]/gu;
 const beyondAscii = /[^\0-\x7f]/gu;
 
 function readingIn(label: string, bytes: Uint8Array) {
-  const text = new TextDecoder(label).decode(bytes);
+  const text = textIn(label, bytes);
   const distinct = (pattern: RegExp, among = text) => [...new Set(among.match(pattern))];
   const odd =
     label === 'windows-1252'
@@ -38,7 +44,8 @@ function readingIn(label: string, bytes: Uint8Array) {
           ...distinct(insideAWord),
         ];
   const damage = text.includes('\ufffd') ? 2 : 0;
-  return { text, odd: odd.length, score: 2 * distinct(addressWords).length - odd.length - damage };
+  const familiar = distinct(addressWords).length + distinct(startOfAName).length;
+  return { label, text, odd: odd.length, score: 2 * familiar - odd.length - damage };
 }
 
 const firstWordOf = (text: string) => /[^\0-\x7f]{1,10}/.exec(text)?.[0] ?? '';
@@ -49,7 +56,9 @@ export function decodeShort(bytes: Uint8Array) {
     .map((label) => readingIn(label, bytes))
     .sort((a, b) => b.score - a.score);
   if (!best || !next || best.text.includes('\ufffd')) refuse('sheetUnreadable');
-  if (best.score - next.score < (best.odd > 0 ? 2 : 1)) {
+  // One rare character in a name is not enough to rule GBK out.
+  const leadNeeded = best.odd > 0 || best.label === 'big5' ? 2 : 1;
+  if (best.score - next.score < leadNeeded) {
     refuse('sheetEncodingUnclear', { one: firstWordOf(best.text), other: firstWordOf(next.text) });
   }
   return best.text;
