@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
+import { Viewfinder } from '../components/files/Viewfinder';
 import { Sheet } from '../components/modals/Sheet';
 import { Row } from '../components/Row';
 import { pickPictures, pictureSources, type LocalFile, type PictureSource } from '../utils/pickers';
@@ -24,36 +25,57 @@ function useAllowedSources() {
   return { allowed, recheck };
 }
 
-/** Asks for up to `max` pictures. Hide the control unless `available`, and render `sheet`. */
-export function usePicturePicker(max: number, onPicked: (pictures: LocalFile[]) => unknown) {
+/**
+ * Asks for up to `max` pictures. Hide the control unless `available`, and render `sheet`. Photos
+ * are taken with the phone's camera app, or in the sheet if `withViewfinder`.
+ */
+export function usePicturePicker(
+  max: number,
+  onPicked: (pictures: LocalFile[]) => unknown,
+  { withViewfinder = false } = {},
+) {
   const { t } = useTranslation();
   const { allowed, recheck } = useAllowedSources();
-  const [choosing, setChoosing] = useState(false);
+  const [step, setStep] = useState<'closed' | 'choosing' | 'aiming'>('closed');
+  const close = () => setStep('closed');
+
+  async function aim() {
+    const { granted } = await pictureSources.camera.ask();
+    recheck();
+    setStep(granted ? 'aiming' : 'closed');
+  }
 
   // The sheet closes last, since iOS cannot present a picker over a modal that is leaving.
-  async function pick(source: PictureSource) {
+  async function handOver(picking: LocalFile[] | Promise<LocalFile[]>) {
     try {
-      const pictures = await pickPictures(source, max);
+      const pictures = await picking;
       if (pictures.length > 0) await onPicked(pictures);
     } finally {
       recheck();
-      setChoosing(false);
+      close();
     }
   }
 
+  const pick = (source: PictureSource) =>
+    source === 'camera' && withViewfinder ? aim() : handOver(pickPictures(source, max));
+
   return {
     available: allowed.length > 0,
-    open: () => setChoosing(true),
-    sheet: choosing && (
-      <Sheet title={t('files.addPicture')} onClose={() => setChoosing(false)}>
-        {allowed.map((source) => (
-          <Row
-            key={source}
-            icon={icons[source]}
-            title={t(`files.from.${source}`)}
-            onPress={() => pick(source)}
-          />
-        ))}
+    open: () => setStep('choosing'),
+    sheet: step !== 'closed' && (
+      <Sheet title={t('files.addPicture')} onClose={close} tall={step === 'aiming'}>
+        {step === 'aiming' ? (
+          <Viewfinder onTaken={(picture) => handOver([picture])} />
+        ) : (
+          allowed.map((source) => (
+            <Row
+              key={source}
+              icon={icons[source]}
+              title={t(`files.from.${source}`)}
+              onPress={() => pick(source)}
+            />
+          ))
+        )}
       </Sheet>
     ),
   };

@@ -27,7 +27,7 @@ function checkSize(bytes: number | undefined, maxBytes: number) {
   if (bytes && bytes > maxBytes) refuse('fileTooLarge', { megabytes: maxBytes / megabyte });
 }
 
-async function shrink({ uri, width, height }: ImagePicker.ImagePickerAsset): Promise<LocalFile> {
+export async function shrink({ uri, width, height }: Omit<LocalFile, 'name'>): Promise<LocalFile> {
   if (width * height > fileLimits.pixels) refuse('pictureTooLarge');
   try {
     const editing = ImageManipulator.manipulate(uri);

@@ -3,6 +3,7 @@ import { storedWhere } from '../support/estate';
 import { samplePicture } from '../support/files';
 import { local } from '../support/stack';
 import { openTicket, saying } from '../support/tickets';
+import { showToCamera } from './camera';
 import {
   button,
   choose,
@@ -114,4 +115,20 @@ test('a resident phones the office, which opens a ticket for them', async ({ est
   await tap(page, 'Phoned about the heating');
   await see(page, 'Noted by the office');
   await expect(shown(page, 'Did it help?')).toBeInViewport();
+});
+
+test('a photo is taken in the app and goes with the ticket', async ({ estate, open }) => {
+  const page = await open(await estate.addResident(), '/service/new?category=repair');
+  await showToCamera(page, await samplePicture());
+  await type(page, 'What is the matter?', 'The tap drips');
+  await tap(page, 'Add a photo');
+  await tap(page, 'Take a photo');
+  await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
+  await tap(page, 'Take it');
+  await expect(page.locator('img[src$="/thumbnail"]')).toHaveCount(1);
+  await tap(page, 'Submit');
+  await see(page, 'You will get a notice when the office answers');
+
+  const [{ photos }] = await storedWhere('tickets', 'estateId', estate.estateId);
+  expect(photos).toMatchObject([{ width: 640, height: 640 }]);
 });

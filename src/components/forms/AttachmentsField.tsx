@@ -43,7 +43,7 @@ export function AttachmentsField<Input extends FieldValues, Output>({
   const add = (picked: LocalFile[]) =>
     change((list) => [...list, ...picked.map((file) => ({ ...file, purpose, uploadId: newId() }))]);
 
-  const picker = usePicturePicker(max - all.length, add);
+  const picker = usePicturePicker(max - all.length, add, { withViewfinder: purpose === 'ticket' });
   const takesPdf = purpose === 'posting';
   if (!picker.available && !takesPdf && all.length === 0) return null;
 
