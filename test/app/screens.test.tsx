@@ -1,6 +1,7 @@
 import { afterAll, afterEach, beforeAll, expect, jest, test } from '@jest/globals';
 import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { deleteApp, getApp } from 'firebase/app';
+import { getAuth, signOut } from 'firebase/auth';
 import { Linking } from 'react-native';
 import { App } from '../../App';
 import { backend } from '../../dev/app/backend';
@@ -31,7 +32,8 @@ beforeAll(async () => {
 });
 
 afterEach(() => expect(complaints.splice(0)).toEqual([]));
-afterAll(() => deleteApp(getApp()));
+// Signing out ends the session's listener, which would otherwise retry on an app that is gone.
+afterAll(() => signOut(getAuth()).then(() => deleteApp(getApp())));
 
 function launchAt(path) {
   Linking.getInitialURL.mockResolvedValue(`tongyuan:/${path}`);
