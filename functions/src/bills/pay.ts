@@ -9,7 +9,7 @@ import { bills, outstandingOf } from './store';
 
 type Bills = Handlers<'bills'>;
 
-function quoteFor(snapshots: DocumentSnapshot<Bill>[]): Quote {
+export function quoteFor(snapshots: DocumentSnapshot<Bill>[]): Quote {
   const covered = snapshots.map(found).sort(oldestFirst);
   const { estateId, householdId, building, unit } = covered[0] ?? refuse('nothingOwed');
   return {
@@ -23,7 +23,7 @@ function quoteFor(snapshots: DocumentSnapshot<Bill>[]): Quote {
   };
 }
 
-export const quoteOutstanding = async (householdId: string) =>
+const quoteOutstanding = async (householdId: string) =>
   quoteFor((await outstandingOf(householdId).get()).docs);
 
 export const payAll: Bills['payAll'] = (input, caller) =>

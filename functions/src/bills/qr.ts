@@ -1,26 +1,25 @@
 import { totalOwedFen, type QrBalance } from '../../../domain/bills';
 import type { Attempt } from '../../../domain/contracts/payments';
 import { hourMs } from '../../../domain/dates';
-import { householdByPayToken } from '../households/payToken';
+import { readByPayToken } from '../households/payToken';
 import { estates } from '../households/store';
 import { startPayment } from '../payments/start';
 import { checkAllowance } from '../shared/allowances';
 import type { Context } from '../shared/area';
 import { docsOf, found } from '../shared/documents';
-import { db } from '../shared/firebase';
 import { idFrom } from '../shared/ids';
-import { quoteOutstanding } from './pay';
+import { quoteFor } from './pay';
 import { outstandingOf } from './store';
 
 // Anyone who has seen the code can start a payment, and each start closes the one before.
 const startsPerCode = [{ max: 30, perMs: hourMs }];
 
+const owedBy = (householdId: string) => outstandingOf(householdId).get();
+
 export async function readQr({ token }: { token: string }): Promise<QrBalance> {
-  const { id, estateId, building, unit } = await householdByPayToken(token);
-  const [estate, owed] = await Promise.all([
-    estates.doc(estateId).get().then(found),
-    outstandingOf(id).get().then(docsOf),
-  ]);
+  const [{ estateId, building, unit }, outstanding] = await readByPayToken(token, owedBy);
+  const estate = found(await estates.doc(estateId).get());
+  const owed = docsOf(outstanding);
   const totalFen = totalOwedFen(owed);
   return { estateName: estate.name, building, unit, totalFen, billCount: owed.length };
 }
@@ -30,12 +29,11 @@ export async function payQr(
   context: Context & { uid?: string },
 ) {
   async function quote() {
-    const [{ id }, spend] = await Promise.all([
-      householdByPayToken(input.token),
+    const [[, outstanding], spend] = await Promise.all([
+      readByPayToken(input.token, owedBy),
       checkAllowance(`qr-${idFrom(input.token)}`, startsPerCode, context.now),
     ]);
-    const [outstanding] = await Promise.all([quoteOutstanding(id), spend(db.batch()).commit()]);
-    return outstanding;
+    return { ...quoteFor(outstanding.docs), alsoWrite: spend };
   }
   return startPayment(input, context.uid ?? null, quote, context);
 }

@@ -76,9 +76,10 @@ export const answerReport = (report: BarrierReport, now: number) =>
     const { estateId, gateId, direction, backfill } = report;
     // Cameras reuse their event numbers after a restart, so the time is part of the identity.
     const reportId = idFrom(gateId, direction, report.eventId, report.at);
-    const [gateAsRead, known] = await Promise.all([
+    const [gateAsRead, known, batchAsReported] = await Promise.all([
       gates.doc(gateId).get(),
       reports.doc(reportId).get(),
+      batchFor(report, now),
     ]);
     const atExit = waitingAt(foundIn(estateId, gateAsRead), now);
     const waiting = atExit?.reportId === reportId ? atExit : null;
@@ -97,7 +98,7 @@ export const answerReport = (report: BarrierReport, now: number) =>
     // An earlier reading of the car that is still waiting.
     if (recent && overtaken && next.plate === car.plate) return onlyRecorded;
     const live = recent && !overtaken;
-    const batch = await batchFor(car, now);
+    const batch = car.plate === report.plate ? batchAsReported : await batchFor(car, now);
     const situation = await readSituation(car, at);
     const judge = direction === 'entry' ? judgeEntry : judgeExit;
     const { answer, passed, waitsFor }: Verdict = live

@@ -18,13 +18,15 @@ const endAll = (owned: Vehicle[], now: number) =>
 
 export async function depart({ householdId, userIds }: Departure, { now }: Context) {
   for (const uid of userIds) {
-    const owned = await vehiclesAddedBy(uid).where('householdId', '==', householdId).get();
-    await endAll(docsOf(owned), now);
-    // A car that is still inside becomes a visitor's, so the household cannot see when it leaves.
-    await writeEach(
-      staysOf(uid).where('householdId', '==', householdId).where('status', '==', 'open'),
-      (writer, { ref }) => writer.update(ref, { householdId: null, address: null }),
-    );
+    const owned = vehiclesAddedBy(uid).where('householdId', '==', householdId);
+    await Promise.all([
+      owned.get().then((found) => endAll(docsOf(found), now)),
+      // A car that is still inside becomes a visitor's, so the household cannot see when it leaves.
+      writeEach(
+        staysOf(uid).where('householdId', '==', householdId).where('status', '==', 'open'),
+        (writer, { ref }) => writer.update(ref, { householdId: null, address: null }),
+      ),
+    ]);
   }
 }
 

@@ -3,6 +3,7 @@ import type {
   DocumentData,
   DocumentSnapshot,
   Transaction,
+  WriteBatch,
 } from 'firebase-admin/firestore';
 import type { Payment } from '../../../domain/payments';
 import { found } from '../shared/documents';
@@ -16,6 +17,8 @@ export interface Quote extends Pick<
   items: DocumentSnapshot<{ attemptId: string | null }>[];
   /** When the offer ends, if that is sooner than a payment's usual life. */
   expiresAt?: number;
+  /** Adds to the commit that starts the payment. */
+  alsoWrite?: (batch: WriteBatch) => unknown;
 }
 
 /** "What happens once paid". Both steps run in a transaction that has written nothing yet. */

@@ -38,7 +38,7 @@ async function recordIntent(
   context: Context,
 ) {
   const { now } = context;
-  const { items, expiresAt = Infinity, ...terms } = quote;
+  const { items, alsoWrite, expiresAt = Infinity, ...terms } = quote;
   const amountFen = sumFen(terms.lines);
   if (amountFen === 0) refuse('nothingOwed');
   if (amountFen !== shownFen) refuse('totalChanged');
@@ -65,6 +65,7 @@ async function recordIntent(
   };
   const batch = db.batch().create(payments.doc(paymentId), payment);
   for (const item of items) writeIfUnchanged(batch, item, { attemptId: paymentId });
+  alsoWrite?.(batch);
   await batch.commit();
   return payment;
 }
