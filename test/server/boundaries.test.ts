@@ -290,3 +290,9 @@ describe('files', () => {
     expect((await fetchFile(id, 'thumbnail')).status).toBe(404);
   });
 });
+
+test("the doors' status tells of no other estate's door", async () => {
+  const { onlineIds } = await here.office('doors', 'check', {});
+  expect(onlineIds).toContain(here.door.doorId);
+  expect(onlineIds).not.toContain(there.door.doorId);
+});
