@@ -4,7 +4,7 @@ import { callIn, isCall, noteReach } from './reach';
 
 // Nobody waits for these: the app asks again by itself, or does without.
 const unattended =
-  /^(accounts\.refreshClaims|bills\.advanceRun|doors\.check|households\.rosterMatches|votes\.findReceipt)$/;
+  /^(accounts\.refreshClaims|bills\.advanceRun|doors\.check|households\.rosterMatches|payments\.check|votes\.findReceipt)$/;
 // A second tap opens the door again, since it may have locked meanwhile.
 const askedAnew = /^doors\.open/;
 // A repeat is told that the text was sent or the account is gone, or is audited as a second save.
