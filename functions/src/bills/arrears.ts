@@ -5,7 +5,6 @@ import { snapshotsOf } from '../shared/documents';
 import { arrears } from './store';
 
 // Every commit in which a bill becomes overdue, or stops being so, takes one of these two steps.
-// A transaction takes the same writes as a batch.
 
 /** Adds those of the bills that are overdue. The commit must be the one that makes them so. */
 export function enterArrears(writer: Transaction | WriteBatch, bills: Bill[]) {
@@ -20,16 +19,16 @@ export function enterArrears(writer: Transaction | WriteBatch, bills: Bill[]) {
       owedFen: FieldValue.increment(tallyOf(own).totalFen),
     };
     const fields = { id: householdId, estateId, building, unit, ...added };
+    // A transaction takes the same writes as a batch.
     (writer as WriteBatch).set(arrears.doc(householdId), fields, { merge: true });
   }
 }
 
 /** Reads households' arrears, and gives the step that takes bills out of them. */
-export async function readArrears(householdIds: string[], transaction?: Transaction) {
-  const snapshots = await snapshotsOf(arrears, householdIds, transaction);
+export async function readArrears(householdIds: string[]) {
+  const snapshots = await snapshotsOf(arrears, householdIds);
 
-  return function leaveArrears(writer: Transaction | WriteBatch, closed: Bill[]) {
-    const batch = writer as WriteBatch;
+  return function leaveArrears(batch: WriteBatch, closed: Bill[]) {
     const closedIds = new Set(closed.map(({ id }) => id));
     for (const snapshot of snapshots) {
       const bills = snapshot.data()?.bills.filter(({ id }) => !closedIds.has(id));

@@ -1,17 +1,24 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { isOutstanding, openState } from '../../../domain/bills';
 import type { Payment } from '../../../domain/payments';
-import { itemsOf, type Payable } from '../payments/payable';
-import { enterArrears, readArrears } from './arrears';
+import type { Payable } from '../payments/payable';
+import { found, snapshotsOf } from '../shared/documents';
+import { enterArrears } from './arrears';
+import { batchChanging } from './batches';
 import { bills } from './store';
 
+type Money = Pick<Payment, 'lines'>;
+
+const billsOf = ({ lines }: Money, transaction?: Transaction) =>
+  snapshotsOf(
+    bills,
+    lines.map(({ itemId }) => itemId),
+    transaction,
+  );
+
 /** Makes the bills of a payment or a receipt owed again. */
-export async function reopenBills(
-  transaction: Transaction,
-  money: Pick<Payment, 'lines'>,
-  now: number,
-) {
-  const reopened = (await itemsOf(transaction, bills, money)).map((bill) => ({
+export async function reopenBills(transaction: Transaction, money: Money, now: number) {
+  const reopened = (await billsOf(money, transaction)).map(found).map((bill) => ({
     ...bill,
     ...openState(bill.dueDate, now),
   }));
@@ -20,18 +27,15 @@ export async function reopenBills(
 }
 
 export const billsPayable: Payable = {
-  async apply(transaction, payment, now) {
-    const [covered, leaveArrears] = await Promise.all([
-      itemsOf(transaction, bills, payment),
-      readArrears(payment.householdId ? [payment.householdId] : [], transaction),
-    ]);
-    if (!covered.every(isOutstanding)) return false;
-    for (const { id } of covered) {
-      const paid = { paymentId: payment.id, paidAt: now, closedAt: now };
-      transaction.update(bills.doc(id), { status: 'paid', ...paid });
-    }
-    leaveArrears(transaction, covered);
-    return true;
+  async apply(payment, now) {
+    const covered = await billsOf(payment);
+    if (!covered.map(found).every(isOutstanding)) return null;
+    return batchChanging(covered, {
+      status: 'paid',
+      paymentId: payment.id,
+      paidAt: now,
+      closedAt: now,
+    });
   },
 
   undo: reopenBills,

@@ -1,18 +1,20 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import { refuse } from '../../../domain/errors';
 import { dueAt, leaveWithinMs, priced } from '../../../domain/parking';
 import type { Payment } from '../../../domain/payments';
 import type { Payable } from '../payments/payable';
+import { writeIfUnchanged } from '../shared/conflicts';
+import { db } from '../shared/firebase';
 import { sessions } from './store';
 
-/** Undefined once the session has been forgotten, which its payment outlives. */
-const sessionPaidBy = async (transaction: Transaction, { lines: [line] }: Payment) =>
-  line && (await transaction.get(sessions.doc(line.itemId))).data();
+/** It may have been forgotten, since its payment outlives it. */
+const sessionOf = ({ lines }: Payment) => sessions.doc(lines[0]?.itemId ?? refuse('notFound'));
 
 export const parkingPayable: Payable = {
-  async apply(transaction, payment, now) {
-    const session = await sessionPaidBy(transaction, payment);
+  async apply(payment, now) {
+    const asRead = await sessionOf(payment).get();
+    const session = asRead.data();
     // A fee that rose while the payer was at the cashier is still met by what they were shown.
-    if (!session || payment.amountFen > dueAt(session, now)) return false;
+    if (!session || payment.amountFen > dueAt(session, now)) return null;
     // Word of a payment can come hours late, and those hours were not paid for.
     const paidAt = Math.min(now, payment.expiresAt);
     const paid = {
@@ -20,12 +22,11 @@ export const parkingPayable: Payable = {
       paymentIds: [...session.paymentIds, payment.id],
       leaveBy: Math.min(paidAt + leaveWithinMs, session.exitAt ?? Infinity),
     };
-    transaction.set(sessions.doc(session.id), priced({ ...session, ...paid }));
-    return true;
+    return writeIfUnchanged(db.batch(), asRead, priced({ ...session, ...paid }));
   },
 
   async undo(transaction, payment) {
-    const session = await sessionPaidBy(transaction, payment);
+    const session = (await transaction.get(sessionOf(payment))).data();
     if (!session) return;
     const refunded = {
       paidFen: session.paidFen - payment.amountFen,

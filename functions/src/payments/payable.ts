@@ -1,12 +1,5 @@
-import type {
-  CollectionReference,
-  DocumentData,
-  DocumentSnapshot,
-  Transaction,
-  WriteBatch,
-} from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Transaction, WriteBatch } from 'firebase-admin/firestore';
 import type { Payment } from '../../../domain/payments';
-import { found } from '../shared/documents';
 
 /** "How much": what an area says is owed right now. */
 export interface Quote extends Pick<
@@ -21,19 +14,13 @@ export interface Quote extends Pick<
   alsoWrite?: (batch: WriteBatch) => unknown;
 }
 
-/** "What happens once paid". Both steps run in a transaction that has written nothing yet. */
+/** "What happens once paid". */
 export interface Payable {
-  /** Settles all that the payment covers. If any of it is no longer payable, writes nothing. */
-  apply(transaction: Transaction, payment: Payment, now: number): Promise<boolean>;
-  /** Takes an applied payment back, since it is being refunded. */
+  /**
+   * The batch that settles all that the payment covers, provided that it is still as it was read.
+   * Null if any of it is no longer payable.
+   */
+  apply(payment: Payment, now: number): Promise<WriteBatch | null>;
+  /** Takes an applied payment back, in a transaction that has written nothing yet. */
   undo(transaction: Transaction, payment: Payment, now: number): Promise<void>;
-}
-
-export async function itemsOf<Item extends DocumentData>(
-  transaction: Transaction,
-  collection: CollectionReference<Item, Item>,
-  { lines }: Pick<Payment, 'lines'>,
-) {
-  const snapshots = await transaction.getAll(...lines.map(({ itemId }) => collection.doc(itemId)));
-  return snapshots.map(found);
 }

@@ -1,10 +1,9 @@
-import type { Transaction } from 'firebase-admin/firestore';
 import { Refusal } from '../../../domain/errors';
 import type { Payment, Refund } from '../../../domain/payments';
 import { raiseNotice } from '../notices/raise';
 import type { Context } from '../shared/area';
 import { retryOnConflict, writeIfUnchanged } from '../shared/conflicts';
-import { found } from '../shared/documents';
+import { found, type AtomicWriter } from '../shared/documents';
 import { db } from '../shared/firebase';
 import { idFrom } from '../shared/ids';
 import { nextCheckAt } from './backoff';
@@ -12,18 +11,18 @@ import { payments } from './store';
 
 /** Records the intent to give the money back. From then on the sweep sees it through. */
 export function recordRefund(
-  transaction: Transaction,
+  writer: AtomicWriter,
   payment: Payment,
   why: Pick<Refund, 'cause' | 'reason'>,
   now: number,
 ): Payment {
   const { id, estateId, payerId, householdId, amountFen } = payment;
   const refund: Refund = { ...why, status: 'processing', requestedAt: now, doneAt: null };
-  transaction.update(payments.doc(id), { applied: false, refund, checkAt: nextCheckAt(now, now) });
+  writer.update(payments.doc(id), { applied: false, refund, checkAt: nextCheckAt(now, now) });
 
   const content = { kind: 'paymentRefunded', values: { paymentId: id, amountFen } } as const;
-  if (payerId) raiseNotice(transaction, { estateId, userId: payerId }, content, now);
-  else if (householdId) raiseNotice(transaction, { estateId, householdId }, content, now);
+  if (payerId) raiseNotice(writer, { estateId, userId: payerId }, content, now);
+  else if (householdId) raiseNotice(writer, { estateId, householdId }, content, now);
   return payment;
 }
 

@@ -3,6 +3,7 @@ import { refuse } from '../../../domain/errors';
 import { paymentStatuses } from '../../../domain/payments';
 import { canMove } from '../../../domain/status';
 import type { Context } from '../shared/area';
+import { retryOnConflict, writeIfUnchanged } from '../shared/conflicts';
 import { found } from '../shared/documents';
 import { db } from '../shared/firebase';
 import type { PaidTrade } from './gateway';
@@ -22,22 +23,24 @@ export async function settle(
 ) {
   const { now } = context;
   const { providerTradeNo, amountFen } = trade;
-  const outcome = await db.runTransaction(async (transaction) => {
-    const ref = payments.doc(trade.tradeNo);
-    const payment = found(await transaction.get(ref));
+  // A notification and the payer's return arrive together, and two transactions would deadlock.
+  const toRefund = await retryOnConflict(async () => {
+    const asRead = await payments.doc(trade.tradeNo).get();
+    const payment = found(asRead);
     const unsettled = canMove(paymentStatuses, payment.status, 'paid');
     const asAsked = amountFen === payment.amountFen;
     if (!asAsked) {
       logger.error('The provider reports another amount', { paymentId: payment.id });
       if (!unsettled || heardBy !== 'query' || amountFen < 1) {
-        transaction.update(ref, { reportedFen: amountFen });
-        return 'wrongAmount';
+        await writeIfUnchanged(db.batch(), asRead, { reportedFen: amountFen }).commit();
+        refuse('wrongAmount');
       }
     }
     if (!unsettled) return null;
 
-    const applied = asAsked && (await payables[payment.purpose].apply(transaction, payment, now));
-    transaction.update(ref, {
+    const applying = asAsked ? await payables[payment.purpose].apply(payment, now) : null;
+    const applied = applying !== null;
+    const batch = writeIfUnchanged(applying ?? db.batch(), asRead, {
       status: 'paid',
       amountFen,
       applied,
@@ -47,10 +50,10 @@ export async function settle(
       paidAt: now,
       checkAt: null,
     });
-    if (applied) return null;
-    const cause = asAsked ? 'notPayable' : 'wrongAmount';
-    return recordRefund(transaction, { ...payment, amountFen }, { cause, reason: '' }, now);
+    const why = { cause: asAsked ? 'notPayable' : 'wrongAmount', reason: '' } as const;
+    const refunded = applied ? null : recordRefund(batch, { ...payment, amountFen }, why, now);
+    await batch.commit();
+    return refunded;
   });
-  if (outcome === 'wrongAmount') refuse(outcome);
-  if (outcome) await sendRefund(outcome, context);
+  if (toRefund) await sendRefund(toRefund, context);
 }

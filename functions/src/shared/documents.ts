@@ -4,7 +4,9 @@ import {
   type DocumentData,
   type DocumentReference,
   type DocumentSnapshot,
+  type Precondition,
   type Query,
+  type QueryDocumentSnapshot,
   type QuerySnapshot,
   type Transaction,
 } from 'firebase-admin/firestore';
@@ -18,6 +20,11 @@ export const collectionOf = <Doc extends DocumentData>(path: string) =>
 /** A transaction, a batch or a bulk writer. */
 export interface Writer {
   create<Doc extends DocumentData>(ref: DocumentReference<Doc, Doc>, data: Doc): unknown;
+}
+
+/** A transaction or a batch. */
+export interface AtomicWriter extends Writer {
+  update(ref: DocumentReference, fields: DocumentData, precondition?: Precondition): unknown;
 }
 
 export const found = <Doc>(snapshot: DocumentSnapshot<Doc>): Doc =>
@@ -60,15 +67,22 @@ export async function logPage<Entry extends { id: string; at: number }>(
   return { entries: read.slice(0, size), hasMore: read.length > size };
 }
 
-/** A few fields of every document that a query finds. They must include any that it is ordered by. */
+/** A few fields of each document that a query finds, as they arrive. Include any that it is ordered by. */
+export async function* fieldsOfEach<Doc extends DocumentData, Field extends keyof Doc & string>(
+  query: Query<Doc, Doc>,
+  ...fields: Field[]
+) {
+  // Its type is that of a stream of bytes.
+  const stream: AsyncIterable<unknown> = query.select(...fields).stream();
+  for await (const doc of stream) yield (doc as QueryDocumentSnapshot<Pick<Doc, Field>>).data();
+}
+
 export async function fieldsOfAll<Doc extends DocumentData, Field extends keyof Doc & string>(
   query: Query<Doc, Doc>,
   ...fields: Field[]
 ) {
   const all: Pick<Doc, Field>[] = [];
-  for await (const page of pagesOf(query.select(...fields), 5000)) {
-    for (const doc of page) all.push(doc.data() as Pick<Doc, Field>);
-  }
+  for await (const doc of fieldsOfEach(query, ...fields)) all.push(doc);
   return all;
 }
 

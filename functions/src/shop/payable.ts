@@ -1,38 +1,39 @@
-import type { Transaction } from 'firebase-admin/firestore';
 import { refuse } from '../../../domain/errors';
 import type { Payment } from '../../../domain/payments';
 import { orderStatuses } from '../../../domain/shop';
 import { canMove } from '../../../domain/status';
 import { raiseNotice } from '../notices/raise';
 import type { Payable } from '../payments/payable';
+import { writeIfUnchanged } from '../shared/conflicts';
 import { found } from '../shared/documents';
+import { db } from '../shared/firebase';
 import { enterInStatement, recordCancellation } from './records';
 import { orders } from './store';
 
 // Every line of the payment names the same order.
-const orderOf = (transaction: Transaction, { lines }: Payment) =>
-  transaction.get(orders.doc(lines[0]?.itemId ?? refuse('notFound')));
+const orderOf = ({ lines }: Payment) => orders.doc(lines[0]?.itemId ?? refuse('notFound'));
 
 export const orderPayable: Payable = {
-  async apply(transaction, payment, now) {
-    const order = found(await orderOf(transaction, payment));
-    if (!canMove(orderStatuses, order.status, 'paid')) return false;
+  async apply(payment, now) {
+    const asRead = await orderOf(payment).get();
+    const order = found(asRead);
+    if (!canMove(orderStatuses, order.status, 'paid')) return null;
 
     const { id: orderId, estateId, merchantId, number, totalFen } = order;
     const paymentId = payment.id;
-    transaction.update(orders.doc(orderId), {
+    const batch = writeIfUnchanged(db.batch(), asRead, {
       status: 'paid',
       paymentId,
       paidAt: now,
       dueAt: null,
     });
-    enterInStatement(transaction, order, { kind: 'sale', paymentId, at: now });
+    enterInStatement(batch, order, { kind: 'sale', paymentId, at: now });
     const values = { orderId, number, totalFen };
-    raiseNotice(transaction, { estateId, userId: merchantId }, { kind: 'orderPaid', values }, now);
-    return true;
+    raiseNotice(batch, { estateId, userId: merchantId }, { kind: 'orderPaid', values }, now);
+    return batch;
   },
 
   async undo(transaction, payment, now) {
-    recordCancellation(transaction, await orderOf(transaction, payment), 'office', now);
+    recordCancellation(transaction, await transaction.get(orderOf(payment)), 'office', now);
   },
 };

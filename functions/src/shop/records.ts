@@ -1,10 +1,4 @@
-import {
-  FieldValue,
-  type DocumentData,
-  type DocumentReference,
-  type DocumentSnapshot,
-  type Precondition,
-} from 'firebase-admin/firestore';
+import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
 import {
   orderStatuses,
   reservingStatuses,
@@ -14,13 +8,8 @@ import {
 } from '../../../domain/shop';
 import { move } from '../../../domain/status';
 import { raiseNotice } from '../notices/raise';
-import { found, type Writer } from '../shared/documents';
+import { found, type AtomicWriter, type Writer } from '../shared/documents';
 import { products, sales } from './store';
-
-/** A transaction or a batch. */
-interface AtomicWriter extends Writer {
-  update(ref: DocumentReference, fields: DocumentData, precondition?: Precondition): unknown;
-}
 
 export function enterInStatement(
   writer: Writer,
