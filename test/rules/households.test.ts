@@ -2,7 +2,7 @@ import { where } from 'firebase/firestore';
 import { noFacts } from '../../domain/roster';
 import { db } from '../../functions/src/shared/firebase';
 import { office, signedIn } from '../support/cast';
-import { describeRules, readableBy } from './table';
+import { describeRules, readableBy, serverOnly } from './table';
 
 const inEstate = (estateId) => [where('estateId', '==', estateId)];
 
@@ -40,6 +40,7 @@ describeRules({
       };
     },
   },
+  householdCounts: serverOnly('householdCounts'),
   departures: {
     allow: {},
     async sample({ estateId, householdId }) {

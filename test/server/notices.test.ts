@@ -38,6 +38,17 @@ test.each([
   expect(await readership(notice)).toEqual({ readers: 0, households });
 });
 
+test('a household that is added later is counted too', async () => {
+  const growing = await newEstate();
+  await growing.addHousehold();
+  const notice = await sendNotice(growing);
+  const counted = async () =>
+    (await growing.manager.at()('notices', 'readership', notice)).households;
+  expect(await counted()).toBe(1);
+  await Promise.all([growing.addHousehold('2'), counted(), growing.addHousehold('3')]);
+  expect(await counted()).toBe(3);
+});
+
 test('each reader counts once, and only the office’s own notices are counted', async () => {
   const notice = await sendNotice(estate);
   for (const reader of [owner, owner, neighbour]) await readNotice(reader, notice);

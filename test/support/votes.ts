@@ -6,7 +6,7 @@ import { runtime } from '../../dev/runtime';
 import { noAccess, withHome } from '../../domain/access';
 import { dayMs } from '../../domain/dates';
 import { accessOf } from '../../functions/src/accounts/store';
-import { buildingsOf, householdIdOf } from '../../functions/src/households/store';
+import { buildingsOf, householdCounts, householdIdOf } from '../../functions/src/households/store';
 import { randomId } from '../../functions/src/shared/ids';
 import { closeVote } from '../../functions/src/votes/close';
 import { stored } from './estate';
@@ -67,6 +67,7 @@ export async function closeOnTime({ voteId, closesAt }) {
 export async function listUnits({ estateId }, building, count) {
   const units = Array.from({ length: count }, (_, unit) => String(unit));
   await buildingsOf(estateId).doc(building).set({ id: building, units });
+  await householdCounts.doc(estateId).delete();
   return units;
 }
 

@@ -6,7 +6,7 @@ import { db } from '../shared/firebase';
 import { randomCode } from '../shared/ids';
 import type { Handlers } from '../shared/operations';
 import { newPayToken } from './payToken';
-import { buildingsOf, estates, householdIdOf, households, invites } from './store';
+import { buildingsOf, estates, householdCounts, householdIdOf, households, invites } from './store';
 
 type Households = Handlers<'households'>;
 
@@ -39,8 +39,10 @@ export function register(batch: WriteBatch, estateId: string, addresses: Address
       { merge: true },
     );
   }
-  if (buildings.size > 0)
-    batch.update(estates.doc(estateId), { buildings: FieldValue.arrayUnion(...buildings) });
+  if (buildings.size === 0) return;
+  batch
+    .update(estates.doc(estateId), { buildings: FieldValue.arrayUnion(...buildings) })
+    .delete(householdCounts.doc(estateId));
 }
 
 export const add: Households['add'] = ({ estateId, building, unit }, { audit }) =>

@@ -19,6 +19,11 @@ export const roster = collectionOf<RosterEntry>('roster');
 /** Departures whose steps have not all run yet. */
 export const departures = collectionOf<Departure & { id: string; retryAt: number }>('departures');
 
+/** By estate. Adding a household deletes it, and whoever next needs it counts again. */
+export const householdCounts = collectionOf<{ buildings: { id: string; households: number }[] }>(
+  'householdCounts',
+);
+
 export const buildingsOf = (estateId: string) =>
   collectionOf<Building>(`estates/${estateId}/buildings`);
 

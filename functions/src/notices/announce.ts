@@ -2,13 +2,14 @@ import { isDeepStrictEqual } from 'node:util';
 import { hourMs } from '../../../domain/dates';
 import { refuse } from '../../../domain/errors';
 import { everyBuilding } from '../../../domain/notices';
+import { householdsIn } from '../households/counts';
 import { households } from '../households/store';
 import { checkAllowance } from '../shared/allowances';
 import { retryOnConflict } from '../shared/conflicts';
 import { foundIn } from '../shared/documents';
 import { db } from '../shared/firebase';
 import type { Handlers } from '../shared/operations';
-import { checkBuildings, householdsIn } from './audience';
+import { checkBuildings } from './audience';
 import { notices, raiseNotice } from './raise';
 
 type Notices = Handlers<'notices'>;

@@ -2,7 +2,7 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { refuse } from '../../../domain/errors';
 import { move } from '../../../domain/status';
 import { voteStatuses, waitsToOpen, type Vote, type VoteStatus } from '../../../domain/votes';
-import { householdsIn } from '../notices/audience';
+import { householdsIn } from '../households/counts';
 import { raiseNotice } from '../notices/raise';
 import type { Context } from '../shared/area';
 import { retryOnConflict, writeIfUnchanged } from '../shared/conflicts';
