@@ -23,11 +23,10 @@ export function quoteFor(snapshots: DocumentSnapshot<Bill>[]): Quote {
   };
 }
 
-const quoteOutstanding = async (householdId: string) =>
-  quoteFor((await outstandingOf(householdId).get()).docs);
+export const owedBy = async (householdId: string) => (await outstandingOf(householdId).get()).docs;
 
 export const payAll: Bills['payAll'] = (input, caller) =>
-  startPayment(input, caller.uid, () => quoteOutstanding(input.householdId), caller);
+  startPayment(input, caller.uid, () => owedBy(input.householdId).then(quoteFor), caller);
 
 export const payOne: Bills['payOne'] = (input, caller) => {
   async function quote() {

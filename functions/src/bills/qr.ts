@@ -6,20 +6,17 @@ import { estates } from '../households/store';
 import { startPayment } from '../payments/start';
 import { checkAllowance } from '../shared/allowances';
 import type { Context } from '../shared/area';
-import { docsOf, found } from '../shared/documents';
+import { found } from '../shared/documents';
 import { idFrom } from '../shared/ids';
-import { quoteFor } from './pay';
-import { outstandingOf } from './store';
+import { owedBy, quoteFor } from './pay';
 
 // Anyone who has seen the code can start a payment, and each start closes the one before.
 const startsPerCode = [{ max: 30, perMs: hourMs }];
 
-const owedBy = (householdId: string) => outstandingOf(householdId).get();
-
 export async function readQr({ token }: { token: string }): Promise<QrBalance> {
   const [{ estateId, building, unit }, outstanding] = await readByPayToken(token, owedBy);
   const estate = found(await estates.doc(estateId).get());
-  const owed = docsOf(outstanding);
+  const owed = outstanding.map(found);
   const totalFen = totalOwedFen(owed);
   return { estateName: estate.name, building, unit, totalFen, billCount: owed.length };
 }
@@ -33,7 +30,7 @@ export async function payQr(
       readByPayToken(input.token, owedBy),
       checkAllowance(`qr-${idFrom(input.token)}`, startsPerCode, context.now),
     ]);
-    return { ...quoteFor(outstanding.docs), alsoWrite: spend };
+    return { ...quoteFor(outstanding), alsoWrite: spend };
   }
   return startPayment(input, context.uid ?? null, quote, context);
 }

@@ -7,7 +7,7 @@ import type { Address } from '../../../domain/households';
 import type { Payment, PaymentLine } from '../../../domain/payments';
 import { receiptNumberOf, type Settlement } from '../../../domain/settlements';
 import { payments } from '../payments/store';
-import { pagesOf } from '../shared/documents';
+import { fieldsOfEach, pagesOf } from '../shared/documents';
 import { db } from '../shared/firebase';
 import type { Handlers } from '../shared/operations';
 import { writeSheet, type WrittenCell } from '../sheets/write';
@@ -52,6 +52,16 @@ const listed = (titles: string[], count = titles.length) =>
 const titlesOf = (lines: PaymentLine[]) => listed(lines.map(({ title }) => title));
 const momentOf = (ms?: number | null) => (ms ? wallClock(ms).format('YYYY-MM-DD HH:mm') : null);
 
+const debtFields = [
+  'householdId',
+  'building',
+  'unit',
+  'status',
+  'totalFen',
+  'dueDate',
+  'title',
+] as const;
+
 /** One row for each household that owes anything, largest arrears first. */
 async function arrearsRows({ estateId }: Scope): Promise<Row[]> {
   type Debt = Address & {
@@ -63,25 +73,23 @@ async function arrearsRows({ estateId }: Scope): Promise<Row[]> {
   };
   const debts = new Map<string, Debt>();
   const owed = bills.where('estateId', '==', estateId).where('status', 'in', outstandingStatuses);
-  for await (const page of pagesOf(owed, 5000)) {
-    for (const snapshot of page) {
-      const { householdId, building, unit, status, totalFen, dueDate, title } = snapshot.data();
-      const none = {
-        building,
-        unit,
-        overdueFen: 0,
-        owedFen: 0,
-        count: 0,
-        oldest: dueDate,
-        titles: [],
-      };
-      const debt: Debt = debts.get(householdId) ?? none;
-      if (status === 'overdue') debt.overdueFen += totalFen;
-      if (dueDate < debt.oldest) debt.oldest = dueDate;
-      if (debt.count++ < titlesListed) debt.titles.push(title);
-      debt.owedFen += totalFen;
-      debts.set(householdId, debt);
-    }
+  for await (const bill of fieldsOfEach(owed, ...debtFields)) {
+    const { householdId, building, unit, status, totalFen, dueDate, title } = bill;
+    const none = {
+      building,
+      unit,
+      overdueFen: 0,
+      owedFen: 0,
+      count: 0,
+      oldest: dueDate,
+      titles: [],
+    };
+    const debt: Debt = debts.get(householdId) ?? none;
+    if (status === 'overdue') debt.overdueFen += totalFen;
+    if (dueDate < debt.oldest) debt.oldest = dueDate;
+    if (debt.count++ < titlesListed) debt.titles.push(title);
+    debt.owedFen += totalFen;
+    debts.set(householdId, debt);
   }
   return [...debts.values()]
     .sort((a, b) => b.overdueFen - a.overdueFen || b.owedFen - a.owedFen)
