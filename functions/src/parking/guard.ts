@@ -7,7 +7,7 @@ import { docsOf, foundIn } from '../shared/documents';
 import { db } from '../shared/firebase';
 import { idFrom } from '../shared/ids';
 import type { Handlers } from '../shared/operations';
-import { believedTime, handled, onlyRecorded, readSituation, saveSession } from './sessions';
+import { believedTime, handled, onlyRecorded, readSituation, saveSessions } from './sessions';
 import {
   aboutCar,
   approvedIn,
@@ -103,7 +103,7 @@ const waiveWhile =
       if (session.waiver) return;
       if (session.status !== status) refuse('statusChanged');
       const batch = db.batch();
-      saveSession(batch, waived(session, reason, now), asRead);
+      saveSessions(batch, [{ session: waived(session, reason, now), asRead }]);
       audit(batch, { ...aboutCar(session), amountFen: dueAt(session, now), reason });
       await batch.commit();
     });

@@ -15,9 +15,8 @@ import {
 } from '../../../domain/parking';
 import { newSession, type Changes } from '../../../domain/passages';
 import { move } from '../../../domain/status';
+import { commitPages } from '../shared/bulk';
 import { retryOnConflict, writeIfUnchanged } from '../shared/conflicts';
-import { pagesOf } from '../shared/documents';
-import { db } from '../shared/firebase';
 import { randomId } from '../shared/ids';
 import type { BarrierAnswer } from './gateway';
 import {
@@ -47,34 +46,40 @@ export const handled = (reportedAt: number, answer: BarrierAnswer, now: number):
 
 export const onlyRecorded: BarrierAnswer = { lift: false, cause: 'recorded', dueFen: 0 };
 
-/** Writes a session, and with it the change in occupied spaces, so the two cannot part. */
-export function saveSession(
-  batch: WriteBatch,
-  session: ParkingSession,
-  asRead?: DocumentSnapshot<ParkingSession>,
-) {
-  const before = asRead?.data();
-  if (before && before.status !== session.status)
-    move(sessionStatuses, before.status, session.status);
-  if (asRead) writeIfUnchanged(batch, asRead, session);
-  else batch.create(sessions.doc(session.id), session);
+interface Save {
+  session: ParkingSession;
+  asRead?: DocumentSnapshot<ParkingSession>;
+}
 
-  const taken = Number(takesSpace(session)) - Number(takesSpace(before));
-  if (taken === 0) return;
-  const count = { id: session.estateId, occupied: FieldValue.increment(taken) };
-  batch.set(carParks.doc(session.estateId), count, { merge: true });
+/** Writes sessions, and with them the change in occupied spaces, so the two cannot part. */
+export function saveSessions(batch: WriteBatch, saves: Save[]) {
+  const takenByEstate = new Map<string, number>();
+  for (const { session, asRead } of saves) {
+    const before = asRead?.data();
+    if (before && before.status !== session.status)
+      move(sessionStatuses, before.status, session.status);
+    if (asRead) writeIfUnchanged(batch, asRead, session);
+    else batch.create(sessions.doc(session.id), session);
+
+    const taken = Number(takesSpace(session)) - Number(takesSpace(before));
+    takenByEstate.set(session.estateId, (takenByEstate.get(session.estateId) ?? 0) + taken);
+  }
+  for (const [id, taken] of takenByEstate) {
+    if (taken !== 0)
+      batch.set(carParks.doc(id), { id, occupied: FieldValue.increment(taken) }, { merge: true });
+  }
 }
 
 /** Changes each session that a query finds. The change must take a session out of that query. */
 export const changeSessions = (query: SessionQuery, change: Partial<ParkingSession>) =>
-  retryOnConflict(async () => {
-    for await (const page of pagesOf(query, 100)) {
-      const batch = db.batch();
-      for (const asRead of page)
-        saveSession(batch, priced({ ...asRead.data(), ...change }), asRead);
-      await batch.commit();
-    }
-  });
+  retryOnConflict(() =>
+    commitPages(query, (batch, page) =>
+      saveSessions(
+        batch,
+        page.map((asRead) => ({ session: priced({ ...asRead.data(), ...change }), asRead })),
+      ),
+    ),
+  );
 
 /** A car's last stay that began by then, and its first that began after. */
 async function staysAround(car: Car, at: number) {
@@ -110,7 +115,10 @@ export async function readSituation(car: Car, at: number) {
     write(batch: WriteBatch, { save, drop }: Changes, alsoRead?: DocumentSnapshot<ParkingSession>) {
       const asRead = (session: ParkingSession) =>
         [before, after, alsoRead].find((snapshot) => snapshot?.id === session.id);
-      for (const session of save) saveSession(batch, session, asRead(session));
+      saveSessions(
+        batch,
+        save.map((session) => ({ session, asRead: asRead(session) })),
+      );
       if (drop) batch.delete(sessions.doc(drop.id));
     },
   };

@@ -4,6 +4,7 @@ import type {
   DocumentReference,
   Query,
   QueryDocumentSnapshot,
+  WriteBatch,
 } from 'firebase-admin/firestore';
 import { isConflict } from './conflicts';
 import { pagesOf } from './documents';
@@ -36,6 +37,18 @@ export async function writeEach<Doc extends DocumentData>(
   await writer.close();
   if (failure) throw failure;
   return tally;
+}
+
+/** One commit for each page that a query finds, where a page's writes must stand or fall together. */
+export async function commitPages<Doc extends DocumentData>(
+  query: Query<Doc, Doc>,
+  fill: (batch: WriteBatch, page: QueryDocumentSnapshot<Doc, Doc>[]) => void,
+) {
+  for await (const page of pagesOf(query, 400)) {
+    const batch = db.batch();
+    fill(batch, page);
+    await batch.commit();
+  }
 }
 
 export const deleteEach = <Doc extends DocumentData>(query: Query<Doc, Doc>) =>

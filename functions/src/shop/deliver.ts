@@ -3,7 +3,7 @@ import { orderStatuses, receiptWaitMs } from '../../../domain/shop';
 import { move } from '../../../domain/status';
 import { raiseNotice } from '../notices/raise';
 import type { Context } from '../shared/area';
-import { writeEach } from '../shared/bulk';
+import { commitPages } from '../shared/bulk';
 import { retryOnConflict, writeIfUnchanged } from '../shared/conflicts';
 import { db } from '../shared/firebase';
 import type { Handlers } from '../shared/operations';
@@ -39,12 +39,11 @@ export const confirmReceipt: Shop['confirmReceipt'] = ({ orderId }, { uid, now }
 
 export async function completeOrders({ now }: Context) {
   const waitedOut = orders.where('status', '==', 'shipped').where('dueAt', '<=', now);
-  // The precondition spares an order that was refunded a moment ago.
-  await writeEach(waitedOut.select('dueAt'), (writer, order) =>
-    writer.update(
-      order.ref,
-      { status: 'done', doneAt: order.data().dueAt, dueAt: null },
-      { lastUpdateTime: order.updateTime },
-    ),
+  await retryOnConflict(() =>
+    commitPages(waitedOut.select('dueAt'), (batch, page) => {
+      // The precondition spares an order that was refunded a moment ago.
+      for (const order of page)
+        writeIfUnchanged(batch, order, { status: 'done', doneAt: order.data().dueAt, dueAt: null });
+    }),
   );
 }
