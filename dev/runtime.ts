@@ -12,4 +12,6 @@ export const runtime: Runtime = {
   setting,
   gateways: createConnectors(setting),
   clock: Date.now,
+  // In place, so that the demo and the tests see it through on their own clock.
+  handOver: ({ run }, subjectId, context) => run(subjectId, context),
 };

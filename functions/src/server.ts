@@ -1,13 +1,15 @@
 import { getRequestListener } from '@hono/node-server';
+import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { estateTimeZone } from '../../domain/dates';
 import { functionsRegion } from '../../domain/deployment';
 import { contextOf, type Runtime } from './shared/area';
 import { answerCall } from './shared/callable';
+import { followUpRequests, takeFollowUp } from './shared/followUps';
 import { createWebApp } from './shared/web';
 
-/** Builds the Cloud Functions: a callable for each area, the scheduled jobs, and `web`. */
+/** Builds the Cloud Functions: a callable for each area, the jobs, `followUp` and `web`. */
 export function createServer(runtime: Runtime, secrets: string[] = []) {
   const { areas } = runtime;
   const options = { region: functionsRegion, memory: '512MiB', secrets } as const;
@@ -26,6 +28,11 @@ export function createServer(runtime: Runtime, secrets: string[] = []) {
       return [name, job] as const;
     });
 
+  const followUp = onDocumentCreated(
+    { ...options, document: `${followUpRequests.path}/{id}`, timeoutSeconds: 540 },
+    ({ data }) => data && takeFollowUp(data, contextOf(runtime)),
+  );
+
   const web = getRequestListener(createWebApp(runtime).fetch, {
     overrideGlobalObjects: false,
   });
@@ -33,6 +40,7 @@ export function createServer(runtime: Runtime, secrets: string[] = []) {
   return {
     ...Object.fromEntries(callables),
     ...Object.fromEntries(jobs),
+    followUp,
     web: onRequest(options, web),
   };
 }

@@ -25,6 +25,7 @@ const cast = describeRules({
   challenges: { allow: {}, sample: afterSendingCode('challenges') },
   allowances: { allow: {}, sample: afterSendingCode('allowances') },
   erasures: serverOnly('erasures'),
+  followUps: serverOnly('followUps'),
   audit: {
     allow: readableBy(['manager']),
     async sample({ estateId }) {

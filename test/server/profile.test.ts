@@ -5,7 +5,7 @@ import { runJob } from '../../dev/perform';
 import { hourMs, minuteMs } from '../../domain/dates';
 import { auth } from '../../functions/src/shared/firebase';
 import { codeFor } from '../support/codes';
-import { newEstate, stored } from '../support/estate';
+import { newEstate, stored, storedWhere } from '../support/estate';
 import { fetchFile, storedPicture } from '../support/files';
 import { newClient, newPerson, newPhone } from '../support/people';
 import { outcome } from './permissions';
@@ -104,4 +104,12 @@ test('a deletion that is cut off ends its sessions at once, frees the number, an
     undefined,
   ]);
   expect((await auth.getUserByPhoneNumber(phone)).uid).toBe(stranger.uid);
+});
+
+test('a deletion erases the account by itself once the call has answered', async () => {
+  const { uid, phone, call } = await (await newEstate()).addResident();
+  await call('accounts', 'deleteAccount', { code: await codeFor(phone) });
+  await expect.poll(() => stored(`users/${uid}`), { timeout: 20_000 }).toBeUndefined();
+  await expect(auth.getUser(uid)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+  await expect.poll(() => storedWhere('followUps', 'subjectId', uid)).toEqual([]);
 });

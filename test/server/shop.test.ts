@@ -168,6 +168,12 @@ describe('merchants', () => {
     expect([await isListed(product), await isListed(hidden)]).toEqual([true, false]);
   });
 
+  test('the shelves follow a removal by themselves once the call has answered', async () => {
+    const product = await addProduct(await estate.addMerchant());
+    await manager.call('shop', 'removeMerchant', product);
+    await expect.poll(() => isListed(product), { timeout: 20_000 }).toBe(false);
+  });
+
   test('a removal that was cut off takes no orders, and the job finishes it', async () => {
     const product = await addProduct(await estate.addMerchant());
     const path = `merchants/${sellerIdOf(product)}`;

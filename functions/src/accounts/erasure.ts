@@ -1,6 +1,6 @@
 import { hourMs, minuteMs } from '../../../domain/dates';
 import { refuseIfLastManager } from '../households/team';
-import type { Context } from '../shared/area';
+import type { Context, FollowUp } from '../shared/area';
 import { found, pagesOf } from '../shared/documents';
 import { db } from '../shared/firebase';
 import type { Handlers } from '../shared/operations';
@@ -22,6 +22,14 @@ async function erase({ id: uid, requestedAt }: Erasure, context: Context) {
   await (context.now < dueAt ? marker.set({ id: uid, requestedAt, dueAt }) : marker.delete());
 }
 
+export const eraseAccount: FollowUp = {
+  name: 'eraseAccount',
+  async run(uid, context) {
+    const erasure = (await erasures.doc(uid).get()).data();
+    if (erasure) await erase(erasure, context);
+  },
+};
+
 export const deleteAccount: Handlers<'accounts'>['deleteAccount'] = async ({ code }, caller) => {
   const { uid, access, now } = caller;
   const [user] = await Promise.all([users.doc(uid).get(), refuseIfLastManager(uid, access)]);
@@ -30,7 +38,7 @@ export const deleteAccount: Handlers<'accounts'>['deleteAccount'] = async ({ cod
   // From this commit on every phone is signed out, and the job finishes whatever is cut off.
   const erasure = { id: uid, requestedAt: now, dueAt: now + 2 * minuteMs };
   await db.batch().set(erasures.doc(uid), erasure).delete(accessOf(uid)).commit();
-  await erase(erasure, caller).catch(toRefusal);
+  await caller.handOver(eraseAccount, uid, caller).catch(toRefusal);
 };
 
 export async function finishErasures(context: Context) {

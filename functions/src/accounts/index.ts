@@ -1,7 +1,7 @@
 import type { Area } from '../shared/area';
 import { serve } from '../shared/operations';
 import { forgetOldAttempts, sendCode } from './codes';
-import { deleteAccount, finishErasures } from './erasure';
+import { deleteAccount, eraseAccount, finishErasures } from './erasure';
 import { exportData } from './export';
 import { changePhone, setAvatar } from './profile';
 import { refreshClaims, signIn } from './signIn';
@@ -17,6 +17,7 @@ export const accounts: Area = {
     exportData,
     deleteAccount,
   }),
+  followUp: eraseAccount,
   jobs: {
     forgetOldAttempts: { schedule: 'every day 03:00', run: forgetOldAttempts },
     finishErasures: { schedule: 'every 10 minutes', run: finishErasures },

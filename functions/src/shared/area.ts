@@ -9,6 +9,8 @@ export interface Runtime {
   clock: () => number;
   /** For the steps that run through every area: move-out, erasure and export. */
   areas: Area[];
+  /** Sets a follow-up going. */
+  handOver(followUp: FollowUp, subjectId: string, context: Context): Promise<void>;
 }
 
 /** Logic takes the time as an argument. */
@@ -32,6 +34,12 @@ export interface Job {
   run(context: Context): Promise<void>;
 }
 
+/** Work of any size that a call leaves behind. A job must finish it if it is cut off. */
+export interface FollowUp {
+  name: string;
+  run(subjectId: string, context: Context): Promise<void>;
+}
+
 export type WebEnv = { Variables: { context: Context } };
 
 /** People whose membership of a household has just ended. */
@@ -47,6 +55,7 @@ export interface Area {
   name: string;
   operations?: (call: Call) => Promise<unknown>;
   jobs?: Record<string, Job>;
+  followUp?: FollowUp;
   /** Pages and webhooks, served by the `web` function. */
   routes?: Hono<WebEnv>;
   // Each of these three may be cut off and run again.

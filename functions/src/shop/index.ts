@@ -7,7 +7,7 @@ import { payOrder } from './pay';
 import { erase, exportData } from './personalData';
 import { placeOrder } from './place';
 import { restoreProduct, saveProduct, showProduct, takeDownProduct } from './products';
-import { followMerchants } from './shelves';
+import { followMerchant, followMerchants } from './shelves';
 
 export const shop: Area = {
   name: 'shop',
@@ -27,6 +27,7 @@ export const shop: Area = {
     takeDownProduct,
     restoreProduct,
   }),
+  followUp: followMerchant,
   jobs: {
     expireOrders: { schedule: 'every 1 minutes', run: expireOrders },
     completeOrders: { schedule: 'every 60 minutes', run: completeOrders },

@@ -42,7 +42,7 @@ export const appointMerchant: Shop['appointMerchant'] = async (input, caller) =>
     const appointed = { ...blank, appointedAt: caller.now, ...before, name, active: true };
     return changeRole(transaction, appointed, caller);
   });
-  if (merchant.changing) await followMerchant(seller, caller);
+  if (merchant.changing) await caller.handOver(followMerchant, merchant.id, caller);
   return { merchantId: user.id };
 };
 
@@ -51,7 +51,7 @@ export const removeMerchant: Shop['removeMerchant'] = async (seller, caller) => 
     const before = found(await transaction.get(merchantOf(seller)));
     return before.active ? changeRole(transaction, { ...before, active: false }, caller) : before;
   });
-  if (merchant.changing) await followMerchant(seller, caller);
+  if (merchant.changing) await caller.handOver(followMerchant, merchant.id, caller);
 };
 
 /** The number that a merchant signs in with. Their record is public, so it does not hold this. */

@@ -35,7 +35,7 @@ async function eraseShop(merchant: Merchant, context: Context) {
   const closed = { name: '', servicePhone: '', active: false, changing: true, productCount: 0 };
   await merchantOf(merchant).update(closed);
   // Open orders return their stock, so they end before the products go.
-  await followMerchant(merchant, context);
+  await followMerchant.run(merchant.id, context);
   await Promise.all([
     writeEach(ofSeller(products, merchant).select(), (writer, { ref }) => writer.delete(ref)),
     writeEach(ofSeller(orders, merchant), (writer, order) =>

@@ -1,0 +1,25 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import type { Context, Runtime } from './area';
+import { collectionOf } from './documents';
+
+interface FollowUpRequest {
+  name: string;
+  subjectId: string;
+}
+
+export const followUpRequests = collectionOf<FollowUpRequest>('followUps');
+
+/** A function may be frozen once it has answered, so the work goes to one that a write starts. */
+export const handToTrigger: Runtime['handOver'] = async ({ name }, subjectId) => {
+  await followUpRequests.add({ name, subjectId });
+};
+
+export async function takeFollowUp(request: DocumentSnapshot, context: Context) {
+  const { name, subjectId } = request.data() as FollowUpRequest;
+  const area = context.areas.find(({ followUp }) => followUp?.name === name);
+  try {
+    await area?.followUp?.run(subjectId, context);
+  } finally {
+    await request.ref.delete();
+  }
+}
