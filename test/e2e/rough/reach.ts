@@ -1,6 +1,7 @@
 import { local } from '../../support/stack';
 import { test } from '@playwright/test';
 import { contracts } from '../../../domain/contracts';
+import { stringsIn } from '../../../src/i18n/strings';
 
 const areaAt = new Map(Object.keys(contracts).map((area) => [local.functionUrl(area), area]));
 
@@ -14,3 +15,9 @@ export function callIn(request) {
 /** Notes an operation that was `called`, or a button that was `offered` or `tapped`. */
 export const noteReach = (type, ...names) =>
   test.info().annotations.push(...names.map((description) => ({ type, description })));
+
+const wordsIn = (strings) =>
+  typeof strings === 'string' ? strings : Object.values(strings).flatMap(wordsIn);
+
+/** The app's English strings, which tell its own buttons from those named after data. */
+export const ownWords = wordsIn(stringsIn('en'));

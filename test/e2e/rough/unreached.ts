@@ -1,12 +1,9 @@
 import { contracts } from '../../../domain/contracts';
-import { stringsIn } from '../../../src/i18n/strings';
+import { ownWords } from './reach';
 
 const operations = Object.entries(contracts).flatMap(([area, contract]) =>
   Object.keys(contract).map((name) => `${area}.${name}`),
 );
-
-const wordsIn = (strings) =>
-  typeof strings === 'string' ? strings : Object.values(strings).flatMap(wordsIn);
 
 /** A reporter that lists what a rough run never tried. */
 export default class Unreached {
@@ -27,9 +24,7 @@ export default class Unreached {
         operations.filter((name) => !called.has(name)),
       );
     // Buttons that are named after data would fill the list.
-    const untapped = wordsIn(stringsIn('en')).filter(
-      (name) => offered.has(name) && !tapped.has(name),
-    );
+    const untapped = ownWords.filter((name) => offered.has(name) && !tapped.has(name));
     if (offered.size > 0) list('Buttons seen and never tapped', untapped);
   }
 }
