@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Live } from '../hooks/useLive';
+import { ListCell } from './ListCell';
 import { Waiting } from './Loaded';
 import { Message, type MessageProps } from './Message';
 import { MoreButton } from './MoreButton';
@@ -27,6 +28,7 @@ export function LiveList<Item extends { id: string }>(props: LiveListProps<Item>
   return (
     <FlashList
       data={live.data ?? []}
+      CellRendererComponent={ListCell}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
         // The key keeps a recycled row from inheriting another item's state.

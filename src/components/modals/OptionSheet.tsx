@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchBox } from '../forms/TextBox';
 import { Icon } from '../Icon';
+import { ListCell } from '../ListCell';
 import { Message } from '../Message';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -61,6 +62,7 @@ export function OptionSheet<Value>({ title, options, chosen, onChoose, onClose }
       <SearchBox label={t('common.search')} value={search} onChangeText={setSearch} />
       <FlashList
         data={options.filter(({ label }) => label.toLowerCase().includes(wanted))}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => draw(item)}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

@@ -6,6 +6,7 @@ import type { ChatMessage } from '../../../domain/chat';
 import { dayOf } from '../../../domain/dates';
 import { Aside } from '../../components/conversation/Bubble';
 import { IconButton } from '../../components/IconButton';
+import { ListCell } from '../../components/ListCell';
 import { MoreButton } from '../../components/MoreButton';
 import { useColumnClass } from '../../components/Page';
 import type { Live } from '../../hooks/useLive';
@@ -67,6 +68,7 @@ export function Timeline({ roomId, live, lines, ...handlers }: Props) {
       <FlashList
         ref={list}
         data={lines}
+        CellRendererComponent={ListCell}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <View key={item.id} role="article" className={`gap-2 pb-3 ${column}`}>
