@@ -1,4 +1,3 @@
-import { settled } from '../support/browser';
 import { apply } from '../../dev/demo/enrolment';
 import { db } from '../../functions/src/shared/firebase';
 import { inDays, issueBill } from '../support/bills';
@@ -150,7 +149,6 @@ test('a removal locks the screens and wipes the mirror; so does signing out', as
   await expect.poll(() => onPhone(page)).toContain('Water');
 
   const office = await open(estate.manager, `/office/households/${resident.householdId}`);
-  await settled(office);
   await tap(office, 'Remove Applicant');
   await tap(dialog(office), /^Remove$/);
   await see(page, 'Join your household first');
@@ -210,7 +208,6 @@ test("the household's QR opens its payment in the app's scanner, until it is rep
   await see(relative, 'The payment service has confirmed it');
 
   const office = await open(estate.manager, `/office/households/${resident.householdId}`);
-  await settled(office);
   await tap(office, 'Show QR');
   await tap(office, 'Replace the code');
   await tap(office.getByRole('dialog', { name: 'Replace the payment QR?' }), 'Replace the code');

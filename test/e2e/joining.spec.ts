@@ -1,5 +1,5 @@
 import { newPerson, newPhone } from '../support/people';
-import { deskSize, settled } from '../support/browser';
+import { deskSize } from '../support/browser';
 import { steer } from '../support/stack';
 import { showToCamera } from './camera';
 import {
@@ -125,8 +125,6 @@ test('a newcomer signs in, joins, is approved, is billed and pays', async ({ est
 test('an invite QR fills in Join Estate', async ({ estate, open }) => {
   const { householdId } = await estate.addHousehold('7', '301');
   const office = await open(estate.manager, `/office/households/${householdId}`);
-  // Its parts arrive one by one, and each moves the buttons below it.
-  await settled(office);
   await tap(office, 'Invite QR');
 
   const page = await open(await newPerson(), '/join');

@@ -1,4 +1,3 @@
-import { settled } from '../support/browser';
 import { hourMs } from '../../domain/dates';
 import { savedPlan, settlementInput } from '../support/billing';
 import { issueBill } from '../support/bills';
@@ -55,7 +54,6 @@ test('the office’s rarer errands with bills, households and chat', async ({ es
   await downloaded(page, 'Save as xlsx');
 
   await page.goto(`/office/households/${resident.householdId}`);
-  await settled(page);
   await tapAndConfirm(page, 'New code');
   await see(page, 'New invite code issued');
   await page.goto(`/office/households/${resident.householdId}/roster`);

@@ -1,5 +1,5 @@
 import { issueBill } from '../support/bills';
-import { deskSize, settled } from '../support/browser';
+import { deskSize } from '../support/browser';
 import { stored } from '../support/estate';
 import { newPerson, newPhone } from '../support/people';
 import { csvOf } from '../support/rosters';
@@ -53,7 +53,6 @@ test('owners are approved together, slips scan, and a tenant moves out', async (
   await see(page, 'Nobody is waiting');
 
   await page.goto(`/office/households/${home.householdId}`);
-  await settled(page);
   await tap(page, 'Move-out');
   await see(page, '¥120.00 is still owed');
   await tap(dialog(page), 'Record the move-out');

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { oldestFirst } from '../../../domain/bills';
+import { oldestFirst, type Bill } from '../../../domain/bills';
 import type { Household } from '../../../domain/households';
 import { Button } from '../../components/Button';
 import { Loaded } from '../../components/Loaded';
 import { ConfirmButton } from '../../components/modals/ConfirmButton';
 import { Row } from '../../components/Row';
-import { useLive } from '../../hooks/useLive';
+import type { Live } from '../../hooks/useLive';
 import { useNow } from '../../hooks/useNow';
-import { outstandingBills } from '../../services/bills';
 import { call } from '../../services/call';
 import { billRow } from './billRow';
 import { OwedPanel } from './OwedPanel';
@@ -16,12 +15,11 @@ import { PastBillsRow } from './PastBillsRow';
 import { PayQrButton } from './PayQrButton';
 
 /** What a household owes and its payment QR, on the office's page for it. */
-export function HouseholdBills({ household }: { household: Household }) {
+export function HouseholdBills({ household, owed }: { household: Household; owed: Live<Bill[]> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
   const key = { estateId: household.estateId, householdId: household.id };
-  const owed = useLive(outstandingBills(key, { mirrored: false }));
 
   return (
     <Loaded live={owed} rows={2}>

@@ -1,23 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { Household } from '../../../domain/households';
+import type { Ticket } from '../../../domain/tickets';
 import { Button } from '../../components/Button';
 import { Loaded } from '../../components/Loaded';
 import { MoreButton } from '../../components/MoreButton';
 import { SectionTitle } from '../../components/Panel';
 import { Row } from '../../components/Row';
-import { useLive } from '../../hooks/useLive';
-import { householdTickets } from '../../services/tickets';
+import type { Live } from '../../hooks/useLive';
 import { ticketRow } from './ticketRow';
 
 /** A household's tickets under their own heading, on the office's page for it. */
-export function HouseholdTickets({ household }: { household: Household }) {
+export function HouseholdTickets({
+  householdId,
+  live,
+}: {
+  householdId: string;
+  live: Live<Ticket[]>;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { estateId, id: householdId } = household;
-  const live = useLive(
-    householdTickets({ estateId, householdId, historyFrom: 0 }, { mirrored: false, pageSize: 5 }),
-  );
 
   return (
     <>

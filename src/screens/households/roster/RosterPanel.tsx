@@ -1,19 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import type { RosterEntry } from '../../../../domain/households';
 import { factNames } from '../../../../domain/roster';
 import { Button } from '../../../components/Button';
 import { Facts } from '../../../components/Facts';
 import { Waiting } from '../../../components/Loaded';
 import { Panel } from '../../../components/Panel';
 import { Text } from '../../../components/Text';
-import { useLive } from '../../../hooks/useLive';
-import { rosterEntryOf } from '../../../services/roster';
+import type { Live } from '../../../hooks/useLive';
 import { factTexts } from './factText';
 
-export function RosterPanel({ householdId }: { householdId: string }) {
+interface Props {
+  householdId: string;
+  entry: Live<RosterEntry | null>;
+}
+
+export function RosterPanel({ householdId, entry }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const entry = useLive(rosterEntryOf(householdId));
   if (entry.data === undefined) return <Waiting live={entry} rows={1} />;
 
   const texts = factTexts(entry.data);
