@@ -140,6 +140,17 @@ export function splitAddress(text: string): Address | null {
   return building ? { building, unit } : null;
 }
 
+/**
+ * How a searched name may be stored, since names are kept as they were written: as typed, and with
+ * capital initials. Text with a digit is no name.
+ */
+export function nameSpellings(text: string) {
+  const typed = text.trim().replace(/\s+/g, ' ');
+  if (!/^\p{L}\P{Nd}*$/u.test(typed)) return [];
+  const capitalised = typed.toLowerCase().replace(/(^| )\S/g, (initial) => initial.toUpperCase());
+  return [...new Set([typed, capitalised])];
+}
+
 /** Sorts as people count: building 2 comes before building 10. */
 export const naturalKey = (label: string) =>
   label.replace(/\d+/g, (digits) => digits.padStart(6, '0'));

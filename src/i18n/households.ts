@@ -71,7 +71,7 @@ export const households = defineStrings(
       emptyBody: 'Applications show here as soon as a resident uses an invite code.',
     },
     list: {
-      searchUnit: 'Search by unit or phone',
+      searchUnit: 'Unit, name or phone',
       add: 'Add household',
       added: '{{address}} added',
       existed: '{{address}} was already there',
@@ -217,7 +217,7 @@ export const households = defineStrings(
       emptyBody: '住户使用邀请码后，申请会立即显示在这里。',
     },
     list: {
-      searchUnit: '按房号或手机号搜索',
+      searchUnit: '按房号、姓名或手机号搜索',
       add: '添加住户',
       added: '已添加 {{address}}',
       existed: '{{address}} 已经存在',

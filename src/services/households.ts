@@ -2,6 +2,7 @@ import { limit, orderBy, query, where } from 'firebase/firestore';
 import {
   maxHomes,
   maxMembers,
+  nameSpellings,
   parseUnit,
   splitAddress,
   type Building,
@@ -13,15 +14,11 @@ import {
 import { parsePhone } from '../../domain/phone';
 import { collectionAt } from './backend';
 import { call } from './call';
+import { joinedLists } from './live/joined';
 import { livePages } from './live/pages';
 import { countOf, fetched, liveDoc, liveList, refetched, type Source } from './live/sources';
-import { householdsByPhone, type ListedHousehold } from './roster';
-
-const startsWith = (field: string, start: string) => [
-  where(field, '>=', start),
-  where(field, '<', `${start}\uf8ff`),
-  orderBy(field),
-];
+import { householdsByName, householdsByPhone, type ListedHousehold } from './roster';
+import { startsWith } from './startsWith';
 
 export const estatesNamed = (start: string) =>
   livePages<Estate>(`estatesNamed:${start}`, () =>
@@ -42,16 +39,14 @@ export const inviteOf = (householdId: string) => liveDoc<Invite>(`invites/${hous
 export interface HouseholdFilter {
   /** Empty for every building. */
   building: string;
-  /** As typed: the start of a unit, perhaps after its building, or a whole phone number. */
+  /** As typed: the start of a unit, perhaps after its building, or of a name; or a phone number. */
   unit: string;
 }
 
-export function householdsIn(estateId: string, filter: HouseholdFilter): Source<ListedHousehold[]> {
-  const phone = parsePhone(filter.unit);
-  if (phone) return householdsByPhone(estateId, phone);
+function householdsByAddress(estateId: string, filter: HouseholdFilter): Source<ListedHousehold[]> {
   const { building, unit } = (!filter.building && splitAddress(filter.unit)) || filter;
   const unitStart = parseUnit(unit) ?? unit.trim();
-  return livePages<Household>(`householdsIn:${estateId}:${building}:${unitStart}`, () =>
+  return livePages<ListedHousehold>(`householdsIn:${estateId}:${building}:${unitStart}`, () =>
     query(
       collectionAt('households'),
       where('estateId', '==', estateId),
@@ -60,6 +55,16 @@ export function householdsIn(estateId: string, filter: HouseholdFilter): Source<
       orderBy('sortKey'),
     ),
   );
+}
+
+export function householdsIn(estateId: string, filter: HouseholdFilter) {
+  const phone = parsePhone(filter.unit);
+  if (phone) return householdsByPhone(estateId, phone);
+  // Letters alone can be either: `A` starts a unit, and 王国栋 reads like a building.
+  return joinedLists([
+    householdsByAddress(estateId, filter),
+    ...nameSpellings(filter.unit).map((name) => householdsByName(estateId, filter.building, name)),
+  ]);
 }
 
 export const myApplications = (uid: string) =>

@@ -10,7 +10,13 @@ import {
   withoutHome,
   withStanding,
 } from '../../domain/access';
-import { parseBuilding, parseUnit, sortNaturally, splitAddress } from '../../domain/households';
+import {
+  nameSpellings,
+  parseBuilding,
+  parseUnit,
+  sortNaturally,
+  splitAddress,
+} from '../../domain/households';
 import { inviteLink, payLink, readScan } from '../../domain/links';
 
 test.each([
@@ -103,4 +109,17 @@ test.each([
   ['Flat 1202', null],
 ])('the search %j names the address %j', (text, address) => {
   expect(splitAddress(text)).toEqual(address);
+});
+
+test.each([
+  [' 王国栋 ', ['王国栋']],
+  ['买买提·艾力', ['买买提·艾力']],
+  ['Lin', ['Lin']],
+  ['anna  WANG', ['anna WANG', 'Anna Wang']],
+  ['A1', []],
+  ['３栋', []],
+  ['#', []],
+  ['', []],
+])('a search for "%s" looks for the names %j', (text, names) => {
+  expect(nameSpellings(text)).toEqual(names);
 });

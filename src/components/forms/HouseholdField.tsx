@@ -31,7 +31,11 @@ export function HouseholdChoices({ onChoose, ticked }: ChoicesProps) {
       <LiveList
         live={useLive(householdsIn(estateId, filter))}
         renderItem={(household) => {
-          const row = { title: formatAddress(household), onPress: () => onChoose(household.id) };
+          const row = {
+            title: formatAddress(household),
+            detail: household.foundName,
+            onPress: () => onChoose(household.id),
+          };
           return ticked ? (
             <CheckRow {...row} on={ticked.includes(household.id)} />
           ) : (

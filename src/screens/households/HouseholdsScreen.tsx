@@ -17,6 +17,21 @@ import { factTexts } from './roster/factText';
 
 const listedFacts = ['ownerName', 'ownerPhone', 'areaCentiM2'] as const;
 
+function AddressCell({ household }: { household: ListedHousehold }) {
+  return (
+    <>
+      <Text variant="strong" className="max-w-full">
+        {formatAddress(household)}
+      </Text>
+      {household.foundName ? (
+        <Text variant="caption" className="max-w-full">
+          {household.foundName}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
 /** The cells of one row share one read, since Firestore merges equal listeners. */
 function FactCell({ householdId, name }: { householdId: string; name: keyof RosterFacts }) {
   const entry = useLive(rosterEntryOf(householdId)).data;
@@ -72,7 +87,7 @@ export function HouseholdsScreen({ navigation }: ScreenProps<'Households'>) {
               }
         }
         columns={[
-          { title: t('households.household'), cell: formatAddress },
+          { title: t('households.household'), cell: (item) => <AddressCell household={item} /> },
           ...listedFacts.map((name) => ({
             title: t(`roster.facts.${name}`),
             alignEnd: name === 'areaCentiM2',
@@ -82,6 +97,7 @@ export function HouseholdsScreen({ navigation }: ScreenProps<'Households'>) {
         row={(item) => ({
           icon: 'home',
           title: formatAddress(item),
+          detail: item.foundName,
           onPress: () => navigation.navigate('Household', { householdId: item.id }),
         })}
       />
