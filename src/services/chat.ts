@@ -20,6 +20,7 @@ import {
   type Report,
   type ReportStatus,
 } from '../../domain/chat';
+import { mostValuesInAFilter } from '../../domain/filters';
 import { collectionAt, docAt } from './backend';
 import { call } from './call';
 import { livePages } from './live/pages';
@@ -31,8 +32,7 @@ import { markOf } from './outbox/messageWrites';
 export const directChatsPerPage = 5;
 // Counting this many costs one read.
 const countCap = 1000;
-// The most values that an `in` filter takes, and a `not-in` filter.
-const sendersPerQuery = 30;
+// The most values that a `not-in` filter takes.
 const sendersLeftOut = 10;
 const looksBack = 2;
 
@@ -79,8 +79,8 @@ export function unreadIn(roomId: string, readAt: number, senders: Senders) {
   const countFrom = (ids: string[]) => countOf(query(unread(), where('senderId', 'in', ids)));
 
   async function countExcept(ids: string[]) {
-    const groups = Array.from({ length: Math.ceil(ids.length / sendersPerQuery) }, (_, index) =>
-      ids.slice(index * sendersPerQuery, (index + 1) * sendersPerQuery),
+    const groups = Array.from({ length: Math.ceil(ids.length / mostValuesInAFilter) }, (_, index) =>
+      ids.slice(index * mostValuesInAFilter, (index + 1) * mostValuesInAFilter),
     );
     const [all, ...unwanted] = await Promise.all([countOf(unread()), ...groups.map(countFrom)]);
     return unwanted.reduce((rest, count) => rest - count, all);
@@ -107,10 +107,11 @@ export const knocksFor = (estateId: string, uid: string) =>
     pageSize: directChatsPerPage,
   });
 
+/** The first page of `knocksFor`, so that the badge counts no chat beyond it. */
 export const newestKnocksFor = (estateId: string, uid: string) =>
   liveList<Knock>(
     `newestKnocksFor:${estateId}`,
-    () => query(knocksQuery(estateId, uid), limit(6)),
+    () => query(knocksQuery(estateId, uid), limit(directChatsPerPage)),
     { mirrored: true },
   );
 

@@ -252,3 +252,14 @@ test('older messages load without a jump, and new ones do not pull a reader down
   await tap(page, 'Go to the newest');
   await expect(shown(page, 'Meanwhile')).toBeInViewport();
 });
+
+test("the tab's badge counts the direct chats that the list opens with", async ({
+  estate,
+  open,
+}) => {
+  const [reader, ...writers] = await residents(estate, ...'RABCDEF');
+  for (const writer of writers) await send(writer, await directRoom(writer, reader));
+  const page = await open(reader, '/chat');
+  await expect(button(page, /Hello/)).toHaveCount(5);
+  await expect(page.getByRole('tab', { name: /^Chat/ })).toHaveAccessibleName(/\b5\b/);
+});

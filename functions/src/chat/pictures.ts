@@ -1,7 +1,7 @@
+import { mostValuesInAFilter } from '../../../domain/filters';
 import { files } from '../files/store';
 import { inChunks } from '../shared/chunks';
 import { docsOf, snapshotsOf } from '../shared/documents';
-import { mostValuesInAFilter } from '../shared/filters';
 import { db } from '../shared/firebase';
 import { messagesShowing } from './store';
 

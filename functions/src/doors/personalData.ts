@@ -1,9 +1,9 @@
 import { doorRecordLifeMs } from '../../../domain/doors';
+import { mostValuesInAFilter } from '../../../domain/filters';
 import { notices } from '../notices/raise';
 import type { Context, Departure } from '../shared/area';
 import { deleteEach, writeEach } from '../shared/bulk';
 import { docsOf, pagesOf } from '../shared/documents';
-import { mostValuesInAFilter } from '../shared/filters';
 import { db } from '../shared/firebase';
 import { doorEvents, passes } from './store';
 
