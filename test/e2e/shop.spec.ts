@@ -14,7 +14,7 @@ import {
   storedOrder,
   storedProduct,
 } from '../support/shop';
-import { steer } from '../support/stack';
+import { local, steer } from '../support/stack';
 import { accessFaults } from './access';
 import {
   atCashier,
@@ -206,6 +206,59 @@ test('the cart groups by merchant, and checkout names each line that changed', a
   await see(page, 'You cancelled it');
   expect(await stockOf(pears)).toBe(1);
   expect((await db.collection(`users/${resident.uid}/addresses`).get()).size).toBe(1);
+});
+
+/** Orders the last jar of honey, with a note. The server gets the order, and its answer is lost. */
+async function orderUnanswered(estate, open) {
+  const [merchant, buyer] = await Promise.all([estate.addMerchant(), estate.addResident()]);
+  const honey = await addProduct(merchant, { name: 'Honey', stockChange: 1 });
+  const page = await open(buyer, '/shop');
+  await see(page, 'Honey');
+  // The cart as version 0.2.0 stored it.
+  const { estateId, merchantId, productId, name, priceFen } = honey;
+  const lines = [{ productId, estateId, merchantId, name, priceFen, photoId: null, qty: 1 }];
+  const cart = JSON.stringify({ state: { lines, pickedEstateId: null }, version: 1 });
+  await page.evaluate((stored) => localStorage.setItem('user:cart', stored), cart);
+  await page.reload();
+
+  await tap(page, /^Cart/);
+  await tap(page, 'Check out');
+  await type(page, 'Note', 'Ring twice');
+  const loseAnswer = (route) => route.fetch().then(() => route.abort());
+  await page.route(local.functionUrl('shop'), loseAnswer, { times: 1 });
+  await button(page, 'Order and pay').click();
+  await see(page, 'The server cannot be reached');
+  page.on('dialog', (question) => question.accept());
+  return { page, orders: () => storedWhere('orders', 'userId', buyer.uid) };
+}
+
+test('checking out after a lost answer and a restart pays for the same order', async ({
+  estate,
+  open,
+}) => {
+  const { page, orders } = await orderUnanswered(estate, open);
+  const [{ id }] = await orders();
+  await page.reload();
+  await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue('Ring twice');
+  await atCashier(page, 'Order and pay');
+  await expect.poll(orders).toMatchObject([{ id, status: 'paid' }]);
+});
+
+test('an order whose answer was lost leaves the cart once the buyer opens it', async ({
+  estate,
+  open,
+}) => {
+  const { page, orders } = await orderUnanswered(estate, open);
+  const [{ id }] = await orders();
+  const checkout = page.url();
+  await page.reload();
+  await type(page, 'Note', 'Knock');
+  await tap(page, 'Order and pay');
+  await see(page, 'This was already saved');
+  await page.goto(`/shop/orders/${id}`);
+  await see(page, 'Ring twice');
+  await page.goto(checkout);
+  await see(page, 'Your cart is empty');
 });
 
 test('a manager appoints a merchant, refunds from their statement, and removes them', async ({

@@ -22,7 +22,13 @@ import { call, newId } from '../../services/call';
 import { estateById } from '../../services/households';
 import { isUndecided } from '../../services/requestIds';
 import { freeSlotAmong, saveAddress, stillOnSale } from '../../services/shop';
-import { removeLine, type CartLine } from '../../stores/cart';
+import {
+  noteOrderPlaced,
+  noteOrderRefused,
+  noteOrderSent,
+  unansweredOrderOf,
+  type CartLine,
+} from '../../stores/cart';
 import { useUid } from '../../stores/session';
 import { AddressFields } from './AddressFields';
 import { LineChange } from './LineChange';
@@ -45,16 +51,21 @@ export function CheckoutForm({ seller, lines, saved }: Props) {
   const estate = useLive(estateById(estateId)).data;
   const onSale = useLive(stillOnSale(lines.map(({ productId }) => productId))).data;
   const known = useKnownAddresses(estateId, saved);
-  const [orderId] = useState(newId);
+  const [earlier] = useState(() => unansweredOrderOf(lines));
+  const [orderId] = useState(() => earlier?.orderId ?? newId());
   const [choosing, setChoosing] = useState(false);
   const [keeping, setKeeping] = useState(false);
-  const [unanswered, setUnanswered] = useState(false);
+  const [unanswered, setUnanswered] = useState(Boolean(earlier));
 
-  const { control, submit, setValue, clearErrors, formState } = useSchemaForm(deliveryFields, {
-    address: known[0]?.address ?? '',
-    phone: known[0]?.phone ?? '',
-    note: '',
-  });
+  const { control, submit, getValues, setValue, clearErrors, formState } = useSchemaForm(
+    deliveryFields,
+    {
+      address: known[0]?.address ?? '',
+      phone: known[0]?.phone ?? '',
+      note: '',
+      ...earlier?.delivery,
+    },
+  );
   const leave = useLeaveGuard(control);
   const [address, phone] = useWatch({ control, name: ['address', 'phone'] });
   // Compared as stored, or each refused try at ordering would save the address once more.
@@ -68,14 +79,18 @@ export function CheckoutForm({ seller, lines, saved }: Props) {
 
   const place = submit(async (delivery) => {
     if (keeping && worthSaving) await saveAddress(uid, { ...delivery, id: freeSlotAmong(saved) });
+    noteOrderSent({ orderId, lines, delivery: getValues() });
     await call('shop', 'placeOrder', { ...delivery, estateId, merchantId, orderId, lines }).catch(
       (refusal: Refusal) => {
-        setUnanswered(isUndecided(refusal));
+        // A retry with another address or note is refused, but the first try's order stands.
+        const mayExist = isUndecided(refusal) || refusal.code === 'alreadySaved';
+        setUnanswered(mayExist);
+        if (!mayExist) noteOrderRefused(orderId);
         throw refusal;
       },
     );
     leave(() => navigation.dispatch(StackActions.replace('Order', { orderId })));
-    lines.forEach(removeLine);
+    noteOrderPlaced(orderId);
     await pay.run();
   });
 

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatYuan } from '../../../domain/money';
@@ -12,7 +13,7 @@ import { useLive } from '../../hooks/useLive';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { call } from '../../services/call';
 import { orderById } from '../../services/shop';
-import { addLinesOf } from '../../stores/cart';
+import { addLinesOf, noteOrderPlaced } from '../../stores/cart';
 import { useUid } from '../../stores/session';
 import { LinesPanel } from './LinesPanel';
 import { MerchantRow } from './MerchantRow';
@@ -75,7 +76,9 @@ function nextStepOf(order: Order) {
 export function OrderScreen({ navigation, route }: ScreenProps<'Order'>) {
   const { t } = useTranslation();
   const live = useLive(orderById(route.params.orderId, useUid()));
-  const { paymentId, delivery } = live.data ?? {};
+  const { id, paymentId, delivery } = live.data ?? {};
+  // A buyer whose checkout got no answer may find the order here instead.
+  useEffect(() => void (id && noteOrderPlaced(id)), [id]);
 
   return (
     <Page title={t('shop.order.title')} live={live} footer={live.data && nextStepOf(live.data)}>
