@@ -14,3 +14,14 @@ export async function showToCamera(page, png) {
   }, png.toString('base64'));
   await page.reload();
 }
+
+/** Fails each request for the camera with the browser's error of this name, until `mend` is called. */
+export async function breakCamera(page, errorName) {
+  await page.evaluate((name) => {
+    const { mediaDevices } = navigator;
+    const working = mediaDevices.getUserMedia;
+    mediaDevices.getUserMedia = () => Promise.reject(new DOMException('No camera', name));
+    globalThis.mendCamera = () => void (mediaDevices.getUserMedia = working);
+  }, errorName);
+  return { mend: () => page.evaluate(() => globalThis.mendCamera()) };
+}

@@ -3,7 +3,8 @@ import { storedWhere } from '../support/estate';
 import { samplePicture } from '../support/files';
 import { local } from '../support/stack';
 import { openTicket, saying } from '../support/tickets';
-import { showToCamera } from './camera';
+import { accessFaults } from './access';
+import { breakCamera, showToCamera } from './camera';
 import {
   button,
   choose,
@@ -132,3 +133,25 @@ test('a photo is taken in the app and goes with the ticket', async ({ estate, op
   const [{ photos }] = await storedWhere('tickets', 'estateId', estate.estateId);
   expect(photos).toMatchObject([{ width: 640, height: 640 }]);
 });
+
+for (const [state, errorName] of [
+  ['missing', 'NotFoundError'],
+  ['refused', 'NotAllowedError'],
+]) {
+  test(`a camera that is ${state} says so, and can be tried again`, async ({ estate, open }) => {
+    const page = await open(await estate.addResident(), '/service/new?category=repair');
+    await showToCamera(page, await samplePicture());
+    const camera = await breakCamera(page, errorName);
+    await tap(page, 'Add a photo');
+    await tap(page, 'Take a photo');
+    await see(page, 'It may be missing, blocked in the settings');
+    await expect(button(page, 'Take it')).toHaveCount(0);
+    expect(await accessFaults(page)).toEqual([]);
+
+    await camera.mend();
+    await tap(page, 'Try again');
+    await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
+    await tap(page, 'Take it');
+    await expect(page.locator('img[src$="/thumbnail"]')).toHaveCount(1);
+  });
+}

@@ -1,7 +1,7 @@
 import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { shrink, type LocalFile } from '../../utils/pickers';
 import { Button } from '../Button';
 import { Toggle } from '../forms/Toggle';
@@ -21,13 +21,16 @@ export function Viewfinder({ onTaken }: { onTaken: (picture: LocalFile) => unkno
 
   if (state === 'broken') {
     return (
-      <Message
-        icon="no-photography"
-        tone="bad"
-        title={t('files.camera.unavailable')}
-        body={t('common.scanner.broken')}
-        action={{ label: t('common.retry'), onPress: () => setState('starting') }}
-      />
+      // The sheet around it does not scroll, and large text can outgrow a small phone.
+      <ScrollView tabIndex={0}>
+        <Message
+          icon="no-photography"
+          tone="bad"
+          title={t('files.camera.unavailable')}
+          body={t('files.camera.why')}
+          action={{ label: t('common.retry'), onPress: () => setState('starting') }}
+        />
+      </ScrollView>
     );
   }
   return (
