@@ -1,0 +1,46 @@
+import { defineStrings } from '../define';
+
+export const refusals = defineStrings(
+  {
+    refusals: {
+      doorOffline: 'Door offline, try again or contact service',
+      doorNotYours: 'This door is for other buildings.',
+      doorOutOfUse: 'The office has taken this door out of use.',
+      passUnknown: 'This is not a visitor pass of this estate.',
+      passRevoked: 'This pass was revoked.',
+      passUsedUp: 'This pass has no uses left.',
+      passExpired: 'This pass has expired.',
+      passWrongDoor: 'This pass is not for this door.',
+      badPassHours: 'A pass lasts from 1 to 24 hours.',
+      badPassUses: 'A pass has from 1 to 10 uses.',
+      badPassDoors: 'Choose at least one door, and at most 20.',
+      badDoorBuildings: 'Choose at least one of the estate’s buildings.',
+      badBeacon: 'A beacon ID is 32 characters, each 0–9 or A–F.',
+      beaconTaken: '{{door}} already has this beacon.',
+      badThreshold: 'The threshold must be from −90 to −40 dBm.',
+      tooManyDoors: 'An estate can have at most {{max}} doors.',
+      nobodyToReveal: 'No name can be shown for this event.',
+    },
+  },
+  {
+    refusals: {
+      doorOffline: '门禁离线，请重试或联系客服',
+      doorNotYours: '这道门只对其他楼栋开放。',
+      doorOutOfUse: '物业已停用这道门。',
+      passUnknown: '这不是本小区的访客通行证。',
+      passRevoked: '通行证已撤销。',
+      passUsedUp: '通行证的次数已用完。',
+      passExpired: '通行证已过期。',
+      passWrongDoor: '这张通行证不能开这道门。',
+      badPassHours: '有效时长须为 1 至 24 小时。',
+      badPassUses: '可用次数须为 1 至 10 次。',
+      badPassDoors: '请至少选择一道门，最多 20 道。',
+      badDoorBuildings: '请至少选择本小区的一个楼栋。',
+      badBeacon: '信标 ID 共 32 位，只能包含 0–9 和 A–F。',
+      beaconTaken: '这个信标已用于{{door}}。',
+      badThreshold: '阈值须在 −90 至 −40 dBm 之间。',
+      tooManyDoors: '每个小区最多 {{max}} 道门。',
+      nobodyToReveal: '这条记录无法查询开门人。',
+    },
+  },
+);
