@@ -6,6 +6,8 @@ export const payments = defineStrings(
     payment: 'Payment',
     receipt: 'Receipt',
     history: 'Payment history',
+    onlineOnly:
+      'These are online payments. For cash or a transfer, open the bill to see its receipt.',
     references: {
       bills: 'Household',
       parking: 'Plate',
@@ -44,7 +46,7 @@ export const payments = defineStrings(
       refunded: 'Refunded at',
     },
     emptyTitle: 'No payments yet',
-    emptyBody: 'Each payment shows here with its receipt.',
+    emptyBody: 'Each online payment shows here with its receipt.',
     filters: { received: 'Received', refunded: 'Refunds' },
     noRefundsTitle: 'No refunds',
     noRefundsBody: 'Money that cannot be applied goes back by itself, and shows here.',
@@ -76,6 +78,7 @@ export const payments = defineStrings(
     payment: '支付',
     receipt: '收据',
     history: '缴费记录',
+    onlineOnly: '这里是线上支付的记录。现金或转账的收据，请打开对应的账单查看。',
     references: {
       bills: '房号',
       parking: '车牌号',
@@ -112,7 +115,7 @@ export const payments = defineStrings(
       refunded: '退款时间',
     },
     emptyTitle: '还没有支付记录',
-    emptyBody: '每笔支付和收据都会显示在这里。',
+    emptyBody: '每笔线上支付和收据都会显示在这里。',
     filters: { received: '已收款', refunded: '退款' },
     noRefundsTitle: '没有退款',
     noRefundsBody: '无法入账的款项会自动退回，并显示在这里。',

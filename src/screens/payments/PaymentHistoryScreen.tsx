@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ListPage } from '../../components/ListPage';
 import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
 import { useHome } from '../../context/place';
 import { useLive } from '../../hooks/useLive';
 import type { ScreenProps } from '../../navigation/routeTable';
@@ -14,6 +15,11 @@ export function PaymentHistoryScreen({ navigation }: ScreenProps<'PaymentHistory
     <ListPage
       title={t('payments.history')}
       live={payments}
+      header={
+        <Text variant="caption" className="px-1">
+          {t('payments.onlineOnly')}
+        </Text>
+      }
       empty={{ icon: 'history', title: t('payments.emptyTitle'), body: t('payments.emptyBody') }}
       renderItem={(payment) => (
         <Row
