@@ -7,7 +7,7 @@ import { Banner } from '../../components/Message';
 import { SectionTitle } from '../../components/Panel';
 import { Row, type RowProps } from '../../components/Row';
 import { formatDay } from '../../i18n/format';
-import { paymentRow } from './paymentRow';
+import { paymentRow, referenceOf } from './paymentRow';
 
 interface Props {
   takings: Takings[];
@@ -23,7 +23,7 @@ export function Discrepancies({ takings, refunds, disputed }: Props) {
   function about(payment: Payment, title: string): RowProps {
     const { detail, value } = paymentRow(payment);
     const onPress = () => navigation.navigate('OfficePayment', { paymentId: payment.id });
-    return { title, detail: `${payment.reference} · ${detail}`, value, onPress };
+    return { title, detail: `${referenceOf(payment)} · ${detail}`, value, onPress };
   }
 
   const rows = [

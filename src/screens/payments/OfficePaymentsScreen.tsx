@@ -8,7 +8,7 @@ import { useLive } from '../../hooks/useLive';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { estatePayments, type ReceivedFilter } from '../../services/payments';
 import { useExport } from '../bills/books/useExport';
-import { paymentRow } from './paymentRow';
+import { paymentRow, referenceOf } from './paymentRow';
 
 const filters: ReceivedFilter[] = ['received', 'refunded'];
 
@@ -38,7 +38,7 @@ export function OfficePaymentsScreen({ navigation }: ScreenProps<'OfficePayments
               }
         }
         columns={[
-          { title: t('payments.fields.for'), share: 1.5, cell: (payment) => payment.reference },
+          { title: t('payments.fields.for'), share: 1.5, cell: referenceOf },
           {
             title: t('bills.fields.title'),
             share: 2.5,
@@ -59,7 +59,7 @@ export function OfficePaymentsScreen({ navigation }: ScreenProps<'OfficePayments
         row={(payment) => {
           const row = paymentRow(payment);
           const onPress = () => navigation.navigate('OfficePayment', { paymentId: payment.id });
-          return { ...row, detail: `${payment.reference}\n${row.detail}`, onPress };
+          return { ...row, detail: `${referenceOf(payment)}\n${row.detail}`, onPress };
         }}
       />
       {exporting.sheet}

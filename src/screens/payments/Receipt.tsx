@@ -5,7 +5,7 @@ import { Summary } from '../../components/Summary';
 import { useLive } from '../../hooks/useLive';
 import { formatFullMoment } from '../../i18n/format';
 import { estateById } from '../../services/households';
-import { linesOf, paymentRow } from './paymentRow';
+import { linesOf, paymentRow, referenceOf } from './paymentRow';
 import { PaidToShop } from '../shop/PaidToShop';
 
 export function Receipt({ payment }: { payment: Payment }) {
@@ -31,7 +31,7 @@ export function Receipt({ payment }: { payment: Payment }) {
       <Facts
         facts={[
           [t('households.estate'), estate?.name],
-          [t(`payments.references.${payment.purpose}`), payment.reference],
+          [t(`payments.references.${payment.purpose}`), referenceOf(payment)],
           [t('payments.fields.started'), !paidAt && formatFullMoment(payment.createdAt)],
           [t('payments.fields.paid'), paidAt && formatFullMoment(paidAt)],
           [t('payments.fields.receiptNo'), payment.providerTradeNo],

@@ -3,7 +3,7 @@ import { outcomeOf, type Payment, type PaymentOutcome } from '../../../domain/pa
 import type { IconName } from '../../components/Icon';
 import type { Tone } from '../../components/tones';
 import { i18n } from '../../i18n';
-import { formatMoment } from '../../i18n/format';
+import { formatAddress, formatMoment } from '../../i18n/format';
 
 const { t } = i18n;
 
@@ -19,6 +19,12 @@ const looks: Record<PaymentOutcome, { icon: IconName; tone: Tone }> = {
 /** A parking line has no title of anyone's writing, so it is worded in the reader's language. */
 export const linesOf = ({ purpose, lines }: Payment) =>
   purpose === 'parking' ? lines.map((line) => ({ ...line, title: t('parking.fee') })) : lines;
+
+/** The server writes a household as `3 · 1202`, having no reader's language to word it in. */
+export function referenceOf({ purpose, reference }: Payment) {
+  const [building, unit] = reference.split(' · ');
+  return purpose === 'bills' && building && unit ? formatAddress({ building, unit }) : reference;
+}
 
 /** A payment as every list shows it. */
 export function paymentRow(payment: Payment) {
