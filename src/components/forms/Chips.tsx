@@ -20,7 +20,7 @@ export function Chip({ label, role, on, onPress }: ChipProps) {
       role={role}
       aria-checked={on}
       onPress={onPress}
-      className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-[14px] border border-line px-3 active:opacity-70 ${useTargetClass()} ${on ? 'bg-filled' : 'bg-surface'}`}
+      className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-[14px] border border-line px-3 active:opacity-70 ${useTargetClass()} ${on ? 'bg-filled' : 'bg-accent-tint'}`}
     >
       {role === 'checkbox' && (
         <Icon
