@@ -12,6 +12,10 @@ const boxes = {
   large: 'h-16 w-16 rounded-[22px]',
 };
 
+/** 老, 小 and 阿 begin many nicknames and tell nobody apart, so 老陈 shows as 陈. */
+const initialOf = (nickname: string) =>
+  [...nickname.replace(/^[老小阿](?=\S)/, '')][0]?.toUpperCase();
+
 interface Props {
   /** Picks the colour, which then stays through a change of nickname. */
   userId: string;
@@ -35,7 +39,7 @@ export function Portrait({ userId, nickname, avatarId, size = 'row' }: Props) {
         tone={tone}
         allowFontScaling={false}
       >
-        {[...nickname][0]?.toUpperCase()}
+        {initialOf(nickname)}
       </Text>
       {uri && !failed ? (
         <Image
