@@ -5,7 +5,7 @@ export const postings = defineStrings(
     title: 'Postings',
     posting: 'Posting',
     categories: { accounts: 'Accounts', works: 'Works', decisions: 'Decisions', other: 'Other' },
-    tags: { corrected: 'Corrected', correction: 'Correction', result: 'Vote result' },
+    tags: { corrected: 'Replaced', correction: 'Correction', result: 'Vote result' },
     fields: {
       category: 'Category',
       title: 'Title',

@@ -61,7 +61,7 @@ test('a posting with attachments is previewed, published and corrected, and read
 
   await restartOffline(page);
   await see(page, 'You are offline. Last updated');
-  await tap(page, /Corrected.*¥40,850/);
+  await tap(page, /Replaced.*¥40,850/);
   await expect(button(page, '明细.pdf')).toBeVisible();
   await tap(page, 'Read the correction');
   await see(page, 'It came to ¥42,650.');
