@@ -34,11 +34,15 @@ export function TopBar({ title, actions = [] }: { title: string; actions?: TopAc
       {!inTab && !(wide && workplace.inMenu) && (
         <IconButton icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
       )}
+      {!flush && actions.length > 1 && (
+        // Balances the second action, with whatever room the title leaves.
+        <View className="max-w-11 grow-[9]" />
+      )}
       <Text
         role="heading"
         aria-level={1}
         variant={flush ? 'headline' : 'title'}
-        className={`flex-1 ${flush ? '' : 'text-center'}`}
+        className={`shrink grow ${flush ? '' : 'text-center'}`}
       >
         {title}
       </Text>
