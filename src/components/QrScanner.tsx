@@ -6,11 +6,18 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { secondMs } from '../../domain/dates';
 import { Message } from './Message';
 import { prepareQrDecoder } from './qrDecoder';
+import { Text } from './Text';
 
 // The camera reports a code many times a second for as long as it sees it.
 const sameCodeGapMs = 3 * secondMs;
 
-export function QrScanner({ onScan }: { onScan: (text: string) => void }) {
+interface Props {
+  onScan: (text: string) => void;
+  /** What to point the camera at. It shows only once there is a picture. */
+  hint?: string;
+}
+
+export function QrScanner({ onScan, hint }: Props) {
   const { t } = useTranslation();
   const [permission, askPermission] = useCameraPermissions();
   const [broken, setBroken] = useState(false);
@@ -52,16 +59,23 @@ export function QrScanner({ onScan }: { onScan: (text: string) => void }) {
     );
   }
   return (
-    <View className="aspect-square w-full items-center justify-center overflow-hidden rounded-hero bg-black">
-      {focused && (
-        <CameraView
-          style={StyleSheet.absoluteFill}
-          barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
-          onBarcodeScanned={report}
-          onMountError={() => setBroken(true)}
-        />
-      )}
-      <View className="h-3/5 w-3/5 rounded-panel border-4 border-white" />
-    </View>
+    <>
+      <View className="aspect-square w-full items-center justify-center overflow-hidden rounded-hero bg-black">
+        {focused && (
+          <CameraView
+            style={StyleSheet.absoluteFill}
+            barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+            onBarcodeScanned={report}
+            onMountError={() => setBroken(true)}
+          />
+        )}
+        <View className="h-3/5 w-3/5 rounded-panel border-4 border-white" />
+      </View>
+      {hint ? (
+        <Text tone="muted" className="text-center">
+          {hint}
+        </Text>
+      ) : null}
+    </>
   );
 }

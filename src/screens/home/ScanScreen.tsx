@@ -4,7 +4,6 @@ import { passTokenIn } from '../../../domain/passes';
 import { exitLink } from '../../../domain/parking';
 import { Page } from '../../components/Page';
 import { QrScanner } from '../../components/QrScanner';
-import { Text } from '../../components/Text';
 import { useFeedback } from '../../context/feedback';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { serverUrl } from '../../services/backend';
@@ -24,10 +23,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
 
   return (
     <Page title={t('common.scanner.title')}>
-      <QrScanner onScan={open} />
-      <Text tone="muted" className="text-center">
-        {t('common.scanner.hint')}
-      </Text>
+      <QrScanner onScan={open} hint={t('common.scanner.hint')} />
     </Page>
   );
 }
