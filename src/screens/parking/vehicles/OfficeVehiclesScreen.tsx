@@ -41,7 +41,8 @@ export function OfficeVehiclesScreen() {
           {
             title: t('vehicles.terms'),
             share: 1.4,
-            cell: (vehicle) => vehicleRow(vehicle, now).detail,
+            cell: (vehicle) =>
+              vehicle.status === 'pending' ? '–' : vehicleRow(vehicle, now).detail,
           },
           {
             title: t('common.status'),

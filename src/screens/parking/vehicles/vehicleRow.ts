@@ -34,8 +34,9 @@ export function vehicleRow(vehicle: Vehicle, now: number) {
   } as const;
 }
 
-/** Staff also need to know whose car it is. */
+/** Staff also need to know whose car it is, and need not be told that it waits for them. */
 export function staffVehicleRow(vehicle: Vehicle, now: number) {
   const row = vehicleRow(vehicle, now);
-  return { ...row, detail: `${formatAddress(vehicle)} · ${row.detail}` };
+  const address = formatAddress(vehicle);
+  return { ...row, detail: vehicle.status === 'pending' ? address : `${address} · ${row.detail}` };
 }
