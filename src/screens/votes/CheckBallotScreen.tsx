@@ -83,7 +83,11 @@ function Report({
           </Panel>
         </>
       )}
-      {receipt && <Hash label={t('votes.receipt')} hash={receipt.receiptHash} />}
+      {receipt && (
+        <Panel>
+          <Hash label={t('votes.receipt')} hash={receipt.receiptHash} />
+        </Panel>
+      )}
     </>
   );
 }
