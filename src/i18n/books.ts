@@ -70,9 +70,9 @@ export const books = defineStrings(
       'Money received online is either applied or refunded, and both count on the day that it came in. Cash and transfers are counted apart.',
   },
   {
-    collectedOf: '已收，应收 {{amount}}',
+    collectedOf: '实收（应收 {{amount}}）',
     overdueIn_other: '已逾期，共 {{count, number}} 户',
-    collectedOfMonth: '{{month}}已收，应收 {{amount}}',
+    collectedOfMonth: '{{month}}实收（应收 {{amount}}）',
     collectionRate: '收缴率',
     nothingBilled: '未出账',
     shortMonth: 'M月',

@@ -43,7 +43,7 @@ export const consoleStrings = defineStrings(
     staff: '物业工作台',
     merchant: '商家工作台',
     overview: '概览',
-    openTickets: '个工单待处理',
+    openTickets: '待处理工单',
     menu: '工作台菜单',
     backToApp: '回到首页',
     waiting: '{{label}}，{{count}} 项待办',

@@ -73,7 +73,7 @@ export const notices = defineStrings(
       readHint: '打开过这条通知的人数',
       recount: '重新统计',
     },
-    audit: { send: '发送通知' },
+    audit: { send: '发送了通知' },
     refusals: {
       noBuildings: '请至少选择一个楼栋。',
       tooManyBuildings: '最多选择 100 个楼栋，或改为全小区。',

@@ -74,7 +74,7 @@ export const payments = defineStrings(
     },
   },
   {
-    title: '收款',
+    title: '收款记录',
     payment: '支付',
     receipt: '收据',
     history: '缴费记录',
@@ -84,7 +84,7 @@ export const payments = defineStrings(
       parking: '车牌号',
       order: '订单号',
     },
-    andMore: '{{title}}及另外 {{count}} 项',
+    andMore: '{{title}} 及另外 {{count}} 项',
     outcomes: {
       created: '等待支付',
       paid: '支付成功',
@@ -105,7 +105,7 @@ export const payments = defineStrings(
     wrongAmount: '支付平台实扣金额与应付金额不符，因此未入账。',
     refundStuck: '退款失败，正在重试',
     toCashier: '前往收银台',
-    checkNow: '我已支付或不付了',
+    checkNow: '我已支付或已放弃',
     fields: {
       for: '缴费对象',
       started: '发起时间',
@@ -127,7 +127,7 @@ export const payments = defineStrings(
       confirm: '确认退款',
       done: '已发起退款',
     },
-    audit: { refund: '退款' },
+    audit: { refund: '发起了退款' },
     notices: {
       refunded: '{{amount}} 正在退回',
       open: '查看这笔支付',

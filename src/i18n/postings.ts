@@ -72,7 +72,7 @@ export const postings = defineStrings(
       correct: '发布更正',
       correcting: '《{{title}}》将原样保留，标为“已被更正”并链接到本条。',
       bodyHint: '公示对全体住户永久可见，请勿写入个人姓名和电话。',
-      attachmentsHint: '最多 {{max}} 个照片或 PDF，每个不超过 10 MB。',
+      attachmentsHint: '照片或 PDF 最多 {{max}} 个，每个不超过 10 MB。',
       preview: '预览',
       publish: '发布',
       confirmTitle: '发布这条公示？',
@@ -80,7 +80,7 @@ export const postings = defineStrings(
       confirm: '确认发布',
       done: '公示已发布',
     },
-    audit: { publish: '发布公示' },
+    audit: { publish: '发布了公示' },
     refusals: {
       alreadyCorrected: '那条公示已有更正，请对最新的一条发布更正。',
       resultIsFinal: '投票结果不能更正。',

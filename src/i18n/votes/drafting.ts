@@ -74,10 +74,10 @@ export const drafting = defineStrings(
       unschedules: '保存后会恢复为草稿，需要重新确认定时开始。',
     },
     open: {
-      now: { action: '开始投票', question: '现在开始投票？', done: '投票已开始' },
+      now: { action: '开放投票', question: '现在向住户开放投票？', done: '投票已开始' },
       later: {
         action: '确认定时开始',
-        question: '在 {{moment}} 开始投票？',
+        question: '在 {{moment}} 开放投票？',
         done: '已设为定时开始',
       },
       warning:
@@ -89,6 +89,10 @@ export const drafting = defineStrings(
       body: '这次投票将不会开始，删除后无法恢复。',
       done: '草稿已删除',
     },
-    audit: { saveDraft: '保存投票草稿', discardDraft: '删除投票草稿', open: '开始或定时开始投票' },
+    audit: {
+      saveDraft: '保存了投票草稿',
+      discardDraft: '删除了投票草稿',
+      open: '开放了投票或设定了开始时间',
+    },
   },
 );

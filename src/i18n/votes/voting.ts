@@ -136,7 +136,7 @@ export const voting = defineStrings(
       opensAt: '开始',
       closesAt: '截止',
     },
-    voters: { members: '任一成员', owners: '仅限业主' },
+    voters: { members: '户内任一成员', owners: '仅限业主' },
     showResults: { afterClose: '截止后公布', live: '实时公布' },
     ballot: {
       title: '{{address}} 的选票',
