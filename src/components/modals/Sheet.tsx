@@ -32,7 +32,7 @@ export function Sheet({ title, onClose, tall, children }: PropsWithChildren<Prop
         style={{ width: '100%', maxWidth: 520, maxHeight: '88%', height: tall ? '80%' : 'auto' }}
       >
         <View
-          className={`shrink grow gap-3 border border-line bg-background pt-5 ${floating ? 'rounded-hero' : 'rounded-t-hero'}`}
+          className={`shrink grow gap-3 border-field-line bg-background pt-5 ${floating ? 'rounded-hero border' : 'rounded-t-hero border-t'}`}
           style={{ paddingBottom: bottom + 20 }}
         >
           <View className="flex-row items-center gap-3 px-5">
