@@ -44,6 +44,7 @@ test('acceptance 3: arrears add up, and Pay all makes one payment for them', asy
   await tap(page, 'Payment history');
   await tap(page, 'November fee and 1 more');
   await see(page, payments[0].providerTradeNo);
+  await see(page, `Building 1, ${resident.unit}`);
 });
 
 test('acceptance 4: a payment cancelled at the cashier fails, and the bill stays unpaid', async ({
