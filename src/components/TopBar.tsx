@@ -36,7 +36,7 @@ export function TopBar({ title, actions = [] }: { title: string; actions?: TopAc
       )}
       {!flush && actions.length > 1 && (
         // Balances the second action, with whatever room the title leaves.
-        <View className="max-w-11 grow-[9]" />
+        <View className="-mr-2 max-w-[52px] grow-[9]" />
       )}
       <Text
         role="heading"
