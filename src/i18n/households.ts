@@ -165,7 +165,7 @@ export const households = defineStrings(
       leave: {
         action: '退出这套房屋',
         title: '退出{{address}}？',
-        body: '你将立即无法使用它的账单、门禁、投票和群聊，你的访客通行码和车辆登记也会失效。再次加入需要物业审核。',
+        body: '你将立即无法使用它的账单、门禁、投票和群聊，你的访客通行证和车辆登记也会失效。再次加入需要物业审核。',
         done: '已退出{{address}}',
       },
     },
@@ -200,7 +200,7 @@ export const households = defineStrings(
     },
     approvals: {
       title: '入住审核',
-      waiting: '份申请待审核',
+      waiting: '待审核申请',
       applicant: '申请人',
       phone: '手机号',
       applied: '申请时间',

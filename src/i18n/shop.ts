@@ -130,7 +130,7 @@ export const shop = defineStrings(
     order: {
       title: 'Order',
       open: 'Open the order',
-      andMore: '{{title}} and {{count}} more',
+      andMore: '{{title}} (+{{count}} more)',
       pay: 'Pay {{amount}}',
       again: 'Order again',
       timeLeft: 'Time left to pay',
@@ -148,7 +148,7 @@ export const shop = defineStrings(
       receive: {
         title: 'Has it all arrived?',
         body: 'Confirming completes the order.',
-        action: 'Confirm receipt',
+        action: 'It has arrived',
         decline: 'Not yet',
         done: 'Order completed',
       },

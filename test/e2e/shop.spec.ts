@@ -100,7 +100,7 @@ test('a whole purchase, from listing to receipt', async ({ estate, open }) => {
   await expect(button(counter, /^Call 139/)).toBeVisible();
   await tapAndConfirm(counter, 'Mark shipped');
 
-  await tapAndConfirm(page, 'Confirm receipt');
+  await tapAndConfirm(page, 'It has arrived');
   await see(counter, 'Nothing is left to do');
   await tap(page, 'Back');
   await see(page, 'Your cart is empty');

@@ -19,6 +19,7 @@ import { TakingsPanel } from './TakingsPanel';
 import { useSeller } from './useSeller';
 
 const tones = { sale: 'good', refund: 'bad' } as const;
+const icons = { sale: 'receipt-long', refund: 'undo' } as const;
 
 const monthsBack = (latest: Month, first: Month): Month[] =>
   latest <= first ? [latest] : [latest, ...monthsBack(addMonths(latest, -1), first)];
@@ -84,6 +85,8 @@ function Statement({ seller, onOpen }: { seller: Seller; onOpen: (entry: SalesEn
         { title: heads.amount, alignEnd: true, cell: (entry) => formatYuan(signedFenOf(entry)) },
       ]}
       row={(entry) => ({
+        icon: icons[entry.kind],
+        tone: tones[entry.kind],
         title: entry.orderNumber,
         detail: formatMoment(entry.at),
         value: formatYuan(signedFenOf(entry)),
