@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { DocumentSnapshot, Query } from 'firebase-admin/firestore';
 import { billStatuses, type Bill } from '../../../domain/bills';
@@ -31,7 +32,11 @@ export function createPace() {
 
 export async function* pacedBatchesOf(query: Query<Bill, Bill>) {
   const pace = createPace();
-  for await (const page of pagesOf(query)) {
+  // The stream reads the next page while this one is written.
+  const pages: AsyncIterable<DocumentSnapshot<Bill, Bill>[]> = Readable.from(pagesOf(query), {
+    highWaterMark: 1,
+  });
+  for await (const page of pages) {
     for (const snapshots of inBatches(page)) {
       await pace();
       yield snapshots;
