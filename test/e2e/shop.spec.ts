@@ -238,13 +238,21 @@ test('checking out after a lost answer and a restart pays for the same order', a
 }) => {
   const { page, orders } = await orderUnanswered(estate, open);
   const [{ id }] = await orders();
-  await page.reload();
+  // Another shop's warning tells when the cart has been compared with the shelves.
+  const jam = await addProduct(await estate.addMerchant(), { name: 'Jam', stockChange: 1 });
+  await page.goto(`/shop/products/${jam.productId}`);
+  await tap(page, /^Add .*to (the )?cart/);
+  await db.doc(`products/${jam.productId}`).update({ stock: 0 });
+  await page.goto('/shop/cart');
+  await see(page, '“Jam” is sold out');
+  await expect(page.getByRole('main')).not.toContainText('“Honey” is sold out');
+  await tap(page, 'Check out');
   await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue('Ring twice');
   await atCashier(page, 'Order and pay');
   await expect.poll(orders).toMatchObject([{ id, status: 'paid' }]);
 });
 
-test('an order whose answer was lost leaves the cart once the buyer opens it', async ({
+test('a changed retry shows the order that stands, unpaid, and empties the cart', async ({
   estate,
   open,
 }) => {
@@ -255,8 +263,9 @@ test('an order whose answer was lost leaves the cart once the buyer opens it', a
   await type(page, 'Note', 'Knock');
   await tap(page, 'Order and pay');
   await see(page, 'This was already saved');
-  await page.goto(`/shop/orders/${id}`);
+  await expect(page).toHaveURL(`/shop/orders/${id}`);
   await see(page, 'Ring twice');
+  expect(await orders()).toMatchObject([{ attemptId: null }]);
   await page.goto(checkout);
   await see(page, 'Your cart is empty');
 });

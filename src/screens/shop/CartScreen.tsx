@@ -16,7 +16,7 @@ import { Panel, SectionTitle } from '../../components/Panel';
 import { Text } from '../../components/Text';
 import { useLive } from '../../hooks/useLive';
 import { stillOnSale } from '../../services/shop';
-import { mostOf, removeLine, useCart, type CartLine } from '../../stores/cart';
+import { mostOf, removeLine, unansweredOrderOf, useCart, type CartLine } from '../../stores/cart';
 import { EmptyCart } from './EmptyCart';
 import { LineChange } from './LineChange';
 import { ProductPhoto } from './ProductPhoto';
@@ -69,11 +69,14 @@ function CheckOutButton({ seller }: { seller: Seller }) {
 
 /** One merchant's part of the cart, which becomes one order. */
 function Basket({ seller, onSale }: OnSale & { seller: Seller }) {
+  const lines = useLinesOf(seller);
+  // The buyer's own order may be what lowered the stock, and changed lines would not repeat it.
+  const toCompare = unansweredOrderOf(lines) ? undefined : onSale;
   return (
     <>
       <SectionTitle>{useShopName(seller)}</SectionTitle>
-      {useLinesOf(seller).map((line) => (
-        <LineCard key={line.productId} line={line} onSale={onSale} />
+      {lines.map((line) => (
+        <LineCard key={line.productId} line={line} onSale={toCompare} />
       ))}
     </>
   );

@@ -14,10 +14,12 @@ import { Toggle } from '../../components/forms/Toggle';
 import { OptionSheet } from '../../components/modals/OptionSheet';
 import { Page } from '../../components/Page';
 import { Panel, SectionTitle } from '../../components/Panel';
+import { useFeedback } from '../../context/feedback';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLive } from '../../hooks/useLive';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { refusalText } from '../../i18n/format';
 import { call, newId } from '../../services/call';
 import { estateById } from '../../services/households';
 import { isUndecided } from '../../services/requestIds';
@@ -46,6 +48,7 @@ interface Props {
 export function CheckoutForm({ seller, lines, saved }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { toast } = useFeedback();
   const uid = useUid();
   const { estateId, merchantId } = seller;
   const estate = useLive(estateById(estateId)).data;
@@ -80,18 +83,21 @@ export function CheckoutForm({ seller, lines, saved }: Props) {
   const place = submit(async (delivery) => {
     if (keeping && worthSaving) await saveAddress(uid, { ...delivery, id: freeSlotAmong(saved) });
     noteOrderSent({ orderId, lines, delivery: getValues() });
-    await call('shop', 'placeOrder', { ...delivery, estateId, merchantId, orderId, lines }).catch(
+    const request = { ...delivery, estateId, merchantId, orderId, lines };
+    const differs = await call('shop', 'placeOrder', request).then(
+      () => null,
       (refusal: Refusal) => {
         // A retry with another address or note is refused, but the first try's order stands.
-        const mayExist = isUndecided(refusal) || refusal.code === 'alreadySaved';
-        setUnanswered(mayExist);
-        if (!mayExist) noteOrderRefused(orderId);
+        if (refusal.code === 'alreadySaved') return refusal;
+        setUnanswered(isUndecided(refusal));
+        if (!isUndecided(refusal)) noteOrderRefused(orderId);
         throw refusal;
       },
     );
     leave(() => navigation.dispatch(StackActions.replace('Order', { orderId })));
     noteOrderPlaced(orderId);
-    await pay.run();
+    if (differs) toast(refusalText(differs), { tone: 'bad' });
+    else await pay.run();
   });
 
   function fillIn(id: string | undefined) {
