@@ -174,6 +174,19 @@ describe('merchants', () => {
     await expect.poll(() => isListed(product), { timeout: 20_000 }).toBe(false);
   });
 
+  test('a return that overtakes the removal still has the open orders cancelled', async () => {
+    const leaver = await estate.addMerchant();
+    const product = await addProduct(leaver);
+    const paid = await paidOrder(buyer, product);
+    await db.doc(`merchants/${sellerIdOf(product)}`).update({ active: false, changing: true });
+    const appointment = { estateId, phone: leaver.phone, name: 'Back again', language: 'en' };
+    await manager.at()('shop', 'appointMerchant', appointment);
+    expect([(await storedOrder(paid)).status, await isListed(product)]).toEqual([
+      'cancelled',
+      true,
+    ]);
+  });
+
   test('a removal that was cut off takes no orders, and the job finishes it', async () => {
     const product = await addProduct(await estate.addMerchant());
     const path = `merchants/${sellerIdOf(product)}`;

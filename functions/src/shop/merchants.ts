@@ -34,6 +34,7 @@ export const appointMerchant: Shop['appointMerchant'] = async (input, caller) =>
 
   const merchant = await db.runTransaction(async (transaction) => {
     const before = (await transaction.get(merchantOf(seller))).data();
+    if (before?.changing && !before.active) return null;
     if (before?.active) {
       const taken = { field: 'phone', name: before.name };
       return before.name === name ? before : refuse('alreadyMerchant', taken);
@@ -42,6 +43,11 @@ export const appointMerchant: Shop['appointMerchant'] = async (input, caller) =>
     const appointed = { ...blank, appointedAt: caller.now, ...before, name, active: true };
     return changeRole(transaction, appointed, caller);
   });
+  if (!merchant) {
+    // Their removal promised to cancel the open orders, so it ends first.
+    await followMerchant.run(sellerIdOf(seller), caller);
+    return appointMerchant(input, caller);
+  }
   if (merchant.changing) await caller.handOver(followMerchant, merchant.id, caller);
   return { merchantId: user.id };
 };
