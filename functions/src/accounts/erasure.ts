@@ -1,8 +1,10 @@
 import { hourMs, minuteMs } from '../../../domain/dates';
 import { refuseIfLastManager } from '../households/team';
 import type { Context, FollowUp } from '../shared/area';
+import { deleteEach } from '../shared/bulk';
 import { found, pagesOf } from '../shared/documents';
 import { db } from '../shared/firebase';
+import { followUpRequests } from '../shared/followUps';
 import type { Handlers } from '../shared/operations';
 import { toRefusal } from '../shared/refusals';
 import { redeemCode } from './codes';
@@ -42,6 +44,8 @@ export const deleteAccount: Handlers<'accounts'>['deleteAccount'] = async ({ cod
 };
 
 export async function finishErasures(context: Context) {
+  // One that is left over may name a deleted account.
+  await deleteEach(followUpRequests.where('forgetAt', '<=', context.now));
   for await (const due of pagesOf(erasures.where('dueAt', '<=', context.now), 50)) {
     // One that fails is logged and stays due, and holds up none of the others.
     for (const erasure of due) await erase(erasure.data(), context).catch(toRefusal);
