@@ -3,6 +3,7 @@ import { runtime } from '../../dev/runtime';
 import { refuse } from '../../domain/errors';
 import { sign } from '../../functions/connectors/signing';
 import { createServer } from '../../functions/src/server';
+import { contextOf } from '../../functions/src/shared/area';
 import { randomId } from '../../functions/src/shared/ids';
 import { toRefusal } from '../../functions/src/shared/refusals';
 import { createWebApp } from '../../functions/src/shared/web';
@@ -19,6 +20,13 @@ async function endingOf(response) {
   if (headers.get('content-type').includes('json')) return (await response.json()).error;
   return { code: pageCodes[status] ?? `HTTP ${status}` };
 }
+
+const endingOfWork = (work) =>
+  work.then(
+    () => ({ code: 'ok' }),
+    // A job that carries on after a failure throws them all at its end.
+    (error) => toRefusal(error.name === 'AggregateError' ? [...error][0] : error),
+  );
 
 /**
  * The functions as they are deployed, in this process and on the simulated clock, behind a bad
@@ -54,10 +62,18 @@ export function newServer(clock, dice) {
     close: unreliably(connector.close),
     refund: unreliably(connector.refund),
   };
+  /** A trigger fires late, twice or never. */
+  async function handOver({ name, run }, subjectId) {
+    const fire = () => once(name, () => endingOfWork(run(subjectId, contextOf(simulated))));
+    if (happens(10, 'follow-up dropped')) return;
+    soon(fire);
+    if (happens(10, 'follow-up repeated')) soon(fire);
+  }
   const simulated = {
     ...runtime,
     gateways: { ...runtime.gateways, payment },
     clock: () => clock.now,
+    handOver,
   };
   const functions = createServer(simulated);
   const web = createWebApp(simulated);
@@ -115,13 +131,6 @@ export function newServer(clock, dice) {
       return post(type, `/hooks/${name}`, sign(secret, randomId(), { type, data }), options);
     },
 
-    runJob: (name) =>
-      once(name, () =>
-        functions[name].run().then(
-          () => ({ code: 'ok' }),
-          // A job that carries on after a failure throws them all at its end.
-          (error) => toRefusal(error.name === 'AggregateError' ? [...error][0] : error),
-        ),
-      ),
+    runJob: (name) => once(name, () => endingOfWork(functions[name].run())),
   };
 }
