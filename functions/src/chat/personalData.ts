@@ -1,7 +1,6 @@
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
-import { deleteEach, writeEach } from '../shared/bulk';
+import { commitPages, deleteEach, writeEach } from '../shared/bulk';
 import { docsOf, pagesOf } from '../shared/documents';
-import { db } from '../shared/firebase';
 import { blocks, chatMarks, knocks, messagesFrom, mutes, reports, rooms } from './store';
 
 const reportsBy = (uid: string) => reports.where('reporterIds', 'array-contains', uid);
@@ -10,11 +9,10 @@ const roomsOf = (uid: string) => rooms.where('memberIds', 'array-contains', uid)
 const mutesOf = (uid: string) => mutes.where('userId', '==', uid);
 
 /** A page to a commit. One by one, each would make every open room fetch another in its place. */
-async function deleteMessages(uid: string) {
-  for await (const page of pagesOf(messagesFrom(uid), 500)) {
-    await page.reduce((batch, { ref }) => batch.delete(ref), db.batch()).commit();
-  }
-}
+const deleteMessages = (uid: string) =>
+  commitPages(messagesFrom(uid).select(), (batch, page) =>
+    page.forEach(({ ref }) => batch.delete(ref)),
+  );
 
 export async function erase(uid: string) {
   // Messages go first, so that no new report can copy one.

@@ -39,12 +39,12 @@ export async function writeEach<Doc extends DocumentData>(
   return tally;
 }
 
-/** One commit for each page that a query finds, where a page's writes must stand or fall together. */
+/** One commit for each page that a query finds, for jobs too small to need the bulk writer's ramp. */
 export async function commitPages<Doc extends DocumentData>(
   query: Query<Doc, Doc>,
   fill: (batch: WriteBatch, page: QueryDocumentSnapshot<Doc, Doc>[]) => void,
 ) {
-  for await (const page of pagesOf(query, 400)) {
+  for await (const page of pagesOf(query, 500)) {
     const batch = db.batch();
     fill(batch, page);
     await batch.commit();
