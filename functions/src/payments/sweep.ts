@@ -20,7 +20,7 @@ function advance(payment: Payment, context: Context) {
     : concludeTrade(payment, 'closed', context);
 }
 
-async function followUp(snapshot: QueryDocumentSnapshot<Payment>, context: Context) {
+async function pursue(snapshot: QueryDocumentSnapshot<Payment>, context: Context) {
   const payment = snapshot.data();
   try {
     await advance(payment, context);
@@ -39,6 +39,6 @@ async function followUp(snapshot: QueryDocumentSnapshot<Payment>, context: Conte
 /** Finishes whatever was cut off: lost notifications, abandoned cashiers, unsent refunds. */
 export async function sweepPayments(context: Context) {
   for await (const due of pagesOf(payments.where('checkAt', '<=', context.now), 200)) {
-    await pMap(due, (snapshot) => followUp(snapshot, context), { concurrency: 10 });
+    await pMap(due, (snapshot) => pursue(snapshot, context), { concurrency: 10 });
   }
 }
