@@ -14,10 +14,14 @@ const countsItsWork = /^(bills\.remind|households\.approveMatches)$/;
 // The run's screen goes on writing bills meanwhile.
 const startsWork = /^bills\.(start|void)Run$/;
 // These fail on another screen than the one that asked.
-const retryButtons = { 'households.importRoster': 'Go on importing', 'shop.payOrder': /^Pay ¥/ };
+const retryButtons = {
+  'doors.scanPass': 'Scan the next pass',
+  'households.importRoster': 'Go on importing',
+  'shop.payOrder': /^Pay ¥/,
+};
 
 async function documentCounts() {
-  const mayGrow = ['allowances', 'audit'];
+  const mayGrow = ['allowances', 'audit', 'followUps'];
   const collections = (await db.listCollections()).filter(({ id }) => !mayGrow.includes(id));
   const counts = collections.map(async (each) => [
     each.id,
