@@ -7,8 +7,9 @@ const unattended =
   /^(accounts\.refreshClaims|bills\.advanceRun|doors\.check|households\.rosterMatches|payments\.check|votes\.findReceipt)$/;
 // A second tap opens the door again, since it may have locked meanwhile.
 const askedAnew = /^doors\.open/;
-// A repeat is told that the text was sent or the account is gone, or is audited as a second save.
-const deliveredOnce = /^(accounts\.(sendCode|deleteAccount)|households\.editEstate)$/;
+// A repeat is told that the text was sent or the account or car is gone, or is audited again.
+const deliveredOnce =
+  /^(accounts\.(sendCode|deleteAccount)|households\.editEstate|parking\.letWaitingCarOut)$/;
 // A repeat says that nothing was left to do, where a journey expects the first try's count.
 const countsItsWork = /^(bills\.remind|households\.approveMatches)$/;
 // The run's screen goes on writing bills meanwhile.
@@ -110,7 +111,11 @@ export async function tapAndRetry(control) {
     if (await tryAgain.isVisible()) await tryAgain.click();
     else {
       // The button of a question has gone with it, so the question is asked again.
-      if ((await dialogs.count()) < dialogsBefore) await opener.click();
+      if ((await dialogs.count()) < dialogsBefore) {
+        await opener.click();
+        // Until it has opened, a sheet under it passes for the question.
+        await page.waitForTimeout(400);
+      }
       await expect(dialogs).toHaveCount(dialogsBefore);
       await control.click();
     }
