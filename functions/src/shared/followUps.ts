@@ -19,9 +19,12 @@ export const handToTrigger: Runtime['handOver'] = async ({ name }, subjectId, { 
 
 export async function takeFollowUp(request: DocumentSnapshot, context: Context) {
   const { name, subjectId } = request.data() as FollowUpRequest;
-  const area = context.areas.find(({ followUp }) => followUp?.name === name);
+  const followUp = context.areas
+    .flatMap((area) => area.followUp ?? [])
+    .find((each) => each.name === name);
+  if (!followUp) return;
   try {
-    await area?.followUp?.run(subjectId, context);
+    await followUp.run(subjectId, context);
   } finally {
     await request.ref.delete();
   }
