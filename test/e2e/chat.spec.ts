@@ -21,8 +21,16 @@ import {
   type,
 } from './fixtures';
 
+/** The emulator can hide a document's creation from a busy listener: see docs/testing.md. */
+async function chatter(estate, nickname) {
+  const person = await estate.addResident(undefined, { nickname });
+  await db.doc(`blocks/${person.uid}`).set({ blockedIds: [] });
+  await db.doc(`chatMarks/${person.uid}`).set({ roomId: estateRoom(estate), rooms: {} });
+  return person;
+}
+
 const residents = (estate, ...nicknames) =>
-  Promise.all(nicknames.map((nickname) => estate.addResident(undefined, { nickname })));
+  Promise.all(nicknames.map((nickname) => chatter(estate, nickname)));
 const box = (page) => page.getByRole('textbox', { name: 'Message' });
 const row = (page, text) => rows(page).filter({ hasText: text });
 
