@@ -101,8 +101,9 @@ export function ConsoleScreen({ navigation }: ScreenProps<'Console'>) {
           </View>
         )}
       </Loaded>
-      <FirstSteps />
-      <ConsoleSections />
+      <FirstSteps>
+        <ConsoleSections />
+      </FirstSteps>
       {totals && hasBooks && (
         <View className="flex-row flex-wrap gap-3">
           <CollectionChart totals={totals} chosen={month} onChoose={pick} />

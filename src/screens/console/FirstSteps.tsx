@@ -1,10 +1,13 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LoadingRows } from '../../components/LoadingRows';
 import { SectionTitle } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { useWorkplace } from '../../context/place';
-import { useLive } from '../../hooks/useLive';
+import { useLive, type Live } from '../../hooks/useLive';
 import { anyBill, anyHousehold, anyResident } from '../../services/firstSteps';
+import { useIsOffline } from '../../stores/connection';
 
 const steps = [
   { name: 'households', icon: 'groups', route: 'Households' },
@@ -12,25 +15,17 @@ const steps = [
   { name: 'bills', icon: 'receipt-long', route: 'BillRuns' },
 ] as const;
 
-/** Leads a new estate to its first bills, and goes once every step is taken. */
-export function FirstSteps() {
+type Name = (typeof steps)[number]['name'];
+
+function Steps({ found }: { found: Record<Name, Live<unknown[]>> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { estateId } = useWorkplace();
-  const found = {
-    households: useLive(anyHousehold(estateId)).data?.length,
-    residents: useLive(anyResident(estateId)).data?.length,
-    bills: useLive(anyBill(estateId)).data?.length,
-  };
-  const counts = Object.values(found);
-  if (counts.includes(undefined) || !counts.includes(0)) return null;
-
   return (
     <>
       <SectionTitle>{t('console.firstSteps.title')}</SectionTitle>
       {steps.map(({ name, icon, route }) => {
         const { title, detail } = t(`console.firstSteps.${name}`, { returnObjects: true });
-        return found[name] ? (
+        return found[name].data?.length ? (
           <Row
             key={name}
             icon="check"
@@ -48,6 +43,30 @@ export function FirstSteps() {
           />
         );
       })}
+    </>
+  );
+}
+
+/**
+ * Leads a new estate to its first bills, and goes once every step is taken. What stands below it
+ * waits until that is known, or it would move from under a finger.
+ */
+export function FirstSteps({ children }: PropsWithChildren) {
+  const { estateId } = useWorkplace();
+  const offline = useIsOffline();
+  const found = {
+    households: useLive(anyHousehold(estateId)),
+    residents: useLive(anyResident(estateId)),
+    bills: useLive(anyBill(estateId)),
+  };
+  const all = Object.values(found);
+  if (!offline && all.some(({ data, error }) => !data && !error)) return <LoadingRows count={2} />;
+
+  const unfinished = all.every(({ data }) => data) && all.some(({ data }) => data?.length === 0);
+  return (
+    <>
+      {unfinished && <Steps found={found} />}
+      {children}
     </>
   );
 }
