@@ -110,6 +110,10 @@ describe('a fee plan', () => {
   });
 
   test('a run that is cut off halfway is finished by the job, once its claim has lapsed', async () => {
+    // The job takes four runs at a time, so those that other tests left idle would crowd this out.
+    const idle = await db.collection('billRuns').where('resumeAt', '>=', 0).get();
+    await Promise.all(idle.docs.map(({ ref }) => ref.update({ resumeAt: null })));
+
     const office = await officeOf(manyFlats(230));
     const { estateId, perform } = office;
     const run = await startRun(perform, estateId, await savedPlan(office));
