@@ -10,6 +10,9 @@ export interface Live<Value> extends Reading<Value> {
   retry(): void;
 }
 
+/** It has neither come nor failed yet. */
+export const isAwaited = ({ data, error }: Live<unknown>) => data === undefined && !error;
+
 interface State<Value> {
   source: Source<Value> | null;
   reading: Reading<Value>;

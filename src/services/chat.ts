@@ -20,6 +20,7 @@ import {
   type Report,
   type ReportStatus,
 } from '../../domain/chat';
+import { inChunks } from '../../domain/chunks';
 import { mostValuesInAFilter } from '../../domain/filters';
 import { collectionAt, docAt } from './backend';
 import { call } from './call';
@@ -79,9 +80,7 @@ export function unreadIn(roomId: string, readAt: number, senders: Senders) {
   const countFrom = (ids: string[]) => countOf(query(unread(), where('senderId', 'in', ids)));
 
   async function countExcept(ids: string[]) {
-    const groups = Array.from({ length: Math.ceil(ids.length / mostValuesInAFilter) }, (_, index) =>
-      ids.slice(index * mostValuesInAFilter, (index + 1) * mostValuesInAFilter),
-    );
+    const groups = inChunks(ids, mostValuesInAFilter);
     const [all, ...unwanted] = await Promise.all([countOf(unread()), ...groups.map(countFrom)]);
     return unwanted.reduce((rest, count) => rest - count, all);
   }

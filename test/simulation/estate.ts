@@ -1,6 +1,7 @@
 import '../support/stack';
 import pMap from 'p-map';
 import { performAs } from '../../dev/perform';
+import { inChunks } from '../../domain/chunks';
 import { noAccess, withHome } from '../../domain/access';
 import { privacyVersion } from '../../domain/accounts';
 import { addDays, dayOf } from '../../domain/dates';
@@ -9,7 +10,6 @@ import { defaultTariff } from '../../domain/parking';
 import { accessOf, users } from '../../functions/src/accounts/store';
 import { register } from '../../functions/src/households/register';
 import { householdIdOf, memberships } from '../../functions/src/households/store';
-import { inChunks } from '../../functions/src/shared/chunks';
 import { auth, db } from '../../functions/src/shared/firebase';
 import { randomId } from '../../functions/src/shared/ids';
 import { savedPlan } from '../support/billing';

@@ -1,6 +1,6 @@
+import { inChunks } from '../../../domain/chunks';
 import { mostValuesInAFilter } from '../../../domain/filters';
 import { files } from '../files/store';
-import { inChunks } from '../shared/chunks';
 import { docsOf, snapshotsOf } from '../shared/documents';
 import { db } from '../shared/firebase';
 import { messagesShowing } from './store';

@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { inChunks } from '../../../domain/chunks';
 import { refuse } from '../../../domain/errors';
 import { spellingAmong, type Address, type RosterFacts } from '../../../domain/households';
 import { changesBy, noFacts, rosterLimits, type RosterChange } from '../../../domain/roster';
 import { listProblems } from '../../../domain/sheets';
-import { inChunks } from '../shared/chunks';
 import { retryOnConflict, writeIfUnchanged } from '../shared/conflicts';
 import { docsOf, existingOf } from '../shared/documents';
 import { db } from '../shared/firebase';

@@ -1,13 +1,12 @@
-import { refuse } from '../../../domain/errors';
 import { dueAt, leaveWithinMs, priced } from '../../../domain/parking';
 import type { Payment } from '../../../domain/payments';
-import type { Payable } from '../payments/payable';
+import { soleItemOf, type Payable } from '../payments/payable';
 import { writeIfUnchanged } from '../shared/conflicts';
 import { db } from '../shared/firebase';
 import { sessions } from './store';
 
 /** It may have been forgotten, since its payment outlives it. */
-const sessionOf = ({ lines }: Payment) => sessions.doc(lines[0]?.itemId ?? refuse('notFound'));
+const sessionOf = (payment: Payment) => sessions.doc(soleItemOf(payment));
 
 export const parkingPayable: Payable = {
   async apply(payment, now) {

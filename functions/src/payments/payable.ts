@@ -1,4 +1,5 @@
 import type { DocumentSnapshot, Transaction, WriteBatch } from 'firebase-admin/firestore';
+import { refuse } from '../../../domain/errors';
 import type { Payment } from '../../../domain/payments';
 
 /** "How much": what an area says is owed right now. */
@@ -24,3 +25,6 @@ export interface Payable {
   /** Takes an applied payment back, in a transaction that has written nothing yet. */
   undo(transaction: Transaction, payment: Payment, now: number): Promise<void>;
 }
+
+/** The id of the order or the stay that every line of a payment names. */
+export const soleItemOf = ({ lines }: Payment) => lines[0]?.itemId ?? refuse('notFound');

@@ -1,17 +1,15 @@
-import { refuse } from '../../../domain/errors';
 import type { Payment } from '../../../domain/payments';
 import { orderStatuses } from '../../../domain/shop';
 import { canMove } from '../../../domain/status';
 import { raiseNotice } from '../notices/raise';
-import type { Payable } from '../payments/payable';
+import { soleItemOf, type Payable } from '../payments/payable';
 import { writeIfUnchanged } from '../shared/conflicts';
 import { found } from '../shared/documents';
 import { db } from '../shared/firebase';
 import { enterInStatement, recordCancellation } from './records';
 import { orders } from './store';
 
-// Every line of the payment names the same order.
-const orderOf = ({ lines }: Payment) => orders.doc(lines[0]?.itemId ?? refuse('notFound'));
+const orderOf = (payment: Payment) => orders.doc(soleItemOf(payment));
 
 export const orderPayable: Payable = {
   async apply(payment, now) {

@@ -5,7 +5,7 @@ import { LoadingRows } from '../../components/LoadingRows';
 import { SectionTitle } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { useWorkplace } from '../../context/place';
-import { useLive, type Live } from '../../hooks/useLive';
+import { isAwaited, useLive, type Live } from '../../hooks/useLive';
 import { anyBill, anyHousehold, anyResident } from '../../services/firstSteps';
 import { useIsOffline } from '../../stores/connection';
 
@@ -60,7 +60,7 @@ export function FirstSteps({ children }: PropsWithChildren) {
     bills: useLive(anyBill(estateId)),
   };
   const all = Object.values(found);
-  if (!offline && all.some(({ data, error }) => !data && !error)) return <LoadingRows count={2} />;
+  if (!offline && all.some(isAwaited)) return <LoadingRows count={2} />;
 
   const unfinished = all.every(({ data }) => data) && all.some(({ data }) => data?.length === 0);
   return (

@@ -8,7 +8,7 @@ import { Panel, SectionTitle } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useWorkplace } from '../../context/place';
-import { useLive } from '../../hooks/useLive';
+import { isAwaited, useLive } from '../../hooks/useLive';
 import { formatAddress } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { outstandingBills } from '../../services/bills';
@@ -42,9 +42,7 @@ function Parts({ household }: { household: Household }) {
   const [movingOut, setMovingOut] = useState(false);
 
   // The parts show together, since a late one would move the buttons below it from under a finger.
-  const awaited = [owed, members, invite, vehicles, tickets, entry].find(
-    ({ data, error }) => data === undefined && !error,
-  );
+  const awaited = [owed, members, invite, vehicles, tickets, entry].find(isAwaited);
   if (awaited) return <Waiting live={awaited} />;
 
   return (

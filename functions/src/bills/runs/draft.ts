@@ -1,12 +1,12 @@
 import pMap from 'p-map';
 import type { BillRun, SkipReason } from '../../../../domain/billRuns';
 import type { Bill } from '../../../../domain/bills';
+import { inChunks } from '../../../../domain/chunks';
 import { mostValuesInAFilter } from '../../../../domain/filters';
 import type { Address, Household } from '../../../../domain/households';
 import { maxAmountFen, sumFen } from '../../../../domain/money';
 import type { RowProblem } from '../../../../domain/sheets';
 import { households } from '../../households/store';
-import { inChunks } from '../../shared/chunks';
 import { fieldsOfAll } from '../../shared/documents';
 import { reservedId } from '../../shared/ids';
 import type { BillTerms } from '../issue';
